@@ -1,0 +1,41 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/.cache/', '<rootDir>/.dev-data/', '<rootDir>/functions/dist/'];
+const DEVICE_TEST_PATTERN = '<rootDir>/lib/device/';
+const EMULATOR_TEST_PATTERN = '\\.emulator\\.test\\.ts$';
+
+function createNodeProject(displayName, testMatch, testPathIgnorePatterns = []) {
+  return {
+    displayName,
+    testMatch,
+    testPathIgnorePatterns: ['/node_modules/', ...testPathIgnorePatterns],
+    transform: { '\\.tsx?$': '@swc/jest' },
+    moduleNameMapper,
+    modulePathIgnorePatterns,
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', `${DEVICE_TEST_PATTERN}**/*.test.ts`],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper,
+    modulePathIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject(
+      'unit',
+      ['<rootDir>/**/*.test.ts'],
+      [DEVICE_TEST_PATTERN, EMULATOR_TEST_PATTERN, '<rootDir>/e2e/'],
+    ),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    createNodeProject('emulator', ['<rootDir>/**/*.emulator.test.ts']),
+    createNodeProject('e2e', ['<rootDir>/e2e/**/*.test.ts']),
+  ],
+};
