@@ -1,5 +1,5 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
-const modulePathIgnorePatterns = ['<rootDir>/.cache/', '<rootDir>/.dev-data/', '<rootDir>/functions/dist/'];
+const modulePathIgnorePatterns = ['<rootDir>/(\\.cache|\\.dev-data|dist|functions/dist|dev/functions/dist)/'];
 const DEVICE_TEST_PATTERN = '<rootDir>/lib/device/';
 const EMULATOR_TEST_PATTERN = '\\.emulator\\.test\\.ts$';
 
@@ -20,13 +20,20 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', `${DEVICE_TEST_PATTERN}**/*.test.ts`],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // These packages ship code that Node cannot run untranspiled.
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|standard-navigation))',
+      '/node_modules/(react-native-reanimated/plugin|react-native-worklets/plugin|@react-native/babel-preset)/',
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPhoneTests.ts'],
     moduleNameMapper,
     modulePathIgnorePatterns,
   };
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     createNodeProject(
       'unit',
