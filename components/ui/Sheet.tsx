@@ -1,0 +1,115 @@
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const SHEET_INSET = 14;
+
+interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** The user asked to close: by the button, the backdrop or Android's Back. */
+  onClose: () => void;
+  /** The sheet has left the screen. iOS cannot present a picker or a sibling sheet before this. */
+  onDismissed?: () => void;
+  /** `fill` takes the full height and does not scroll, for content with its own list. */
+  layout?: 'fit' | 'fill';
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  onDismissed,
+  layout = 'fit',
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const wasVisible = useRef(isVisible);
+  const notifyDismissed = useEffectEvent(() => onDismissed?.());
+
+  // Modal calls `onDismiss` on iOS only.
+  useEffect(() => {
+    if (Platform.OS === 'android' && wasVisible.current && !isVisible) notifyDismissed();
+    wasVisible.current = isVisible;
+  }, [isVisible]);
+
+  const margins = { marginTop: insets.top + SHEET_INSET, marginBottom: Math.max(insets.bottom, SHEET_INSET) };
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+      onDismiss={onDismissed}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
+          <View onAccessibilityEscape={onClose} style={[styles.sheet, margins, layout === 'fill' && styles.fill]}>
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              <AppText variant="heading" role="heading" numberOfLines={3} style={styles.fill}>
+                {title}
+              </AppText>
+              <IconButton
+                icon="close"
+                variant="plain"
+                color={colors.textSecondary}
+                accessibilityLabel="Close"
+                onPress={onClose}
+              />
+            </View>
+            {layout === 'fill' ? (
+              <View style={[styles.content, styles.fill]}>{children}</View>
+            ) : (
+              <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', paddingHorizontal: SHEET_INSET },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+  fill: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
+});
