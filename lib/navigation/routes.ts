@@ -13,7 +13,7 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   /** With `activityId`, clips join that Activity. */
-  Record: { activityId?: string } | undefined;
+  Record: { activityId?: string; rehearsalProgramId?: string } | undefined;
   ActivityDetails: { activityId: string; mediaId?: string };
   ClipPlayer: { mediaId: string; segmentId?: string };
   PhotoViewer: { mediaId: string };
