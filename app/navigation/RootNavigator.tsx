@@ -1,0 +1,70 @@
+import { DarkTheme, NavigationContainer, type InitialState, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { ActivityDetailsScreen } from '@/app/screens/ActivityDetailsScreen';
+import { ClipPlayerScreen } from '@/app/screens/ClipPlayerScreen';
+import { ComparisonScreen } from '@/app/screens/ComparisonScreen';
+import { DataDownloadScreen } from '@/app/screens/DataDownloadScreen';
+import { DeleteAccountScreen } from '@/app/screens/DeleteAccountScreen';
+import { ElementProgressScreen } from '@/app/screens/ElementProgressScreen';
+import { FeedbackScreen } from '@/app/screens/FeedbackScreen';
+import { LicensesScreen } from '@/app/screens/LicensesScreen';
+import { NewProgramScreen } from '@/app/screens/NewProgramScreen';
+import { PhotoViewerScreen } from '@/app/screens/PhotoViewerScreen';
+import { PlannedContentScreen } from '@/app/screens/PlannedContentScreen';
+import { PrivacyScreen } from '@/app/screens/PrivacyScreen';
+import { ProgramDetailsScreen } from '@/app/screens/ProgramDetailsScreen';
+import { RecordScreen } from '@/app/screens/RecordScreen';
+import { RehearsalScreen } from '@/app/screens/RehearsalScreen';
+import { SequencePictureScreen } from '@/app/screens/SequencePictureScreen';
+import { StorageScreen } from '@/app/screens/StorageScreen';
+import { StudioEditorScreen } from '@/app/screens/StudioEditorScreen';
+import { StudioExportScreen } from '@/app/screens/StudioExportScreen';
+import { SyncIssuesScreen } from '@/app/screens/SyncIssuesScreen';
+import { colors } from '@/constants/theme';
+import type { RootParamList } from '@/lib/navigation/routes';
+
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, card: colors.background, primary: colors.accent },
+};
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
+      {/* From iOS 26 a swipe anywhere goes back by default, which would take over the timelines' drags. */}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, orientation: 'portrait_up', fullScreenGestureEnabled: false }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ActivityDetails" component={ActivityDetailsScreen} />
+        <Stack.Screen name="ElementProgress" component={ElementProgressScreen} />
+        <Stack.Screen name="NewProgram" component={NewProgramScreen} />
+        <Stack.Screen name="ProgramDetails" component={ProgramDetailsScreen} />
+        <Stack.Screen name="PlannedContent" component={PlannedContentScreen} />
+        <Stack.Screen name="Rehearsal" component={RehearsalScreen} />
+        <Stack.Screen name="StudioEditor" component={StudioEditorScreen} />
+        <Stack.Screen name="StudioExport" component={StudioExportScreen} />
+        <Stack.Screen name="Storage" component={StorageScreen} />
+        <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
+        <Stack.Screen name="Feedback" component={FeedbackScreen} />
+        <Stack.Screen name="DataDownload" component={DataDownloadScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="SequencePicture" component={SequencePictureScreen} />
+        <Stack.Group screenOptions={{ animation: 'fade', orientation: 'default', gestureEnabled: false }}>
+          <Stack.Screen name="Record" component={RecordScreen} />
+          <Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
