@@ -74,6 +74,12 @@ export class FakeVideoPlayer extends EventEmitter<VideoPlayerEvents> {
     this.isReleased = true;
   }
 
+  /** Like the iOS player, this returns no frames before the video has loaded. */
+  async generateThumbnailsAsync(times: number[]): Promise<{ requestedTime: number }[]> {
+    this.assertNotReleased();
+    return this.status === 'readyToPlay' ? times.map((requestedTime) => ({ requestedTime })) : [];
+  }
+
   finishLoading(durationSeconds = DEFAULT_DURATION_SECONDS): void {
     this.duration = durationSeconds;
     this.emit('sourceLoad', {

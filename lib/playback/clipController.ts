@@ -1,0 +1,187 @@
+import type { VideoPlayer } from 'expo-video';
+import { createStore } from 'zustand/vanilla';
+
+import type { TimeRange } from '@/domain/segments';
+import { clamp } from '@/domain/tracking/geometry';
+
+import {
+  type ClipTiming,
+  getFrameIndex,
+  getFrameTimeMs,
+  getSeekTimeMs,
+  type SeekRounding,
+  snapToFrame,
+} from './frames';
+
+export const POSITION_UPDATE_INTERVAL_MS = 33;
+export const PLAYBACK_SPEEDS = [0.1, 0.25, 0.5, 1, 1.5, 2] as const;
+
+/** The part of expo-video's player that the controller drives. */
+export type ControlledPlayer = Pick<
+  VideoPlayer,
+  'addListener' | 'currentTime' | 'muted' | 'pause' | 'play' | 'playbackRate' | 'status' | 'timeUpdateEventInterval'
+>;
+
+export interface ClipState {
+  /** Stays `ready` after the first frame has loaded; later waits set `isBuffering`. */
+  status: 'loading' | 'ready' | 'error';
+  isBuffering: boolean;
+  isPlaying: boolean;
+  /** While paused, the exact and possibly fractional time of the frame on screen. */
+  positionMs: number;
+  speed: number;
+}
+
+export interface ClipSettings {
+  timing: ClipTiming;
+  /** The span that `play` covers. Seeking and stepping can leave it. */
+  range: TimeRange;
+  isLooping: boolean;
+  isMuted: boolean;
+  /** Called when playback stops at the end of `range`. */
+  onEnd?: () => void;
+}
+
+/**
+ * Frame-exact transport for one video. The position is kept here and never read back from a paused player,
+ * because players report the requested time instead of the displayed frame's.
+ */
+export class ClipController {
+  readonly store;
+  private player: ControlledPlayer | null = null;
+
+  constructor(
+    private settings: ClipSettings,
+    private readonly seekRounding: SeekRounding,
+  ) {
+    this.store = createStore<ClipState>(() => ({
+      status: 'loading',
+      isBuffering: false,
+      isPlaying: false,
+      positionMs: snapToFrame(settings.range.startMs, settings.timing),
+      speed: 1,
+    }));
+  }
+
+  configure(settings: ClipSettings): void {
+    this.settings = settings;
+    if (this.player) this.player.muted = settings.isMuted;
+  }
+
+  /** Drives `player` until the returned function is called. A new player resumes at the current position. */
+  attach(player: ControlledPlayer): () => void {
+    this.player = player;
+    player.muted = this.settings.isMuted;
+    this.store.setState({ status: 'loading', isBuffering: false });
+    const subscriptions = [
+      player.addListener('statusChange', ({ status }) => this.handleStatus(status)),
+      player.addListener('timeUpdate', ({ currentTime }) => this.handleProgress(currentTime * 1000)),
+      player.addListener('playToEnd', () => this.handleProgress(Infinity)),
+    ];
+    this.handleStatus(player.status);
+
+    return () => {
+      subscriptions.forEach((subscription) => subscription.remove());
+      this.stopPlayer();
+      this.player = null;
+    };
+  }
+
+  getPositionMs = (): number => this.store.getState().positionMs;
+
+  play = (): void => {
+    const { range, timing } = this.settings;
+    const frameIndex = getFrameIndex(this.getPositionMs(), timing);
+    const isInsideRange = frameIndex >= getFrameIndex(range.startMs, timing) && frameIndex < this.getLastFrameIndex();
+    if (!isInsideRange) this.seekTo(range.startMs);
+    this.store.setState({ isPlaying: true });
+    this.startPlayer();
+  };
+
+  pause = (): void => {
+    if (!this.store.getState().isPlaying) return;
+    const playerTime = this.getReadyPlayer()?.currentTime;
+    this.pauseAt(playerTime === undefined ? this.getPositionMs() : playerTime * 1000);
+  };
+
+  togglePlayback = (): void => (this.store.getState().isPlaying ? this.pause() : this.play());
+
+  /** Shows the frame that contains `timeMs`. Playback continues if it was running. */
+  seekTo = (timeMs: number): void => {
+    const { timing } = this.settings;
+    const frameIndex = getFrameIndex(timeMs, timing);
+    this.store.setState({ positionMs: getFrameTimeMs(frameIndex, timing) });
+    const player = this.getReadyPlayer();
+    if (player) player.currentTime = getSeekTimeMs(frameIndex, timing, this.seekRounding) / 1000;
+  };
+
+  pauseAt = (timeMs: number): void => {
+    if (this.store.getState().isPlaying) this.stopPlayer();
+    this.store.setState({ isPlaying: false });
+    this.seekTo(timeMs);
+  };
+
+  /** Pauses and moves by `frameCount` frames, backward when it is negative. */
+  stepFrames = (frameCount: number): void => {
+    this.pause();
+    const { timing } = this.settings;
+    this.seekTo(getFrameTimeMs(getFrameIndex(this.getPositionMs(), timing) + frameCount, timing));
+  };
+
+  setSpeed = (speed: number): void => {
+    this.store.setState({ speed });
+    if (this.store.getState().isPlaying) this.startPlayer();
+  };
+
+  private getReadyPlayer(): ControlledPlayer | null {
+    return this.store.getState().status === 'ready' ? this.player : null;
+  }
+
+  /** `range.endMs` is exclusive. */
+  private getLastFrameIndex(): number {
+    return getFrameIndex(this.settings.range.endMs - 1, this.settings.timing);
+  }
+
+  private startPlayer(): void {
+    const player = this.getReadyPlayer();
+    if (!player) return;
+    // The rate is applied only here, because assigning it starts a paused AVPlayer.
+    player.playbackRate = this.store.getState().speed;
+    player.timeUpdateEventInterval = POSITION_UPDATE_INTERVAL_MS / 1000;
+    player.play();
+  }
+
+  private stopPlayer(): void {
+    if (!this.player) return;
+    this.player.timeUpdateEventInterval = 0;
+    this.player.pause();
+  }
+
+  private handleStatus(playerStatus: ControlledPlayer['status']): void {
+    const { status, isPlaying, positionMs } = this.store.getState();
+    if (playerStatus === 'error') {
+      this.stopPlayer();
+      this.store.setState({ status: 'error', isPlaying: false, isBuffering: false });
+    } else if (status === 'ready') {
+      this.store.setState({ isBuffering: playerStatus === 'loading' });
+    } else if (playerStatus === 'readyToPlay') {
+      this.store.setState({ status: 'ready' });
+      this.seekTo(positionMs);
+      if (isPlaying) this.startPlayer();
+    }
+  }
+
+  private handleProgress(timeMs: number): void {
+    if (!this.store.getState().isPlaying) return;
+    const { range, timing, isLooping, onEnd } = this.settings;
+    if (timeMs < range.endMs) {
+      this.store.setState({ positionMs: clamp(timeMs, 0, timing.durationMs) });
+    } else if (isLooping) {
+      this.seekTo(range.startMs);
+      this.getReadyPlayer()?.play();
+    } else {
+      this.pauseAt(getFrameTimeMs(this.getLastFrameIndex(), timing));
+      onEnd?.();
+    }
+  }
+}

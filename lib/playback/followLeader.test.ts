@@ -1,0 +1,62 @@
+import { createSimulatedClip } from '@/dev/testing/simulatedPlayer';
+
+import { followLeader } from './followLeader';
+
+function createPair({ leaderFrameRate = 30, offsetMs = 1000 } = {}) {
+  const leader = createSimulatedClip({
+    frameRate: leaderFrameRate,
+    range: { startMs: 2000, endMs: 4000 },
+    isLooping: true,
+  });
+  const follower = createSimulatedClip();
+  followLeader(leader.controller, follower.controller, offsetMs);
+  return { leader, follower };
+}
+
+function collectFollowerFrames({ leader, follower }: ReturnType<typeof createPair>, stepCount: number): number[] {
+  return Array.from({ length: stepCount }, () => {
+    leader.controller.stepFrames(1);
+    return follower.player.displayedFrameIndex;
+  });
+}
+
+test('starts the follower at the offset', () => {
+  expect(createPair().follower.player.displayedFrameIndex).toBe(90);
+});
+
+test('steps both clips by one frame at equal frame rates, whatever the offset', () => {
+  expect(collectFollowerFrames(createPair({ offsetMs: 1016 }), 4)).toEqual([91, 92, 93, 94]);
+});
+
+test('steps a 30 fps follower on every fourth step of a 120 fps leader', () => {
+  expect(collectFollowerFrames(createPair({ leaderFrameRate: 120 }), 8)).toEqual([90, 90, 90, 91, 91, 91, 91, 92]);
+});
+
+test('plays the follower at the speed of the leader', () => {
+  const { leader, follower } = createPair();
+
+  leader.controller.setSpeed(0.5);
+  leader.controller.play();
+
+  expect([follower.player.isPlaying, follower.player.playbackRate]).toEqual([true, 0.5]);
+});
+
+test('seeks a follower that has fallen behind', () => {
+  const { leader, follower } = createPair();
+  leader.controller.play();
+
+  leader.player.advanceTo(3000);
+
+  expect(follower.player.displayedFrameIndex).toBe(120);
+});
+
+test('restarts a follower that reached its end when the leader loops', () => {
+  const { leader, follower } = createPair({ offsetMs: 6000 });
+  leader.controller.play();
+  leader.player.advanceTo(3990);
+  follower.player.reachEnd();
+
+  leader.player.advanceTo(4010);
+
+  expect([follower.player.displayedFrameIndex, follower.player.isPlaying]).toEqual([240, true]);
+});

@@ -1,0 +1,18 @@
+import { computeCropTransform, isRowLayoutLarger } from './viewport';
+
+test('moves the top left quarter of the video over the whole viewport', () => {
+  const size = { width: 320, height: 180 };
+
+  expect(computeCropTransform({ x: 0, y: 0, width: 0.5, height: 0.5 }, size, size)).toEqual({
+    translateX: 160,
+    translateY: 90,
+    scale: 2,
+  });
+});
+
+test.each([
+  [9 / 16, true],
+  [16 / 9, false],
+])('on an upright phone, prefers a row for the aspect ratio %s: %s', (aspectRatio, expected) => {
+  expect(isRowLayoutLarger(aspectRatio, { width: 390, height: 480 })).toBe(expected);
+});
