@@ -16,6 +16,8 @@ export interface VideoStreamInfo {
   rotationDegrees: number;
   /** The average, so it also describes variable frame rate video. Null when the container does not state it. */
   frameRate: number | null;
+  /** The stream's own duration, which can be shorter than the container's. */
+  durationMs: number | null;
   pixelFormat: string | null;
   /** The YUV matrix in ffmpeg's naming, such as `bt709`. */
   colorSpace: string | null;
@@ -45,6 +47,7 @@ const streamSchema = z.object({
   height: z.number().default(0),
   sample_aspect_ratio: z.string().optional(),
   avg_frame_rate: z.string().optional(),
+  duration: z.coerce.number().optional(),
   pix_fmt: z.string().optional(),
   color_space: z.string().optional(),
   color_transfer: z.string().optional(),
@@ -65,6 +68,10 @@ function parseRatio(text: string | undefined): number | null {
   return numerator && denominator ? numerator / denominator : null;
 }
 
+function convertToMs(seconds: number | undefined): number | null {
+  return seconds ? Math.round(seconds * 1000) : null;
+}
+
 function describeVideoStream(stream: Stream): VideoStreamInfo {
   const counterclockwiseDegrees = stream.side_data_list.find((sideData) => sideData.rotation)?.rotation ?? 0;
   const rotationDegrees = (360 - (Math.round(counterclockwiseDegrees) % 360)) % 360;
@@ -77,6 +84,7 @@ function describeVideoStream(stream: Stream): VideoStreamInfo {
     height: isTransposed ? unrotatedWidth : stream.height,
     rotationDegrees,
     frameRate: parseRatio(stream.avg_frame_rate),
+    durationMs: convertToMs(stream.duration),
     pixelFormat: stream.pix_fmt ?? null,
     colorSpace: stream.color_space ?? null,
     colorTransfer: stream.color_transfer ?? null,
@@ -109,7 +117,7 @@ export async function probeMedia(source: string, options: FfmpegOptions = {}): P
   const audioStream = knownStreams.find((stream) => stream.codec_type === 'audio' && stream.channels > 0);
   if (!videoStream && !audioStream) throw new FfmpegError('The source has no video or audio stream');
   return {
-    durationMs: format.duration ? Math.round(format.duration * 1000) : null,
+    durationMs: convertToMs(format.duration),
     video: videoStream ? describeVideoStream(videoStream) : null,
     audio: audioStream ? describeAudioStream(audioStream) : null,
   };

@@ -1,0 +1,107 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { StudioFormat } from '@/domain/records/studio';
+import { getStudioCropOptions, OUTPUT_SIZES } from '@/domain/studio/videoLayout';
+import { createCropPath } from '@/domain/tracking/cropPath';
+import { buildInputArguments } from '@/functions/src/ffmpeg/inputArguments';
+import type { AudioStreamInfo, VideoStreamInfo } from '@/functions/src/ffmpeg/probeMedia';
+import { type FfmpegOptions, streamFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
+import { drawCaption, getCaptionPosition } from '@/functions/src/studio/artwork/caption';
+
+import { writeArtworkInput } from './artworkLayers';
+import { buildPictureGraph, buildSoundChain } from './clipFilterGraph';
+import { buildCropCommands } from './cropCommands';
+import { convertFramesToMs, DROP_METADATA_ARGUMENTS, VIDEO_ENCODER_ARGUMENTS } from './encoding';
+import { buildFitFilters, buildFollowFilters } from './framingFilters';
+import type { HighlightClip, Scene } from './highlightVideo';
+import { attributeFailureTo, createUnreadableSourceError } from './sourceErrors';
+
+export const TITLE_FILE_NAME = 'title.mp4';
+
+/** A clip whose source has been probed. */
+export interface ClipScene extends Scene {
+  clip: HighlightClip;
+  video: VideoStreamInfo;
+  audio: AudioStreamInfo | null;
+  /** Where the clip's sound is written; null when music replaces it. */
+  soundFileName: string | null;
+}
+
+export interface ClipSceneOptions {
+  format: StudioFormat;
+  /** The input arguments of each card that this clip touches. With a title, TITLE_FILE_NAME is written too. */
+  titleInput: string[] | null;
+  closingCardInput: string[] | null;
+  ffmpegOptions: FfmpegOptions & { workingDirectory: string };
+  onFramesEncoded: (frameCount: number) => void;
+}
+
+async function prepareFramingFilters(scene: ClipScene, format: StudioFormat, directory: string): Promise<string> {
+  const { clip, video, frameCount } = scene;
+  const outputSize = OUTPUT_SIZES[format];
+  const isTracked = clip.trackingSamples.some(
+    ({ timeMs, box }) => box && clip.startMs <= timeMs && timeMs <= clip.endMs,
+  );
+  if (!isTracked) return buildFitFilters(video, outputSize);
+
+  const cropPath = createCropPath(clip.trackingSamples, getStudioCropOptions(video, format));
+  const commands = buildCropCommands({ cropPath, startMs: clip.startMs, frameCount, sourceSize: video, outputSize });
+  const commandFileName = `${scene.fileName}.commands`;
+  await writeFile(join(directory, commandFileName), commands);
+  return buildFollowFilters(video, outputSize, commandFileName);
+}
+
+async function prepareArguments(scene: ClipScene, options: ClipSceneOptions): Promise<string[]> {
+  const { clip, frameCount, fileName, soundFileName } = scene;
+  const { format, titleInput, closingCardInput } = options;
+  const directory = options.ffmpegOptions.workingDirectory;
+  const caption = drawCaption(clip.caption);
+
+  // One extra frame is read, because the frame rate conversion can drop the last one.
+  const inputs = [
+    buildInputArguments(clip.source, { startMs: clip.startMs, durationMs: convertFramesToMs(frameCount + 1) }),
+  ];
+  const addInput = (input: string[]): number => inputs.push(input) - 1;
+  const chains = buildPictureGraph({
+    videoStreamIndex: scene.video.streamIndex,
+    framingFilters: await prepareFramingFilters(scene, format, directory),
+    frameCount,
+    outputSize: OUTPUT_SIZES[format],
+    captionPosition: getCaptionPosition(caption, format),
+    captionInput: addInput(await writeArtworkInput(caption, directory, `${fileName}.caption`)),
+    titleInput: titleInput && addInput(titleInput),
+    closingCardInput: closingCardInput && addInput(closingCardInput),
+  });
+  if (soundFileName) chains.push(buildSoundChain(scene.audio?.streamIndex ?? null, frameCount));
+
+  const videoOutputArguments = [...VIDEO_ENCODER_ARGUMENTS, ...DROP_METADATA_ARGUMENTS];
+  return [
+    ...['-progress', 'pipe:1', ...inputs.flat(), '-filter_complex', chains.join(';')],
+    ...['-map', '[scene]', ...videoOutputArguments, fileName],
+    ...(titleInput ? ['-map', '[titleStill]', ...videoOutputArguments, TITLE_FILE_NAME] : []),
+    ...(soundFileName ? ['-map', '[sound]', ...DROP_METADATA_ARGUMENTS, soundFileName] : []),
+  ];
+}
+
+/** Runs ffmpeg and returns the number of frames in its first output. */
+async function encodeFrames(ffmpegArguments: string[], options: ClipSceneOptions): Promise<number> {
+  let encodedFrameCount = 0;
+  for await (const progressReport of streamFfmpeg(ffmpegArguments, options.ffmpegOptions)) {
+    for (const [, frameCountText] of progressReport.toString().matchAll(/^frame=(\d+)\n/gm)) {
+      encodedFrameCount = Number(frameCountText);
+      options.onFramesEncoded(encodedFrameCount);
+    }
+  }
+  return encodedFrameCount;
+}
+
+/** Encodes one clip with its caption and transitions. Only the clip's range of the source is read. */
+export async function encodeClipScene(scene: ClipScene, options: ClipSceneOptions): Promise<void> {
+  const ffmpegArguments = await prepareArguments(scene, options);
+  const encodedFrameCount = await attributeFailureTo(scene.clip, encodeFrames(ffmpegArguments, options));
+  // ffmpeg reports success for a file whose index is intact but whose data ends early.
+  if (encodedFrameCount < scene.frameCount) {
+    throw createUnreadableSourceError(scene.clip, `Encoded ${encodedFrameCount} of ${scene.frameCount} frames`);
+  }
+}
