@@ -1,6 +1,7 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { feedbackSchema } from './account';
+import { idSchema } from './fields';
 import {
   activitySchema,
   customElementSchema,
@@ -51,3 +52,10 @@ export const PARENT_RELATIONS: readonly ParentRelation[] = [
   { collection: 'rehearsals', field: 'mediaId', parentCollection: 'media' },
   { collection: 'studioExports', field: 'skaterId', parentCollection: 'skaterProfiles' },
 ];
+
+/**
+ * `accounts/{accountId}/tombstones/{id}` permanently marks the record `id` as deleted. It also stores `updatedAt`.
+ * A tracking path has no tombstone, because it shares the id of its Media and is deleted only with it.
+ */
+export const tombstoneSchema = z.object({ id: idSchema, collection: z.enum(COLLECTION_NAMES) });
+export type Tombstone = z.infer<typeof tombstoneSchema>;

@@ -1,0 +1,18 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+
+import { LocalObjectStorage } from '@/dev/objectStorage/localObjectStorage';
+import { DIRECTORY_ROUTE } from '@/dev/objectStorage/objectStorageServer';
+import { getServiceUrl, getStackAddresses } from '@/dev/stack/stackAddresses';
+
+/** Points the Admin SDK, and with it the server's modules, at the stack. It throws when no stack is configured. */
+export function connectToStack(): void {
+  const { projectId } = getStackAddresses();
+  if (getApps().length === 0) initializeApp({ projectId });
+}
+
+/** Returns the object storage that the stack's functions use. */
+export async function openStackObjectStorage(): Promise<LocalObjectStorage> {
+  const baseUrl = getServiceUrl(getStackAddresses(), 'objectStorage');
+  const response = await fetch(new URL(DIRECTORY_ROUTE, baseUrl));
+  return new LocalObjectStorage((await response.json()) as string, baseUrl);
+}

@@ -1,0 +1,49 @@
+import { AppError } from '@/domain/errors';
+import { buildObjectKey } from '@/domain/objectKeys';
+import { logError } from '@/functions/src/logging';
+import type { ObjectStorage } from '@/functions/src/storage/objectStorage';
+import { toStoragePath } from '@/functions/src/storage/storagePaths';
+
+import { generateArchiveEntries } from './archiveEntries';
+import { listArchiveFiles } from './archiveFiles';
+import { advanceArchive, deleteArchive, listArchives } from './archiveRecords';
+import { storeZip } from './storeZip';
+
+const PROGRESS_INTERVAL_MS = 2000;
+
+async function writeArchive(objectStorage: ObjectStorage, accountId: string, archiveId: string): Promise<void> {
+  const files = await listArchiveFiles(accountId);
+  const expectedBytes = files.reduce((sum, file) => sum + file.bytes, 1);
+  const outputKey = buildObjectKey('archive', archiveId);
+  let reportedAtMs = Date.now();
+
+  async function reportProgress(writtenBytes: number): Promise<void> {
+    if (Date.now() - reportedAtMs < PROGRESS_INTERVAL_MS) return;
+    reportedAtMs = Date.now();
+    const progressFraction = Math.min(1, writtenBytes / expectedBytes);
+    const isRunning = await advanceArchive(accountId, archiveId, 'running', { progressFraction });
+    if (!isRunning) throw new AppError('notFound', `archive ${archiveId} was deleted`);
+  }
+
+  const entries = generateArchiveEntries(objectStorage, accountId, files);
+  const bytes = await storeZip(objectStorage, toStoragePath(accountId, outputKey), entries, reportProgress);
+
+  const changes = { state: 'done', progressFraction: 1, outputKey, bytes } as const;
+  const isCommitted = await advanceArchive(accountId, archiveId, 'running', changes);
+  if (!isCommitted) await deleteArchive(objectStorage, accountId, archiveId);
+}
+
+/** Builds a queued archive, which replaces the account's earlier ones. A duplicate dispatch does nothing. */
+export async function buildArchive(objectStorage: ObjectStorage, accountId: string, archiveId: string): Promise<void> {
+  const isClaimed = await advanceArchive(accountId, archiveId, 'queued', { state: 'running' });
+  if (!isClaimed) return;
+
+  try {
+    const earlierArchives = (await listArchives(accountId)).filter(({ id }) => id !== archiveId);
+    for (const { id } of earlierArchives) await deleteArchive(objectStorage, accountId, id);
+    await writeArchive(objectStorage, accountId, archiveId);
+  } catch (error) {
+    logError('buildArchive', error, { accountId, archiveId });
+    await advanceArchive(accountId, archiveId, 'running', { state: 'failed' });
+  }
+}
