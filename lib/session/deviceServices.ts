@@ -41,6 +41,13 @@ export interface FileStore {
   /** Sends `bytes` bytes from `offset` as the body of a PUT, reading no more than that. Resolves to the HTTP status. */
   uploadRange(upload: RangeUpload): Promise<number>;
   getAvailableBytes(): Promise<number>;
+
+  /** The next three take the URI of a camera or picker file. Returns null when no file exists at `uri`. */
+  getSizeBytesAtUri(uri: string): Promise<number | null>;
+  /** Returns fewer than `bytes` bytes at the end of the file. */
+  readRangeAtUri(uri: string, offset: number, bytes: number): Promise<Uint8Array>;
+  /** A missing file is not an error. */
+  deleteAtUri(uri: string): Promise<void>;
 }
 
 export interface NetworkState {

@@ -1,7 +1,8 @@
 export interface UploadFile {
   uri: string;
   bytes: number;
-  contentType: string;
+  /** The name of the record that the server creates for music. */
+  fileName?: string;
 }
 
 /** Cloud storage for media. A `key` is a logical name such as `media/{mediaId}/original`. */

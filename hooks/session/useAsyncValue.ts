@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+export type AsyncValue<Value> =
+  { state: 'loading' } | { state: 'ready'; value: Value } | { state: 'failed'; error: unknown };
+
+const LOADING = { state: 'loading' } as const;
+
+/**
+ * Calls `load` whenever `key` or `revision` changes. A new `key` starts as loading. A new `revision` keeps a ready value
+ * until its result arrives, and also if it fails.
+ */
+export function useAsyncValue<Value>(key: string, revision: string, load: () => Promise<Value>): AsyncValue<Value> {
+  const [result, setResult] = useState<{ key: string; asyncValue: AsyncValue<Value> } | null>(null);
+  const loadValue = useEffectEvent(load);
+
+  useEffect(() => {
+    let isCurrent = true;
+    loadValue().then(
+      (value) => isCurrent && setResult({ key, asyncValue: { state: 'ready', value } }),
+      (error: unknown) =>
+        isCurrent &&
+        setResult((previous) =>
+          previous?.key === key && previous.asyncValue.state === 'ready'
+            ? previous
+            : { key, asyncValue: { state: 'failed', error } },
+        ),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [key, revision]);
+
+  return result?.key === key ? result.asyncValue : LOADING;
+}

@@ -1,0 +1,15 @@
+import { useAsyncValue } from './useAsyncValue';
+import { useIsOnline } from './useIsOnline';
+import { useLog } from './useLog';
+import { useSession } from './useSession';
+
+/** The local URI of a Media's poster picture. It is null while loading and when no picture can be had. */
+export function useThumbnailUri(mediaId: string | null): string | null {
+  const { mediaFiles } = useSession();
+  const isOnline = useIsOnline();
+  const thumbKey = useLog((log) => log.media.get(mediaId ?? '')?.thumbKey);
+  const thumbnail = useAsyncValue(mediaId ?? '', `${isOnline} ${thumbKey}`, async () =>
+    mediaId === null ? null : mediaFiles.getThumbnailUri(mediaId),
+  );
+  return thumbnail.state === 'ready' ? thumbnail.value : null;
+}

@@ -1,0 +1,135 @@
+import { z } from 'zod';
+
+import { isSameJson } from '@/lib/log/edits';
+
+import type { AccountStorage } from './accountStorage';
+
+/** A chunk takes new records up to this JSON length, which bounds the bytes that one edit rewrites. */
+export const MAX_CHUNK_LENGTH = 8_000;
+
+const CURSOR_NAME = 'cursor';
+
+interface Identified {
+  readonly id: string;
+}
+
+/**
+ * The device's copy of one server collection, persisted in chunks with its pull cursor. A record never changes chunk, so
+ * every write of one key leaves a valid copy. Callers must not run two mutations concurrently.
+ */
+export class ChunkedCollection<Item extends Identified> {
+  /** Replaced, never mutated, on a change. */
+  records: ReadonlyMap<string, Item> = new Map();
+  /** The server time of the newest change received; null until the first complete download. */
+  cursorMs: number | null = null;
+
+  private readonly chunks = new Map<number, Item[]>();
+  private readonly chunkIndexById = new Map<string, number>();
+  private lastChunkIndex = 0;
+
+  constructor(
+    private readonly storage: AccountStorage,
+    private readonly section: string,
+    readonly schema: z.ZodType<Item>,
+  ) {}
+
+  /** Returns the number of unreadable values. They are removed with the cursor, so the next pull restores them. */
+  async load(): Promise<number> {
+    const valueSchema = z.union([z.number(), z.array(this.schema)]);
+    const { valuesByName, unreadableNames } = await this.storage.readSection(this.section, valueSchema);
+    const records = new Map<string, Item>();
+    valuesByName.forEach((value, name) => {
+      if (typeof value === 'number') {
+        this.cursorMs = value;
+        return;
+      }
+      this.setChunk(Number(name), value);
+      for (const record of value) records.set(record.id, record);
+    });
+    this.records = records;
+
+    if (unreadableNames.length > 0) {
+      this.cursorMs = null;
+      await this.storage.remove(this.section, [CURSOR_NAME]);
+      await this.storage.remove(this.section, unreadableNames);
+    }
+    return unreadableNames.length;
+  }
+
+  /** Inserts or replaces `records`, then stores `cursorMs` if it is newer. */
+  async put(records: readonly Item[], cursorMs: number | null = null): Promise<void> {
+    const changedRecords = records.filter((record) => !isSameJson(this.records.get(record.id), record));
+    await this.writeChunks(this.assignToChunks(changedRecords));
+
+    if (cursorMs !== null && (this.cursorMs === null || cursorMs > this.cursorMs)) {
+      await this.storage.write(this.section, CURSOR_NAME, cursorMs);
+      this.cursorMs = cursorMs;
+    }
+  }
+
+  async remove(ids: readonly string[]): Promise<void> {
+    const changedChunks = new Map<number, Item[]>();
+    for (const id of ids) {
+      const chunkIndex = this.chunkIndexById.get(id);
+      if (chunkIndex === undefined) continue;
+      const remainingRecords = this.getChunk(chunkIndex, changedChunks).filter((record) => record.id !== id);
+      changedChunks.set(chunkIndex, remainingRecords);
+    }
+    await this.writeChunks(changedChunks);
+  }
+
+  private getChunk(chunkIndex: number, changedChunks?: Map<number, Item[]>): Item[] {
+    return changedChunks?.get(chunkIndex) ?? this.chunks.get(chunkIndex) ?? [];
+  }
+
+  private setChunk(chunkIndex: number, chunk: Item[]): void {
+    for (const record of this.getChunk(chunkIndex)) this.chunkIndexById.delete(record.id);
+    for (const record of chunk) this.chunkIndexById.set(record.id, chunkIndex);
+    this.chunks.set(chunkIndex, chunk);
+    this.lastChunkIndex = Math.max(this.lastChunkIndex, chunkIndex);
+  }
+
+  /** Returns the new content of each chunk that `records` change. New records fill the last chunk, then new ones. */
+  private assignToChunks(records: readonly Item[]): Map<number, Item[]> {
+    const changedChunks = new Map<number, Item[]>();
+    let openChunkIndex = this.lastChunkIndex;
+    let openChunkLength = JSON.stringify(this.getChunk(openChunkIndex)).length;
+
+    for (const record of records) {
+      let chunkIndex = this.chunkIndexById.get(record.id);
+      if (chunkIndex === undefined) {
+        const recordLength = JSON.stringify(record).length + ','.length;
+        if (openChunkLength + recordLength > MAX_CHUNK_LENGTH) {
+          openChunkIndex += 1;
+          openChunkLength = '[]'.length;
+        }
+        openChunkLength += recordLength;
+        chunkIndex = openChunkIndex;
+      }
+      const chunk = [...this.getChunk(chunkIndex, changedChunks)];
+      const position = chunk.findIndex(({ id }) => id === record.id);
+      chunk[position === -1 ? chunk.length : position] = record;
+      changedChunks.set(chunkIndex, chunk);
+    }
+    return changedChunks;
+  }
+
+  /** `records` reflects exactly the chunks that were written, also after a failure. */
+  private async writeChunks(changedChunks: Map<number, Item[]>): Promise<void> {
+    if (changedChunks.size === 0) return;
+    const records = new Map(this.records);
+    try {
+      for (const [chunkIndex, chunk] of changedChunks) {
+        if (chunk.length > 0) await this.storage.write(this.section, String(chunkIndex), chunk);
+        else await this.storage.remove(this.section, [String(chunkIndex)]);
+
+        const remainingIds = new Set(chunk.map(({ id }) => id));
+        for (const { id } of this.getChunk(chunkIndex)) if (!remainingIds.has(id)) records.delete(id);
+        for (const record of chunk) records.set(record.id, record);
+        this.setChunk(chunkIndex, chunk);
+      }
+    } finally {
+      this.records = records;
+    }
+  }
+}
