@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { idSchema } from '@/domain/records/fields';
+
 /** The logical name of each kind of stored object is `{directory}/{recordId}/{name}`. */
 const KEY_LAYOUTS = {
   original: { directory: 'media', name: 'original' },
@@ -19,8 +21,6 @@ export interface ParsedObjectKey {
 
 export const OBJECT_KINDS = Object.keys(KEY_LAYOUTS) as ObjectKind[];
 
-const KEY_PATTERN = /^[a-z]+\/([\w-]{1,128})\/[a-z]+$/;
-
 export function buildObjectKey(kind: ObjectKind, recordId: string): string {
   const { directory, name } = KEY_LAYOUTS[kind];
   return `${directory}/${recordId}/${name}`;
@@ -28,8 +28,8 @@ export function buildObjectKey(kind: ObjectKind, recordId: string): string {
 
 /** Returns null unless `key` is a result of `buildObjectKey`. */
 export function parseObjectKey(key: string): ParsedObjectKey | null {
-  const recordId = KEY_PATTERN.exec(key)?.[1];
-  if (recordId === undefined) return null;
+  const { success, data: recordId } = idSchema.safeParse(key.split('/')[1]);
+  if (!success) return null;
   const kind = OBJECT_KINDS.find((candidate) => buildObjectKey(candidate, recordId) === key);
   return kind ? { kind, recordId } : null;
 }

@@ -41,7 +41,7 @@ async function handleSignedRequest(storage: LocalObjectStorage, request: Request
     response.sendStatus(404);
     return;
   }
-  if (grant.fileName) response.attachment(grant.fileName);
+  if (grant.fileName) response.set('content-disposition', `attachment; filename="${grant.fileName}"`);
   // `sendFile` answers Range requests.
   response.type(object.contentType).sendFile(object.file, { dotfiles: 'allow' });
 }

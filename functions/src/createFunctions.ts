@@ -7,6 +7,7 @@ import { createAuthFunctions } from './auth/authFunctions';
 import { createCrashReportFunctions } from './crashReports/crashReportFunctions';
 import { createDeletionFunctions } from './deletion/deletionFunctions';
 import type { FunctionDependencies } from './dependencies';
+import { createStudioFunctions } from './studio/studioFunctions';
 import { createSweepFunctions } from './sweeps/sweepFunctions';
 import { createUploadFunctions } from './uploads/uploadFunctions';
 
@@ -22,6 +23,7 @@ export function createFunctions(dependencies: FunctionDependencies, secretNames:
     ...createAccountFunctions(dependencies),
     ...createArchiveFunctions(dependencies),
     ...createCrashReportFunctions(dependencies),
+    ...createStudioFunctions(dependencies),
     ...createSweepFunctions(dependencies),
   };
 }

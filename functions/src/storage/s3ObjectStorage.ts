@@ -135,12 +135,17 @@ export class S3ObjectStorage implements ObjectStorage {
     const { s3, Bucket } = await this.connect();
     const response = await s3.listParts({ Bucket, Key: path, UploadId: uploadId }).catch(mapNotFoundToNull);
     if (!response) return null;
-    const { Parts = [] } = response;
-    return Parts.map(({ PartNumber = 0, Size = 0, ETag = '' }) => ({
-      partNumber: PartNumber,
-      bytes: Size,
-      etag: ETag,
-    }));
+
+    // SeaweedFS lists a part once for each time it was sent, and lists no parts for an upload that no longer exists.
+    const partsByNumber = new Map<number, UploadedPart>();
+    for (const { PartNumber = 0, Size = 0, ETag = '' } of response.Parts ?? []) {
+      partsByNumber.set(PartNumber, { partNumber: PartNumber, bytes: Size, etag: ETag });
+    }
+    if (partsByNumber.size > 0) return [...partsByNumber.values()];
+    for await (const openUpload of this.listMultipartUploads(path)) {
+      if (openUpload.uploadId === uploadId) return [];
+    }
+    return null;
   }
 
   async completeMultipartUpload({ path, uploadId }: MultipartUpload, parts: UploadedPart[]): Promise<void> {
