@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AddMediaSheet } from '@/components/import/AddMediaSheet';
+import { ActivityList } from '@/components/log/ActivityList';
+import { AddButton } from '@/components/log/AddButton';
+import { SkaterSwitcherButton } from '@/components/skaters/SkaterSwitcherButton';
+import { StorageMeter } from '@/components/storage/StorageMeter';
+import { Button } from '@/components/ui/Button';
+import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { BackupNotice } from '@/components/uploads/BackupNotice';
+import { spacing } from '@/constants/theme';
+import type { Media } from '@/domain/records/log';
+import { useLog } from '@/hooks/session/useLog';
+import { useSelectedSkater } from '@/hooks/skaters/useSelectedSkater';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { showToast } from '@/hooks/useToast';
+import { formatMediaCount } from '@/lib/activities/activityText';
+import { selectActivitiesOfSkater } from '@/lib/log/selectors';
+
+export function LogTab(): ReactElement {
+  const navigation = useRootNavigation();
+  const skaterId = useSelectedSkater().id;
+  const activities = useLog((log) => selectActivitiesOfSkater(log, skaterId));
+  const isDownloaded = useLog((log) => log.isDownloaded);
+  const [isAdding, setIsAdding] = useState(false);
+
+  // An import is filed under its day of filming, which may be far down the list.
+  function announceImport(importedMedia: Media[]): void {
+    const activityId = importedMedia[0]?.activityId;
+    if (activityId === undefined) return;
+    showToast({
+      message: `Imported ${formatMediaCount(importedMedia)}`,
+      action: { label: 'Open', onPress: () => navigation.navigate('ActivityDetails', { activityId }) },
+    });
+  }
+
+  const summary = (
+    <View style={styles.summary}>
+      <StorageMeter onPress={() => navigation.navigate('Storage')} />
+      <BackupNotice />
+    </View>
+  );
+  const emptyState = isDownloaded ? (
+    <EmptyState icon="videocam" title="No sessions yet. Record your first one.">
+      <Button
+        label="Start recording"
+        variant="secondary"
+        icon="videocam"
+        onPress={() => navigation.navigate('Record')}
+      />
+    </EmptyState>
+  ) : (
+    <LoadingState label="Getting your log…" />
+  );
+
+  return (
+    <View style={styles.tab}>
+      <Screen
+        header={<ScreenHeader title="Log" action={<SkaterSwitcherButton />} />}
+        layout={activities.length > 0 ? 'fill' : 'scroll'}
+      >
+        {activities.length > 0 ? (
+          <ActivityList activities={activities} header={summary} />
+        ) : (
+          <>
+            {summary}
+            {emptyState}
+          </>
+        )}
+      </Screen>
+      <AddButton onPress={() => setIsAdding(true)} />
+      <AddMediaSheet
+        isVisible={isAdding}
+        title="Add to the log"
+        onImported={announceImport}
+        onClose={() => setIsAdding(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+  summary: { gap: spacing.sm, marginBottom: spacing.xs },
+});
