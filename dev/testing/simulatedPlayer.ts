@@ -9,6 +9,7 @@ export class SimulatedPlayer {
   currentTime = 0;
   isPlaying = false;
   muted = false;
+  scrubbingModeOptions = {};
   timeUpdateEventInterval = 0;
   private rate = 1;
   private readonly events = new EventEmitter();

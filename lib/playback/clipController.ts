@@ -19,7 +19,15 @@ export const PLAYBACK_SPEEDS = [0.1, 0.25, 0.5, 1, 1.5, 2] as const;
 /** The part of expo-video's player that the controller drives. */
 export type ControlledPlayer = Pick<
   VideoPlayer,
-  'addListener' | 'currentTime' | 'muted' | 'pause' | 'play' | 'playbackRate' | 'status' | 'timeUpdateEventInterval'
+  | 'addListener'
+  | 'currentTime'
+  | 'muted'
+  | 'pause'
+  | 'play'
+  | 'playbackRate'
+  | 'scrubbingModeOptions'
+  | 'status'
+  | 'timeUpdateEventInterval'
 >;
 
 export interface ClipState {
@@ -126,6 +134,12 @@ export class ClipController {
     this.pause();
     const { timing } = this.settings;
     this.seekTo(getFrameTimeMs(getFrameIndex(this.getPositionMs(), timing) + frameCount, timing));
+  };
+
+  /** While scrubbing, the player finishes one seek before it takes the latest, so the picture keeps up with a drag. */
+  setScrubbing = (isScrubbing: boolean): void => {
+    if (isScrubbing) this.pause();
+    if (this.player) this.player.scrubbingModeOptions = { scrubbingModeEnabled: isScrubbing };
   };
 
   setSpeed = (speed: number): void => {

@@ -1,7 +1,7 @@
 import type { Media } from '@/domain/records/log';
 import { clamp } from '@/domain/tracking/geometry';
 
-/** Assumed when neither the file header nor the player reports a rate. */
+/** Assumed when the file header gives no rate. */
 const DEFAULT_FRAME_RATE = 30;
 
 /** Stored times are whole milliseconds, so a frame's time can be up to this much too early. */

@@ -1,4 +1,4 @@
-import { computeCropTransform, isRowLayoutLarger } from './viewport';
+import { computeCropTransform, isRowLayoutLarger, NO_TRANSFORM, transformAround } from './viewport';
 
 test('moves the top left quarter of the video over the whole viewport', () => {
   const size = { width: 320, height: 180 };
@@ -15,4 +15,16 @@ test.each([
   [16 / 9, false],
 ])('on an upright phone, prefers a row for the aspect ratio %s: %s', (aspectRatio, expected) => {
   expect(isRowLayoutLarger(aspectRatio, { width: 390, height: 480 })).toBe(expected);
+});
+
+test('keeps the point under the fingers still while zooming', () => {
+  const transform = transformAround(NO_TRANSFORM, { x: 300, y: 100 }, 2, { width: 400, height: 400 });
+
+  expect(transform).toEqual({ translateX: -100, translateY: 100, scale: 2 });
+});
+
+test('stops a zoomed picture at the edge of the view', () => {
+  const dragged = { translateX: 900, translateY: 0, scale: 2 };
+
+  expect(transformAround(dragged, { x: 0, y: 0 }, 1, { width: 400, height: 400 }).translateX).toBe(200);
 });

@@ -1,4 +1,4 @@
-import type { NormalizedBox, Size } from '@/domain/tracking/geometry';
+import { clamp, type NormalizedBox, type Point, type Size } from '@/domain/tracking/geometry';
 
 /** The narrowest view of a followed skater that still holds outstretched arms. */
 export const MIN_FOLLOW_ASPECT_RATIO = 9 / 16;
@@ -13,10 +13,32 @@ export function fitSize(aspectRatio: number, bounds: Size): Size {
   return { width, height: width / aspectRatio };
 }
 
-export interface LayerTransform {
-  translateX: number;
-  translateY: number;
-  scale: number;
+/** A scale about the layer's center, followed by a translation. */
+export type LayerTransform = Record<'translateX' | 'translateY' | 'scale', number>;
+
+export const NO_TRANSFORM: LayerTransform = { translateX: 0, translateY: 0, scale: 1 };
+
+const MAX_ZOOM_SCALE = 8;
+
+/** Multiplies the scale by `scaleChange` while `focus` stays still, and keeps the layer covering a view of `size`. */
+export function transformAround(
+  current: LayerTransform,
+  focus: Point,
+  scaleChange: number,
+  size: Size,
+): LayerTransform {
+  'worklet';
+  const scale = clamp(current.scale * scaleChange, 1, MAX_ZOOM_SCALE);
+  const translateAxis = (translation: number, focusPosition: number, length: number): number => {
+    const focusOffset = focusPosition - length / 2;
+    const limit = (length * (scale - 1)) / 2;
+    return clamp(focusOffset - ((focusOffset - translation) * scale) / current.scale, -limit, limit);
+  };
+  return {
+    translateX: translateAxis(current.translateX, focus.x, size.width),
+    translateY: translateAxis(current.translateY, focus.y, size.height),
+    scale,
+  };
 }
 
 /** Returns the transform under which `crop` of a layer of `layerSize`, centered in `viewport`, fills `viewport`. */

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, spacing } from '@/constants/theme';
+import type { SkatingElement } from '@/domain/elements/element';
+
+import { ElementBadge } from './ElementBadge';
+
+interface ElementRowProps {
+  element: SkatingElement;
+  isSelected?: boolean;
+  onPress: () => void;
+  /** A second control, beside the row. */
+  action?: ReactNode;
+}
+
+export function ElementRow({ element, isSelected = false, onPress, action }: ElementRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Touchable accessibilityLabel={element.name} aria-selected={isSelected} onPress={onPress} style={styles.target}>
+        <ElementBadge element={element} />
+        <AppText variant="bodyStrong" color={isSelected ? colors.accent : colors.text} style={styles.name}>
+          {element.name}
+        </AppText>
+        {isSelected && <Icon name="checkmark" color={colors.accent} />}
+      </Touchable>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  target: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  name: { flex: 1 },
+});

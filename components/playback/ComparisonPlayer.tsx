@@ -1,0 +1,150 @@
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { colors, radii, spacing } from '@/constants/theme';
+import type { Media } from '@/domain/records/log';
+import type { TimeRange } from '@/domain/segments';
+import { useClipPlayer, type Clip } from '@/hooks/playback/useClipPlayer';
+import { useLayoutSize } from '@/hooks/playback/useLayoutSize';
+import { computeSharedRange, type ComparedClip } from '@/lib/playback/comparison';
+import { followLeader } from '@/lib/playback/followLeader';
+import { getClipTiming } from '@/lib/playback/frames';
+import { getAspectRatio, isRowLayoutLarger } from '@/lib/playback/viewport';
+
+import { ClipView } from './ClipView';
+import { OverlayButton } from './OverlayButton';
+import { OverlayText } from './OverlayText';
+import { Scrubber } from './Scrubber';
+import { TransportControls } from './TransportControls';
+
+export interface ComparisonSide {
+  media: Media;
+  /** The part to show, in the video's own time. */
+  range: TimeRange;
+  label: string;
+}
+
+interface ComparisonPlayerProps {
+  first: ComparisonSide;
+  second: ComparisonSide;
+  /** The second video's time minus the first video's time at the same instant. It may change at any time. */
+  offsetMs: number;
+  /** The side whose sound plays. */
+  audioSide?: 'first' | 'second' | 'none';
+  /** The time of the first video to open on. It defaults to the start. */
+  initialPositionMs?: number;
+  /** `beside` puts the controls in a column at the right, for a landscape screen. */
+  controlsPlacement?: 'below' | 'beside';
+  /** Gives the height, of which the controls take about 115 and the videos the rest. */
+  style: StyleProp<ViewStyle>;
+  /** More controls, under the transport. */
+  children?: ReactNode;
+}
+
+/** Two videos on one clock, with shared play, speed, scrubbing and frame steps. Both loop over their ranges. */
+export function ComparisonPlayer(props: ComparisonPlayerProps): ReactElement {
+  const { first, second } = props;
+  return <PlayerPair key={[first.media.id, first.range.startMs, second.media.id].join()} {...props} />;
+}
+
+function toComparedClip({ media, range }: ComparisonSide): ComparedClip {
+  return { timing: getClipTiming(media), range };
+}
+
+function PlayerPair({
+  first,
+  second,
+  offsetMs,
+  audioSide = 'first',
+  initialPositionMs,
+  controlsPlacement = 'below',
+  style,
+  children,
+}: ComparisonPlayerProps): ReactElement {
+  // The video with the higher frame rate is the clock, so that a step skips no frame of either.
+  const isFirstLeading = getClipTiming(first.media).frameRate >= getClipTiming(second.media).frameRate;
+  const [leaderSide, followerSide] = isFirstLeading ? [first, second] : [second, first];
+  const followerOffsetMs = isFirstLeading ? offsetMs : -offsetMs;
+  const audibleSide = { first, second, none: null }[audioSide];
+  const range = computeSharedRange(toComparedClip(leaderSide), toComparedClip(followerSide), followerOffsetMs);
+
+  const leader = useClipPlayer(leaderSide.media, { range, isLooping: true, isMuted: audibleSide !== leaderSide });
+  const follower = useClipPlayer(followerSide.media, { isMuted: audibleSide !== followerSide });
+  const [firstClip, secondClip] = isFirstLeading ? [leader, follower] : [follower, leader];
+
+  const seekToInitialPosition = useEffectEvent(() => {
+    if (initialPositionMs !== undefined) leader.controller.seekTo(initialPositionMs + (isFirstLeading ? 0 : offsetMs));
+  });
+  useEffect(() => seekToInitialPosition(), []);
+  useEffect(
+    () => followLeader(leader.controller, follower.controller, followerOffsetMs),
+    [leader.controller, follower.controller, followerOffsetMs],
+  );
+
+  const canFollow = first.media.trackingPathRevision !== null || second.media.trackingPathRevision !== null;
+  const [isFollowingSkater, setIsFollowingSkater] = useState(canFollow);
+  const [stageSize, onStageLayout] = useLayoutSize();
+  const getShownAspectRatio = (media: Media): number =>
+    isFollowingSkater && media.trackingPathRevision !== null ? 0 : getAspectRatio(media);
+  const widestAspectRatio = Math.max(getShownAspectRatio(first.media), getShownAspectRatio(second.media));
+  const isRow = widestAspectRatio === 0 || isRowLayoutLarger(widestAspectRatio, stageSize);
+
+  const renderSide = (clip: Clip, label: string): ReactElement => (
+    <ClipView clip={clip} isFollowingSkater={isFollowingSkater} style={styles.side}>
+      <View pointerEvents="none" style={styles.label}>
+        <OverlayText>{label}</OverlayText>
+      </View>
+    </ClipView>
+  );
+
+  return (
+    <View style={[controlsPlacement === 'beside' && styles.besideLayout, style]}>
+      <View onLayout={onStageLayout} style={[styles.stage, isRow && styles.row]}>
+        {renderSide(firstClip, first.label)}
+        {renderSide(secondClip, second.label)}
+      </View>
+      <View style={[styles.controls, controlsPlacement === 'beside' && styles.besideControls]}>
+        {range ? (
+          <View>
+            <Scrubber controller={leader.controller} range={range} />
+            <TransportControls
+              controller={leader.controller}
+              trailing={
+                <OverlayButton
+                  icon="locate"
+                  accessibilityLabel="Follow skater"
+                  isSelected={isFollowingSkater}
+                  isDisabled={!canFollow}
+                  onPress={() => setIsFollowingSkater(!isFollowingSkater)}
+                />
+              }
+            />
+          </View>
+        ) : (
+          <Notice tone="warning" message="With this timing the two videos don’t overlap." />
+        )}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  besideLayout: { flexDirection: 'row', gap: spacing.md },
+  stage: { flex: 1, gap: spacing.xs },
+  row: { flexDirection: 'row' },
+  side: { flex: 1, borderRadius: radii.row, backgroundColor: colors.surface },
+  label: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    maxWidth: '90%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.overlayPanel,
+  },
+  controls: { gap: spacing.sm, paddingTop: spacing.xs },
+  besideControls: { width: 292, justifyContent: 'center' },
+});

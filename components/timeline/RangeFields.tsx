@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { spacing } from '@/constants/theme';
+import type { RangeEdge, RangeFieldError, RangeText } from '@/lib/playback/rangeEditing';
+import { formatTime } from '@/lib/playback/timeText';
+
+const EDGES: { edge: RangeEdge; label: string }[] = [
+  { edge: 'startMs', label: 'Start' },
+  { edge: 'endMs', label: 'End' },
+];
+
+interface RangeFieldsProps {
+  text: RangeText;
+  error?: RangeFieldError | null;
+  onChange: (text: RangeText) => void;
+  /** Adds a "Set to playhead" button under each field. */
+  getPositionMs?: () => number;
+}
+
+/** The typed start and end of a range. `parseRangeText` validates them. */
+export function RangeFields({ text, error, onChange, getPositionMs }: RangeFieldsProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {EDGES.map(({ edge, label }) => (
+        <View key={edge} style={styles.column}>
+          <TextField
+            label={label}
+            value={text[edge]}
+            errorMessage={error?.edge === edge ? error.message : null}
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+            selectTextOnFocus
+            onChangeText={(value) => onChange({ ...text, [edge]: value })}
+          />
+          {getPositionMs && (
+            <Button
+              label="At playhead"
+              accessibilityLabel={`Set ${label.toLowerCase()} to playhead`}
+              variant="secondary"
+              shape="pill"
+              onPress={() => onChange({ ...text, [edge]: formatTime(getPositionMs(), 3) })}
+            />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,65 @@
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { AppState, Platform } from 'react-native';
+
+import type { Media } from '@/domain/records/log';
+import type { TimeRange } from '@/domain/segments';
+import { useMediaSource, type MediaSource } from '@/hooks/session/useMediaSource';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { ClipController, type ClipSettings } from '@/lib/playback/clipController';
+import { getClipTiming, type ClipTiming, type SeekRounding } from '@/lib/playback/frames';
+
+const SEEK_ROUNDING = Platform.select<SeekRounding>({ android: 'nextFrame', default: 'containingFrame' });
+
+/** A video with its player. The object changes only with its fields, never with the position. */
+export interface Clip {
+  media: Media;
+  timing: ClipTiming;
+  /** Commands, and the playback state in `controller.store`. */
+  controller: ClipController;
+  player: VideoPlayer;
+  source: MediaSource;
+}
+
+interface ClipOptions extends Partial<Pick<ClipSettings, 'isLooping' | 'isMuted' | 'onEnd'>> {
+  /** The span that plays, and whose start is the first position. It defaults to the whole video. */
+  range?: TimeRange | null;
+  shouldAutoPlay?: boolean;
+}
+
+/**
+ * Plays `media` from the phone or the cloud, and pauses when its screen or the app is left.
+ * The position belongs to one video: give the calling component `key={media.id}`.
+ */
+export function useClipPlayer(media: Media, options: ClipOptions = {}): Clip {
+  const { range, isLooping = false, isMuted = false, shouldAutoPlay = false, onEnd } = options;
+  const navigation = useRootNavigation();
+  const { durationMs, frameRate } = media;
+  const timing = useMemo(() => getClipTiming({ durationMs, frameRate }), [durationMs, frameRate]);
+  const settings = { timing, range: range ?? { startMs: 0, endMs: timing.durationMs }, isLooping, isMuted, onEnd };
+
+  const [controller] = useState(() => {
+    const newController = new ClipController(settings, SEEK_ROUNDING);
+    if (shouldAutoPlay) newController.play();
+    return newController;
+  });
+  const source = useMediaSource(media.id);
+  const player = useVideoPlayer(source.state === 'ready' ? source.uri : null);
+
+  useLayoutEffect(() => controller.configure(settings));
+  // A layout effect detaches before useVideoPlayer's effect releases the player, which throws on any later use.
+  useLayoutEffect(() => controller.attach(player), [controller, player]);
+
+  useEffect(() => {
+    const removeBlurListener = navigation.addListener('blur', controller.pause);
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') controller.pause();
+    });
+    return () => {
+      removeBlurListener();
+      appStateSubscription.remove();
+    };
+  }, [controller, navigation]);
+
+  return useMemo(() => ({ media, timing, controller, player, source }), [media, timing, controller, player, source]);
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+
+import type { TimeRange } from '@/domain/segments';
+import { clamp } from '@/domain/tracking/geometry';
+import type { ClipController } from '@/lib/playback/clipController';
+import { getTimeAtFraction } from '@/lib/playback/timelineWindow';
+
+/** A drag must be horizontal by this distance to begin, so that a vertical one scrolls the screen. */
+export const DRAG_THRESHOLD = 4;
+
+/** Returns the tap and drag that seek along a track of `trackWidth`, which shows `range`. */
+export function useScrubGesture(
+  controller: ClipController,
+  range: TimeRange,
+  trackWidth: number,
+): { gesture: ComposedGesture; isScrubbing: boolean } {
+  const [isScrubbing, setIsScrubbing] = useState(false);
+
+  function seekToX(x: number): void {
+    // The end of `range` is exclusive.
+    controller.seekTo(Math.min(getTimeAtFraction(clamp(x / trackWidth, 0, 1), range), range.endMs - 1));
+  }
+
+  function changeScrubbing(isActive: boolean): void {
+    controller.setScrubbing(isActive);
+    setIsScrubbing(isActive);
+  }
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onStart(() => changeScrubbing(true))
+    .onUpdate((event) => seekToX(event.x))
+    .onEnd(() => changeScrubbing(false));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(2 * DRAG_THRESHOLD)
+    .onStart((event) => seekToX(event.x));
+
+  return { gesture: Gesture.Race(drag, tap), isScrubbing };
+}
