@@ -21,8 +21,10 @@ export interface NewMedia extends MediaMetadata {
   /** A camera or picker file. It is moved, and stays at this URI when the move fails. */
   sourceUri: string;
   skaterId: string;
-  /** Without it, or when that Activity has been deleted, a new Activity is created on the date of `capturedAt`. */
+  /** Without it, or when that Activity has been deleted, a new Activity is created. */
   activityId?: string | null;
+  /** The date of a new Activity. Defaults to the date of `capturedAt` in the device's time zone. */
+  activityDate?: string;
   encodedTrackingPath?: string | null;
 }
 
@@ -69,7 +71,7 @@ export async function planMedia(
 }
 
 async function planLocalFile(context: SessionContext, newMedia: NewMedia): Promise<LocalFile> {
-  const { sourceUri, skaterId, activityId, encodedTrackingPath = null, ...metadata } = newMedia;
+  const { sourceUri, skaterId, activityId, activityDate, encodedTrackingPath = null, ...metadata } = newMedia;
   const bytes = await context.services.fileStore.getSizeBytesAtUri(sourceUri);
   if (bytes === null) throw new AppError('fileMissing', 'No file exists at sourceUri');
   if (bytes === 0) throw new AppError('unreadableMedia', 'The file at sourceUri is empty');
@@ -77,7 +79,7 @@ async function planLocalFile(context: SessionContext, newMedia: NewMedia): Promi
   const existingActivity = context.replica.log.getState().activities.get(activityId ?? '');
   const { activity, edits: activityEdits } = existingActivity
     ? { activity: existingActivity, edits: [] }
-    : planActivity(context, { skaterId, date: getCaptureDate(metadata), title: '' });
+    : planActivity(context, { skaterId, date: activityDate ?? getCaptureDate(metadata), title: '' });
   const { media, edits } = await planMedia(
     context,
     { ...metadata, activityId: activity.id, bytes },
