@@ -43,6 +43,9 @@ module.exports = {
     createPhoneProject('ios'),
     createPhoneProject('android'),
     createNodeProject('emulator', ['<rootDir>/**/*.emulator.test.ts']),
-    createNodeProject('e2e', ['<rootDir>/e2e/**/*.test.ts']),
+    {
+      ...createNodeProject('e2e', ['<rootDir>/e2e/**/*.test.ts']),
+      setupFilesAfterEnv: ['<rootDir>/e2e/support/setUpE2eTests.ts'],
+    },
   ],
 };

@@ -1,0 +1,17 @@
+/* global __dirname */
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const repositoryDirectory = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// The dev entry points import the app from the parent directory, whose generated files change while Metro runs.
+config.watchFolders = [repositoryDirectory];
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/](\.dev-data|\.git|screenshots-output|functions[\\/]dist)[\\/]/,
+  /(?<!node_modules)[\\/]\.cache[\\/]/,
+].flat();
+
+module.exports = config;
