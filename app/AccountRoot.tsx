@@ -14,6 +14,7 @@ import { useOpenedSession } from '@/hooks/session/useOpenedSession';
 import { SessionContext } from '@/hooks/session/useSession';
 import { useServices } from '@/hooks/useServices';
 import { showErrorToast, showToast } from '@/hooks/useToast';
+import { ACCOUNT_DELETED_MESSAGE } from '@/lib/account/deleteAccount';
 
 interface NavigationProps {
   initialNavigationState?: InitialState;
@@ -40,7 +41,7 @@ function SessionContent(props: NavigationProps): ReactElement {
 export function AccountRoot({ accountId, ...navigationProps }: NavigationProps & { accountId: string }): ReactNode {
   const { auth } = useServices();
   const openedSession = useOpenedSession(accountId, () => {
-    auth.signOut().then(() => showToast({ message: 'Your account has been deleted.' }), showErrorToast);
+    auth.signOut().then(() => showToast({ message: ACCOUNT_DELETED_MESSAGE }), showErrorToast);
   });
 
   switch (openedSession.state) {

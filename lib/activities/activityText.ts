@@ -1,3 +1,5 @@
+import { format } from 'date-fns';
+
 import { formatCount } from '@/domain/formatting';
 import type { Activity, Media } from '@/domain/records/log';
 
@@ -14,4 +16,9 @@ export function formatMediaCount(mediaList: readonly Pick<Media, 'kind'>[]): str
   if (photoCount === 0) return formatCount(clipCount, 'clip');
   if (clipCount === 0) return formatCount(photoCount, 'photo');
   return `${formatCount(clipCount, 'clip')}, ${formatCount(photoCount, 'photo')}`;
+}
+
+/** Names a clip for the user: by its file name if it was imported, otherwise by when it was filmed. */
+export function describeMedia({ fileName, capturedAt }: Pick<Media, 'fileName' | 'capturedAt'>): string {
+  return fileName ?? `Filmed ${format(capturedAt, 'MMM d, h:mm a')}`;
 }

@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+
+import licenseData from '@/assets/licenses.json';
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen, useBottomInset } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Sheet } from '@/components/ui/Sheet';
+import { colors } from '@/constants/theme';
+import type { RootScreenProps } from '@/lib/navigation/routes';
+
+export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): ReactElement {
+  const paddingBottom = useBottomInset();
+  const [sheet, setSheet] = useState({ isVisible: false, title: '', text: '' });
+  return (
+    <Screen
+      layout="fill"
+      header={
+        <ScreenHeader title="Open-source notices" subtitle="Rinkreel is built with these" onBack={navigation.goBack} />
+      }
+    >
+      <FlashList
+        data={licenseData.packages}
+        keyExtractor={({ name }) => name}
+        contentContainerStyle={{ paddingBottom }}
+        renderItem={({ item: { name, license, textIndex } }) => (
+          <ListRow
+            title={name}
+            subtitle={license}
+            onPress={() => setSheet({ isVisible: true, title: name, text: licenseData.texts[textIndex] ?? license })}
+          />
+        )}
+      />
+      <Sheet isVisible={sheet.isVisible} title={sheet.title} onClose={() => setSheet({ ...sheet, isVisible: false })}>
+        <AppText variant="secondary" color={colors.textSecondary}>
+          {sheet.text}
+        </AppText>
+      </Sheet>
+    </Screen>
+  );
+}
