@@ -36,9 +36,10 @@ async function* streamProcessOutput(
     cwd: workingDirectory,
     stdio: ['ignore', 'pipe', 'pipe'],
     signal,
-    timeout: timeoutMs,
     killSignal: 'SIGKILL',
   });
+  // The `timeout` option of spawn leaves its timer running when the process fails to start.
+  const timeoutTimer = setTimeout(() => child.kill('SIGKILL'), timeoutMs);
 
   // Node's spawn error lists the arguments, which can hold a signed URL, so only its message is kept.
   let spawnErrorMessage: string | undefined;
@@ -60,6 +61,7 @@ async function* streamProcessOutput(
     const redactedStderr = stderrText.replace(URL_PATTERN, '<url>').trim();
     throw new FfmpegError(`${program} exited with ${exitCode ?? child.signalCode}: ${redactedStderr}`);
   } finally {
+    clearTimeout(timeoutTimer);
     child.kill('SIGKILL');
     await exitCodePromise;
   }

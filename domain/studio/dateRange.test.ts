@@ -1,0 +1,10 @@
+import { formatDateRange } from './dateRange';
+
+test.each([
+  ['2027-01-09', '2027-01-09', 'Jan 9, 2027'],
+  ['2027-01-02', '2027-01-09', 'Jan 2 – 9, 2027'],
+  ['2027-01-02', '2027-03-09', 'Jan 2 – Mar 9, 2027'],
+  ['2026-01-02', '2027-01-09', 'Jan 2, 2026 – Jan 9, 2027'],
+])('formats %s to %s as "%s"', (dateFrom, dateTo, expected) => {
+  expect(formatDateRange({ dateFrom, dateTo })).toBe(expected);
+});
