@@ -42,8 +42,3 @@ export function listReferencedParents(edit: Edit): Tombstone[] {
     return isReferenced ? [{ collection: parentCollection, id: parentId }] : [];
   });
 }
-
-/** Compares JSON values whose object keys are in the same order, as the results of one schema are. */
-export function isSameJson(first: unknown, second: unknown): boolean {
-  return first === second || JSON.stringify(first) === JSON.stringify(second);
-}

@@ -4,7 +4,8 @@ import { AppError } from '@/domain/errors';
 import { RECORD_SCHEMAS, type RecordOf } from '@/domain/records/collections';
 import type { SessionContext } from '@/lib/session/sessionContext';
 
-import { buildCreateEdit, isSameJson, type Edit } from './edits';
+import { buildCreateEdit, type Edit } from './edits';
+import { isSameJson } from './equality';
 import type { LogCollectionName, LogRecord } from './logState';
 
 /** The fields of a new record. Its `id` and `createdAt` are generated. */

@@ -2,6 +2,7 @@ import type { Activity, Media, Segment, SkaterProfile } from '@/domain/records/l
 import type { Program, ProgramItem, Rehearsal } from '@/domain/records/programs';
 import type { MusicFile, StudioExport } from '@/domain/records/studio';
 
+import { hasSameItems } from './equality';
 import type { LogCollections } from './logState';
 
 type Comparator<Item> = (first: Item, second: Item) => number;
@@ -20,10 +21,6 @@ function compareOldestFirst<Item extends { id: string; createdAt: string }>(firs
 
 function compareNewestFirst<Item extends { id: string; createdAt: string }>(first: Item, second: Item): number {
   return compareOldestFirst(second, first);
-}
-
-function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
-  return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
 /** Memoizes an index of one collection. A group is sorted on first use, and keeps its identity until it changes. */

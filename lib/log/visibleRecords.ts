@@ -1,8 +1,7 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { PARENT_RELATIONS } from '@/domain/records/collections';
 
-import { applyEdit, isSameJson, type Edit } from './edits';
+import { applyEdit, type Edit } from './edits';
+import { hasSameItems, isSameJson } from './equality';
 import { LOG_COLLECTION_NAMES, type LogCollectionName, type LogCollections, type LogRecord } from './logState';
 
 type RecordMap = ReadonlyMap<string, LogRecord>;
@@ -66,7 +65,7 @@ export function createVisibleRecordSelector(): (sources: LogSources) => LogColle
       );
       const parentMaps = parentFilters.map((filter) => filter.visibleParents);
       const inputs = [snapshotRecords, tombstones, ...parentMaps, ...collectionEdits];
-      if (shallow(inputs, previousInputs[name])) continue;
+      if (hasSameItems(inputs, previousInputs[name] ?? [])) continue;
       previousInputs[name] = inputs;
 
       const records = applyEdits(snapshotRecords, collectionEdits);

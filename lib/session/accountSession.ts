@@ -52,6 +52,8 @@ export interface AccountSession extends LogEditor {
   retryEdit(entry: OutboxEntry): Promise<void>;
   discardEdit(entry: OutboxEntry): Promise<void>;
   retryUpload(mediaId: string): void;
+  /** Cancels the delay before the next attempt to sync. */
+  reconnect(): void;
   /** Removes the uploaded originals that are not kept. Returns the bytes freed. */
   freePhoneSpace(): Promise<number>;
   /** Stops all work and keeps the data, unsent work included, for the account's next session. */
@@ -122,6 +124,7 @@ export async function openAccountSession(accountId: string, services: SessionSer
     retryEdit: (entry) => replica.outbox.setRefusalCode(entry, null),
     discardEdit: (entry) => discardRefusedEdit(replica.outbox, entry),
     retryUpload: (mediaId) => uploadQueue.retry(mediaId),
+    reconnect: () => syncEngine.reconnect(),
     freePhoneSpace: () => freePhoneSpace(index),
     close,
     async erase() {

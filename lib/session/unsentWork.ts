@@ -20,16 +20,19 @@ export function listUnsentMedia({ log, localFiles }: AccountSession): Media[] {
   });
 }
 
+export function listFailedUploads(session: AccountSession): Media[] {
+  const { transfers } = session.uploads.getState();
+  return listUnsentMedia(session).filter(({ id }) => transfers[id]?.state === 'failed');
+}
+
 export function summarizeUnsentWork(session: AccountSession): UnsentWork {
   const unsentMedia = listUnsentMedia(session);
   const { entries } = session.outbox.getState();
-  const { transfers } = session.uploads.getState();
-  const failedUploadCount = unsentMedia.filter(({ id }) => transfers[id]?.state === 'failed').length;
   const unreadableKindCount = Object.values(session.unreadableCounts.getState()).filter((count) => count > 0).length;
   return {
     clipCount: unsentMedia.length,
     clipBytes: unsentMedia.reduce((totalBytes, { bytes }) => totalBytes + bytes, 0),
     editCount: entries.length,
-    issueCount: listRefusedEntries(entries).length + failedUploadCount + unreadableKindCount,
+    issueCount: listRefusedEntries(entries).length + listFailedUploads(session).length + unreadableKindCount,
   };
 }

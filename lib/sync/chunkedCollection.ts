@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isSameJson } from '@/lib/log/edits';
+import { isSameJson } from '@/lib/log/equality';
 
 import type { AccountStorage } from './accountStorage';
 
@@ -59,7 +59,7 @@ export class ChunkedCollection<Item extends Identified> {
   /** Inserts or replaces `records`, then stores `cursorMs` if it is newer. */
   async put(records: readonly Item[], cursorMs: number | null = null): Promise<void> {
     const changedRecords = records.filter((record) => !isSameJson(this.records.get(record.id), record));
-    await this.writeChunks(this.assignToChunks(changedRecords));
+    if (changedRecords.length > 0) await this.writeChunks(this.assignToChunks(changedRecords));
 
     if (cursorMs !== null && (this.cursorMs === null || cursorMs > this.cursorMs)) {
       await this.storage.write(this.section, CURSOR_NAME, cursorMs);

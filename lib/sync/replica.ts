@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { accountSchema, type Account } from '@/domain/records/account';
 import { RECORD_SCHEMAS, tombstoneSchema, type RecordOf, type Tombstone } from '@/domain/records/collections';
 import { createSerialQueue } from '@/lib/async/serialQueue';
+import { hasSameItems } from '@/lib/log/equality';
 import {
   LOG_COLLECTION_NAMES,
   mapLogCollections,
@@ -160,6 +160,6 @@ export class Replica {
 
   private publishLogState(): void {
     const state = this.computeLogState();
-    if (!shallow(state, this.log.getState())) this.log.setState(state, true);
+    if (!hasSameItems(Object.values(state), Object.values(this.log.getState()))) this.log.setState(state, true);
   }
 }
