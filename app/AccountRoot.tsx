@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { clearImportFailures } from '@/hooks/import/useMediaImport';
+import { useRecordingRecovery } from '@/hooks/recording/useRecordingRecovery';
 import { useLog } from '@/hooks/session/useLog';
 import { useOpenedSession } from '@/hooks/session/useOpenedSession';
 import { SessionContext } from '@/hooks/session/useSession';
@@ -21,6 +22,7 @@ interface NavigationProps {
 }
 
 function SkaterLog({ initialNavigationState }: NavigationProps): ReactElement {
+  useRecordingRecovery();
   useEffect(() => clearImportFailures, []);
   return (
     <>

@@ -19,6 +19,7 @@ import { RecordScreen } from '@/app/screens/RecordScreen';
 import { RehearsalScreen } from '@/app/screens/RehearsalScreen';
 import { SequencePictureScreen } from '@/app/screens/SequencePictureScreen';
 import { StorageScreen } from '@/app/screens/StorageScreen';
+import { StudioClipsScreen } from '@/app/screens/StudioClipsScreen';
 import { StudioEditorScreen } from '@/app/screens/StudioEditorScreen';
 import { StudioExportScreen } from '@/app/screens/StudioExportScreen';
 import { SyncIssuesScreen } from '@/app/screens/SyncIssuesScreen';
@@ -48,6 +49,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="ProgramDetails" component={ProgramDetailsScreen} />
         <Stack.Screen name="PlannedContent" component={PlannedContentScreen} />
         <Stack.Screen name="Rehearsal" component={RehearsalScreen} />
+        <Stack.Screen name="StudioClips" component={StudioClipsScreen} />
         <Stack.Screen name="StudioEditor" component={StudioEditorScreen} />
         <Stack.Screen name="StudioExport" component={StudioExportScreen} />
         <Stack.Screen name="Storage" component={StorageScreen} />

@@ -28,6 +28,7 @@ export type RootParamList = {
   PlannedContent: { programId: string };
   Rehearsal: { rehearsalId: string };
 
+  StudioClips: undefined;
   StudioEditor: undefined;
   StudioExport: { exportId: string };
 
