@@ -5,6 +5,10 @@ import { baseRecordSchema, elementIdSchema, idSchema, nameSchema, timeMsSchema }
 /** A rehearsal whose `matchConfidence` is below this value is unmatched. */
 export const MIN_MATCH_CONFIDENCE = 0.5;
 
+/** Matching listens to this much of each video. The reference's limit keeps its fingerprint below 500 KB. */
+export const MAX_REFERENCE_AUDIO_MS = 8 * 60_000;
+export const MAX_REHEARSAL_AUDIO_MS = 30 * 60_000;
+
 export const programTypeSchema = z.enum(['short', 'free']);
 export type ProgramType = z.infer<typeof programTypeSchema>;
 
