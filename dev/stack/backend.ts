@@ -31,6 +31,9 @@ async function createFunctionsDirectory(addresses: StackAddresses, objectDirecto
   const directory = path.join(DEV_PROJECT_DIRECTORY, 'functions', 'dist', String(addresses.ports.app));
   const variables = {
     ...NO_METADATA_ENVIRONMENT,
+    // The emulator sets K_SERVICE, from which Google's SDK concludes that a metadata server exists, whatever
+    // METADATA_SERVER_DETECTION says. Its requests go to the stack's inbox instead, which answers 404.
+    GCE_METADATA_HOST: `${addresses.host}:${addresses.ports.inbox}`,
     OBJECT_STORAGE_DIRECTORY: objectDirectory,
     OBJECT_STORAGE_URL: getServiceUrl(addresses, 'objectStorage'),
     SMTP_URL: `smtp://${LOOPBACK_HOST}:${addresses.ports.smtp}`,
