@@ -43,7 +43,7 @@ export function SegmentTimeline({
   ...laneProps
 }: SegmentTimelineProps): ReactElement {
   const [{ width }, onLayout] = useLayoutSize();
-  const zoom = useTimelineZoom(clip);
+  const zoom = useTimelineZoom(clip, editedRange ? { id: laneProps.selectedRangeId ?? '', range: editedRange } : null);
   const { window } = zoom;
   const { gesture } = useScrubGesture(clip.controller, window, width);
 

@@ -2,12 +2,12 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { TimeRange } from '@/domain/segments';
 import { getFrameTimeMs } from '@/lib/playback/frames';
-import { createWindow, getMaxZoomLevel } from '@/lib/playback/timelineWindow';
+import { createWindow, getMaxZoomLevel, getZoomLevelForRange } from '@/lib/playback/timelineWindow';
 
 import type { Clip } from './useClipPlayer';
 
 export interface TimelineZoom {
-  /** The part of the clip that is shown. It always holds the playhead. */
+  /** The part of the clip that is shown. It follows the playhead. */
   window: TimeRange;
   level: number;
   maxLevel: number;
@@ -18,8 +18,20 @@ export interface TimelineZoom {
 
 const PAGE_FRACTION = 0.8;
 
-export function useTimelineZoom({ controller, timing }: Clip): TimelineZoom {
+/** Zooms to `focus.range` whenever `focus.id` changes, so that its handles are far enough apart to drag. */
+export function useTimelineZoom(
+  { controller, timing }: Clip,
+  focus: { id: string; range: TimeRange } | null,
+): TimelineZoom {
   const [{ level, centerMs }, setView] = useState({ level: 0, centerMs: 0 });
+  const [focusedId, setFocusedId] = useState<string | undefined>();
+  if (focus?.id !== focusedId) {
+    setFocusedId(focus?.id);
+    if (focus) {
+      const { startMs, endMs } = focus.range;
+      setView({ level: getZoomLevelForRange(focus.range, timing.durationMs), centerMs: (startMs + endMs) / 2 });
+    }
+  }
   const window = useMemo(() => createWindow(centerMs, level, timing.durationMs), [centerMs, level, timing.durationMs]);
 
   useEffect(

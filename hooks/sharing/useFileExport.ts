@@ -13,6 +13,14 @@ export interface FileExport {
   runningAction: ExportAction | null;
 }
 
+export function showPhotosPermissionToast(): void {
+  showToast({
+    message: 'Rinkreel isn’t allowed to add to Photos. Allow it in Settings, or use Share.',
+    isError: true,
+    action: { label: 'Settings', onPress: () => void Linking.openSettings() },
+  });
+}
+
 /** Saves or shares the local file that `getFileUri` provides, and reports the result or the failure in a toast. */
 export function useFileExport(getFileUri: () => Promise<string>, contentType: string): FileExport {
   const { photoLibrary, shareSheet } = useServices();
@@ -20,11 +28,7 @@ export function useFileExport(getFileUri: () => Promise<string>, contentType: st
 
   async function saveFile(fileUri: string): Promise<void> {
     if ((await photoLibrary.saveFile(fileUri)) === 'saved') return showToast({ message: 'Saved to Photos' });
-    showToast({
-      message: 'Rinkreel isn’t allowed to add to Photos. Allow it in Settings, or use Share.',
-      isError: true,
-      action: { label: 'Settings', onPress: () => void Linking.openSettings() },
-    });
+    showPhotosPermissionToast();
   }
 
   const { run, isRunning } = useAsyncAction((action: ExportAction) => {

@@ -97,6 +97,18 @@ test('stops on the last frame of a range that does not loop, and reports it', ()
   expect([player.displayedFrameIndex, player.isPlaying, onEnd.mock.calls.length]).toEqual([89, false, 1]);
 });
 
+test('continues through the video after playing one range once', () => {
+  const { controller, player } = createSimulatedClip();
+  controller.playOnce(RANGE);
+  player.advanceTo(3010);
+  const wasPlayingAtEnd = player.isPlaying;
+
+  controller.play();
+  player.advanceTo(5000);
+
+  expect([wasPlayingAtEnd, player.isPlaying, controller.getPositionMs()]).toEqual([false, true, 5000]);
+});
+
 test('plays from the start of the range when the position is outside it', () => {
   const { controller, player } = createSimulatedClip({ range: RANGE });
   controller.seekTo(8000);

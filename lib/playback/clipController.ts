@@ -50,6 +50,11 @@ export interface ClipSettings {
   onEnd?: () => void;
 }
 
+/** `range.endMs` is exclusive. */
+function getLastFrameIndex(range: TimeRange, timing: ClipTiming): number {
+  return getFrameIndex(range.endMs - 1, timing);
+}
+
 /**
  * Frame-exact transport for one video. The position is kept here and never read back from a paused player,
  * because players report the requested time instead of the displayed frame's.
@@ -57,6 +62,8 @@ export interface ClipSettings {
 export class ClipController {
   readonly store;
   private player: ControlledPlayer | null = null;
+  /** Replaces the configured range during `playOnce`, until the next seek or pause. */
+  private oneTimeRange: TimeRange | null = null;
 
   constructor(
     private settings: ClipSettings,
@@ -100,8 +107,17 @@ export class ClipController {
   play = (): void => {
     const { range, timing } = this.settings;
     const frameIndex = getFrameIndex(this.getPositionMs(), timing);
-    const isInsideRange = frameIndex >= getFrameIndex(range.startMs, timing) && frameIndex < this.getLastFrameIndex();
+    const isInsideRange =
+      frameIndex >= getFrameIndex(range.startMs, timing) && frameIndex < getLastFrameIndex(range, timing);
     if (!isInsideRange) this.seekTo(range.startMs);
+    this.store.setState({ isPlaying: true });
+    this.startPlayer();
+  };
+
+  /** Plays `range` and pauses at its end, from where `play` continues through the configured range. */
+  playOnce = (range: TimeRange): void => {
+    this.seekTo(range.startMs);
+    this.oneTimeRange = range;
     this.store.setState({ isPlaying: true });
     this.startPlayer();
   };
@@ -116,11 +132,8 @@ export class ClipController {
 
   /** Shows the frame that contains `timeMs`. Playback continues if it was running. */
   seekTo = (timeMs: number): void => {
-    const { timing } = this.settings;
-    const frameIndex = getFrameIndex(timeMs, timing);
-    this.store.setState({ positionMs: getFrameTimeMs(frameIndex, timing) });
-    const player = this.getReadyPlayer();
-    if (player) player.currentTime = getSeekTimeMs(frameIndex, timing, this.seekRounding) / 1000;
+    this.oneTimeRange = null;
+    this.showFrameAt(timeMs);
   };
 
   pauseAt = (timeMs: number): void => {
@@ -151,9 +164,12 @@ export class ClipController {
     return this.store.getState().status === 'ready' ? this.player : null;
   }
 
-  /** `range.endMs` is exclusive. */
-  private getLastFrameIndex(): number {
-    return getFrameIndex(this.settings.range.endMs - 1, this.settings.timing);
+  private showFrameAt(timeMs: number): void {
+    const { timing } = this.settings;
+    const frameIndex = getFrameIndex(timeMs, timing);
+    this.store.setState({ positionMs: getFrameTimeMs(frameIndex, timing) });
+    const player = this.getReadyPlayer();
+    if (player) player.currentTime = getSeekTimeMs(frameIndex, timing, this.seekRounding) / 1000;
   }
 
   private startPlayer(): void {
@@ -180,21 +196,22 @@ export class ClipController {
       this.store.setState({ isBuffering: playerStatus === 'loading' });
     } else if (playerStatus === 'readyToPlay') {
       this.store.setState({ status: 'ready' });
-      this.seekTo(positionMs);
+      this.showFrameAt(positionMs);
       if (isPlaying) this.startPlayer();
     }
   }
 
   private handleProgress(timeMs: number): void {
     if (!this.store.getState().isPlaying) return;
-    const { range, timing, isLooping, onEnd } = this.settings;
+    const { timing, isLooping, onEnd } = this.settings;
+    const range = this.oneTimeRange ?? this.settings.range;
     if (timeMs < range.endMs) {
       this.store.setState({ positionMs: clamp(timeMs, 0, timing.durationMs) });
-    } else if (isLooping) {
+    } else if (isLooping && !this.oneTimeRange) {
       this.seekTo(range.startMs);
       this.getReadyPlayer()?.play();
     } else {
-      this.pauseAt(getFrameTimeMs(this.getLastFrameIndex(), timing));
+      this.pauseAt(getFrameTimeMs(getLastFrameIndex(range, timing), timing));
       onEnd?.();
     }
   }

@@ -1,4 +1,4 @@
-import { createRangeAround, moveRangeEdge, parseRangeText } from './rangeEditing';
+import { createRangeAround, moveRangeEdge, parseRangeText, setRangeEdge } from './rangeEditing';
 
 const DURATION_MS = 10_000;
 
@@ -24,6 +24,15 @@ test.each([
   ['endMs', 12_000, { startMs: 2000, endMs: 10_000 }],
 ] as const)('keeps the range valid when %s is dragged to %s', (edge, timeMs, expectedRange) => {
   expect(moveRangeEdge({ startMs: 2000, endMs: 4000 }, edge, timeMs, DURATION_MS)).toEqual(expectedRange);
+});
+
+test.each([
+  ['startMs', 3000, { startMs: 3000, endMs: 4000 }],
+  ['startMs', 6000, { startMs: 6000, endMs: 8000 }],
+  ['startMs', 9900, { startMs: 9700, endMs: 10_000 }],
+  ['endMs', 1000, { startMs: 0, endMs: 1000 }],
+] as const)('keeps the range valid when %s is set to a playhead at %s', (edge, positionMs, expectedRange) => {
+  expect(setRangeEdge({ startMs: 2000, endMs: 4000 }, edge, positionMs, DURATION_MS)).toEqual(expectedRange);
 });
 
 test('keeps a new range inside a short video', () => {

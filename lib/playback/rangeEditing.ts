@@ -38,6 +38,18 @@ export function moveRangeEdge(range: TimeRange, edge: RangeEdge, timeMs: number,
       };
 }
 
+/** Returns `range` with `edge` at `positionMs`. If that passes the other edge, the range moves and keeps its length. */
+export function setRangeEdge(range: TimeRange, edge: RangeEdge, positionMs: number, durationMs: number): TimeRange {
+  const timeMs = Math.round(positionMs);
+  const lengthMs = range.endMs - range.startMs;
+  const { startMs, endMs } = range;
+  const movedRange =
+    edge === 'startMs'
+      ? { startMs, endMs: timeMs < endMs ? endMs : Math.min(durationMs, timeMs + lengthMs) }
+      : { startMs: timeMs > startMs ? startMs : Math.max(0, timeMs - lengthMs), endMs };
+  return moveRangeEdge(movedRange, edge, timeMs, durationMs);
+}
+
 /** Formats to the millisecond, so that parsing the text gives `range` back. */
 export function formatRangeText({ startMs, endMs }: TimeRange): RangeText {
   return { startMs: formatTime(startMs, 3), endMs: formatTime(endMs, 3) };

@@ -1,6 +1,8 @@
+import type { Segment } from '@/domain/records/log';
 import type { TimeRange } from '@/domain/segments';
 
 import { type ClipTiming, getFrameIndex } from './frames';
+import { getMarkedRange } from './segmentEdits';
 
 export const MIN_SEQUENCE_FRAME_COUNT = 3;
 export const MAX_SEQUENCE_FRAME_COUNT = 12;
@@ -26,4 +28,17 @@ export function selectSequenceFrames(range: TimeRange, frameCount: number, timin
   const firstIndex = getFrameIndex(range.startMs, timing);
   const stride = (availableCount - 1) / (frameCount - 1);
   return Array.from({ length: frameCount }, (_, index) => firstIndex + Math.round(index * stride));
+}
+
+/** Adds the last moments on the ice to a marked jump. */
+const JUMP_MARGIN_MS = 100;
+
+/** Returns the range to offer first: the marked jump, or else the segment, or else the whole video. */
+export function getInitialSequenceRange(segment: Segment | undefined, durationMs: number): TimeRange {
+  const jump = segment && getMarkedRange(segment);
+  if (!jump) return { startMs: segment?.startMs ?? 0, endMs: segment?.endMs ?? durationMs };
+  return {
+    startMs: Math.max(0, jump.startMs - JUMP_MARGIN_MS),
+    endMs: Math.min(durationMs, jump.endMs + JUMP_MARGIN_MS),
+  };
 }

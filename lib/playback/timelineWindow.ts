@@ -8,6 +8,11 @@ export function getMaxZoomLevel(durationMs: number): number {
   return Math.max(0, Math.floor(Math.log2(durationMs / MIN_WINDOW_DURATION_MS)));
 }
 
+/** Returns the zoom level at which `range` fills at most a third of the window, which leaves room to drag its ends. */
+export function getZoomLevelForRange({ startMs, endMs }: TimeRange, durationMs: number): number {
+  return clamp(Math.floor(Math.log2(durationMs / (3 * (endMs - startMs)))), 0, getMaxZoomLevel(durationMs));
+}
+
 /** Returns the part of the clip that the timeline shows at `zoomLevel`, centered on `centerMs` where possible. */
 export function createWindow(centerMs: number, zoomLevel: number, durationMs: number): TimeRange {
   const windowDurationMs = durationMs / 2 ** zoomLevel;

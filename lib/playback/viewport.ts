@@ -43,6 +43,7 @@ export function transformAround(
 
 /** Returns the transform under which `crop` of a layer of `layerSize`, centered in `viewport`, fills `viewport`. */
 export function computeCropTransform(crop: NormalizedBox, layerSize: Size, viewport: Size): LayerTransform {
+  'worklet';
   const scale = viewport.width / (crop.width * layerSize.width);
   return {
     translateX: (0.5 - crop.x - crop.width / 2) * layerSize.width * scale,

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+
+import { MissingRecordScreen } from '@/components/activity/MissingRecordScreen';
+import { AttemptChooser } from '@/components/comparison/AttemptChooser';
+import { AttemptComparison, type ComparedSegment } from '@/components/comparison/AttemptComparison';
+import type { Segment } from '@/domain/records/log';
+import { useLog } from '@/hooks/session/useLog';
+import type { RootScreenProps } from '@/lib/navigation/routes';
+
+function useComparedSegment(segmentId = ''): ComparedSegment | undefined {
+  const segment = useLog((log) => log.segments.get(segmentId));
+  const media = useLog((log) => log.media.get(segment?.mediaId ?? ''));
+  return segment && media && { segment, media };
+}
+
+export function ComparisonScreen({ navigation, route }: RootScreenProps<'Comparison'>): ReactElement {
+  const first = useComparedSegment(route.params.firstSegmentId);
+  const second = useComparedSegment(route.params.secondSegmentId);
+  const [isChangingSecond, setIsChangingSecond] = useState(false);
+
+  function selectSecond({ id }: Segment): void {
+    navigation.setParams({ secondSegmentId: id });
+    setIsChangingSecond(false);
+  }
+
+  if (!first) return <MissingRecordScreen noun="attempt" />;
+  if (!second || isChangingSecond) {
+    const goBack = second ? () => setIsChangingSecond(false) : navigation.goBack;
+    return <AttemptChooser firstSegment={first.segment} onSelect={selectSecond} onBack={goBack} />;
+  }
+  return (
+    <AttemptComparison
+      key={second.segment.id}
+      first={first}
+      second={second}
+      onChangeSecond={() => setIsChangingSecond(true)}
+    />
+  );
+}

@@ -1,0 +1,165 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ClipView } from '@/components/playback/ClipView';
+import { OverlayButton } from '@/components/playback/OverlayButton';
+import { PositionLabel } from '@/components/playback/PositionLabel';
+import { Scrubber } from '@/components/playback/Scrubber';
+import { TransportControls } from '@/components/playback/TransportControls';
+import { colors, radii, spacing } from '@/constants/theme';
+import type { Media, Segment } from '@/domain/records/log';
+import { useMediaCaption } from '@/hooks/activity/useMediaCaption';
+import { useElementResolver } from '@/hooks/elements/useElementResolver';
+import { useClipPlayer } from '@/hooks/playback/useClipPlayer';
+import { useControlVisibility } from '@/hooks/playback/useControlVisibility';
+import { useLayoutSize } from '@/hooks/playback/useLayoutSize';
+import { useSafeAreaPadding } from '@/hooks/playback/useSafeAreaPadding';
+import { useLog } from '@/hooks/session/useLog';
+import { selectSegmentsOfMedia } from '@/lib/log/selectors';
+import { OUTCOME_LABELS } from '@/lib/playback/outcomes';
+import { getMarkedRange } from '@/lib/playback/segmentEdits';
+import { getSegmentTitle } from '@/lib/playback/segmentText';
+
+import { AirTimePanel } from './AirTimePanel';
+import { ExportMenuButton } from './ExportMenuButton';
+import { PLAYER_HEADER_HEIGHT, PlayerHeader } from './PlayerHeader';
+import { PlayerTools } from './PlayerTools';
+
+interface ClipPlayerProps {
+  media: Media;
+  /** Limits playback to this segment. Without it, the tools act on the segment under the playhead. */
+  openedSegment: Segment | undefined;
+}
+
+export function ClipPlayer({ media, openedSegment }: ClipPlayerProps): ReactElement {
+  const window = useWindowDimensions();
+  const isLandscape = window.width > window.height;
+  const safeAreaPadding = useSafeAreaPadding();
+  const [isLooping, setIsLooping] = useState(true);
+  const [isFollowingSkater, setIsFollowingSkater] = useState(media.trackingPathRevision !== null);
+  const [isMeasuring, setIsMeasuring] = useState(false);
+  const [bottomSize, onBottomLayout] = useLayoutSize();
+
+  const clip = useClipPlayer(media, { range: openedSegment, isLooping, shouldAutoPlay: true });
+  const { controller } = clip;
+  const { areControlsVisible, toggleControls, postponeHiding } = useControlVisibility(controller);
+  const segments = useLog((log) => selectSegmentsOfMedia(log, media.id));
+  const segment = useStore(
+    controller.store,
+    ({ positionMs }) =>
+      openedSegment ?? segments.find(({ startMs, endMs }) => startMs <= Math.round(positionMs) && positionMs <= endMs),
+  );
+  const element = useElementResolver()(segment?.elementId);
+  const { skaterName, dateText } = useMediaCaption(media);
+
+  function startMeasuring(): void {
+    controller.pause();
+    if (typeof segment?.takeoffMs === 'number') controller.seekTo(segment.takeoffMs);
+    setIsMeasuring(true);
+  }
+
+  const tools = (
+    <PlayerTools
+      media={media}
+      segment={segment}
+      isFollowingSkater={isFollowingSkater}
+      onToggleFollow={() => setIsFollowingSkater(!isFollowingSkater)}
+      onMeasure={startMeasuring}
+    />
+  );
+  const airTimePanel = isMeasuring && (
+    <AirTimePanel clip={clip} segment={segment} onClose={() => setIsMeasuring(false)} />
+  );
+  const scrubber = (
+    <Scrubber
+      controller={controller}
+      range={openedSegment ?? { startMs: 0, endMs: clip.timing.durationMs }}
+      highlight={segment && getMarkedRange(segment)}
+    />
+  );
+  const transport = (
+    <TransportControls
+      controller={controller}
+      trailing={
+        <OverlayButton
+          icon="repeat"
+          accessibilityLabel="Loop"
+          isSelected={isLooping}
+          onPress={() => setIsLooping(!isLooping)}
+        />
+      }
+    />
+  );
+  // Upright, the video sits between the controls, which would otherwise cover the skater's feet.
+  const portraitMargins = {
+    marginTop: safeAreaPadding.paddingTop + PLAYER_HEADER_HEIGHT,
+    marginBottom: safeAreaPadding.paddingBottom + bottomSize.height + spacing.sm,
+  };
+
+  return (
+    <View style={styles.screen}>
+      {isLandscape && <StatusBar hidden />}
+      <ClipView
+        clip={clip}
+        isFollowingSkater={isFollowingSkater}
+        zoom={{ onTap: toggleControls }}
+        style={[styles.fill, !isLandscape && portraitMargins]}
+      />
+      {areControlsVisible && (
+        <View pointerEvents="box-none" onTouchStart={postponeHiding} style={[styles.controls, safeAreaPadding]}>
+          <PlayerHeader
+            title={segment ? getSegmentTitle(segment, element) : skaterName}
+            subtitle={segment?.outcome ? `${OUTCOME_LABELS[segment.outcome]} · ${dateText}` : dateText}
+          >
+            {isLandscape && <View style={styles.landscapeColumn}>{tools}</View>}
+            <ExportMenuButton media={media} />
+          </PlayerHeader>
+          {isLandscape ? (
+            <View pointerEvents="box-none" style={styles.landscapeBottom}>
+              <View pointerEvents="box-none" style={[styles.fill, styles.stack]}>
+                <View pointerEvents="none" style={styles.landscapePosition}>
+                  <PositionLabel clip={clip} hasFrameCount />
+                </View>
+                <View style={styles.scrubberPill}>{scrubber}</View>
+              </View>
+              <View style={[styles.landscapeColumn, styles.stack]}>
+                {airTimePanel}
+                {transport}
+              </View>
+            </View>
+          ) : (
+            <View onLayout={onBottomLayout} style={styles.stack}>
+              <View>
+                <View style={styles.portraitPosition}>
+                  <PositionLabel clip={clip} hasFrameCount />
+                </View>
+                {scrubber}
+                {transport}
+              </View>
+              {airTimePanel || tools}
+            </View>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  controls: { ...StyleSheet.absoluteFill, justifyContent: 'space-between' },
+  stack: { gap: spacing.sm },
+  portraitPosition: { alignItems: 'center', marginBottom: -spacing.sm },
+  landscapeBottom: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  landscapeColumn: { width: 292 },
+  landscapePosition: { alignItems: 'flex-start' },
+  scrubberPill: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.overlayPill,
+  },
+});

@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+
+import { OverlayButton } from '@/components/playback/OverlayButton';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import type { Media } from '@/domain/records/log';
+import { useLocalCopy } from '@/hooks/session/useLocalCopy';
+import { useMediaExport } from '@/hooks/sharing/useMediaExport';
+
+/** Saves or shares the original file. It shows the progress of the download that a cloud file needs first. */
+export function ExportMenuButton({ media }: { media: Media }): ReactElement {
+  const { saveToPhotos, share, runningAction } = useMediaExport(media);
+  const { downloadFraction } = useLocalCopy(media.id);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  return (
+    <>
+      <OverlayButton
+        icon="share-outline"
+        caption={downloadFraction === null ? undefined : `${Math.floor(100 * downloadFraction)}%`}
+        accessibilityLabel="Save or share"
+        onPress={() => setIsMenuVisible(runningAction === null)}
+      />
+      <ActionSheet
+        isVisible={isMenuVisible}
+        title={`Original ${media.kind}`}
+        actions={[
+          { title: 'Save to Photos', icon: 'download', onPress: saveToPhotos },
+          { title: 'Share', icon: 'share-outline', onPress: share },
+        ]}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </>
+  );
+}
