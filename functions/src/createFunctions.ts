@@ -7,6 +7,8 @@ import { createAuthFunctions } from './auth/authFunctions';
 import { createCrashReportFunctions } from './crashReports/crashReportFunctions';
 import { createDeletionFunctions } from './deletion/deletionFunctions';
 import type { FunctionDependencies } from './dependencies';
+import { createProgramFunctions } from './programs/programFunctions';
+import { createSegmentationFunctions } from './segmentation/segmentationFunctions';
 import { createStudioFunctions } from './studio/studioFunctions';
 import { createSweepFunctions } from './sweeps/sweepFunctions';
 import { createUploadFunctions } from './uploads/uploadFunctions';
@@ -23,6 +25,8 @@ export function createFunctions(dependencies: FunctionDependencies, secretNames:
     ...createAccountFunctions(dependencies),
     ...createArchiveFunctions(dependencies),
     ...createCrashReportFunctions(dependencies),
+    ...createProgramFunctions(dependencies),
+    ...createSegmentationFunctions(dependencies),
     ...createStudioFunctions(dependencies),
     ...createSweepFunctions(dependencies),
   };

@@ -1,6 +1,9 @@
+import { randomBytes } from 'node:crypto';
+
 import { getServiceUrl, getStackAddresses } from '@/dev/stack/stackAddresses';
 import type { CallableContract, CallFunction, RequestOf, ResponseOf } from '@/domain/api/callables';
 import { AppError, errorDetailsSchema } from '@/domain/errors';
+import type { RateLimit } from '@/functions/src/callable/rateLimits';
 
 interface CallableResponse {
   result?: unknown;
@@ -28,6 +31,12 @@ export function createFunctionCaller(headers: Record<string, string> = {}): Call
   };
 }
 
+/** Stands in for the platform's proxy: each client gets its own documentation-range network, and so its own limits. */
+export function createSeparateCaller(headers: Record<string, string> = {}): CallFunction {
+  const networkGroups = [randomBytes(2), randomBytes(2)].map((group) => group.toString('hex')).join(':');
+  return createFunctionCaller({ ...headers, 'x-forwarded-for': `2001:db8:${networkGroups}::1` });
+}
+
 /** Resolves to the error code of each rejected call, and to 'ok' for each successful one. */
 export function collectOutcomes(calls: Promise<unknown>[]): Promise<string[]> {
   return Promise.all(
@@ -38,4 +47,14 @@ export function collectOutcomes(calls: Promise<unknown>[]): Promise<string[]> {
       ),
     ),
   );
+}
+
+/** Repeats `call` until it is rate limited, and resolves to the number of calls before that. */
+export async function countAdmittedCalls(limit: RateLimit, call: () => Promise<unknown>): Promise<number> {
+  // A window can end during the loop, which admits up to twice the limit.
+  for (let admittedCount = 0; admittedCount <= 2 * limit.maxCount; admittedCount += 1) {
+    const [outcome] = await collectOutcomes([call()]);
+    if (outcome === 'rateLimited') return admittedCount;
+  }
+  throw new Error(`More than twice maxCount ${limit.maxCount} calls were admitted`);
 }

@@ -10,7 +10,7 @@ import { createAccount } from '@/functions/src/account/createAccount';
 import { deleteRecord, runTransaction, withUpdatedAt } from '@/functions/src/database/records';
 import { getAccountReference, getRecordReference } from '@/functions/src/database/references';
 
-import { createFunctionCaller } from './callFunction';
+import { createSeparateCaller } from './callFunction';
 import { connectToStack } from './testServer';
 
 export interface TestAccount {
@@ -36,7 +36,7 @@ export async function signInWithToken(customToken: string): Promise<CallFunction
   });
   if (!response.ok) throw new Error(`The Auth emulator answered HTTP ${response.status} for customToken`);
   const { idToken } = (await response.json()) as { idToken: string };
-  return createFunctionCaller({ authorization: `Bearer ${idToken}` });
+  return createSeparateCaller({ authorization: `Bearer ${idToken}` });
 }
 
 /** Creates a signed-in account without the e-mail step. `overrides` set fields such as `plan` and `quotaBytes`. */

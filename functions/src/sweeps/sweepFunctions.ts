@@ -3,12 +3,7 @@ import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler'
 import type { FunctionDependencies } from '@/functions/src/dependencies';
 import { withErrorLogging } from '@/functions/src/logging';
 
-import {
-  deleteExpiredArchives,
-  deleteExpiredStudioOutput,
-  finishAccountPurges,
-  releaseAbandonedReservations,
-} from './sweepExpired';
+import { sweepExpiredData } from './sweepExpiredData';
 import { sweepOrphanedObjects } from './sweepOrphanedObjects';
 
 const SCHEDULE_OPTIONS = { schedule: 'every 60 minutes', timeoutSeconds: 1800, maxInstances: 1 };
@@ -19,13 +14,7 @@ export function createSweepFunctions({ objectStorage }: FunctionDependencies): R
   return {
     sweepExpiredData: onSchedule(
       SCHEDULE_OPTIONS,
-      withErrorLogging('sweepExpiredData', async () => {
-        const now = new Date();
-        await finishAccountPurges(objectStorage, now);
-        await releaseAbandonedReservations(objectStorage, now);
-        await deleteExpiredStudioOutput(objectStorage, now);
-        await deleteExpiredArchives(objectStorage, now);
-      }),
+      withErrorLogging('sweepExpiredData', () => sweepExpiredData(objectStorage, new Date())),
     ),
 
     sweepOrphanedObjects: onSchedule(

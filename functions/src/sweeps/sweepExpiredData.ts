@@ -18,7 +18,7 @@ async function sweepDocuments(query: Query, sweep: (document: QueryDocumentSnaps
   }
 }
 
-export function releaseAbandonedReservations(objectStorage: ObjectStorage, now: Date): Promise<void> {
+function releaseAbandonedReservations(objectStorage: ObjectStorage, now: Date): Promise<void> {
   const isExpired = ({ expiresAt }: LedgerEntry): boolean => expiresAt !== null && expiresAt.toDate() <= now;
 
   return sweepDocuments(getFirestore().collectionGroup('uploads').where('expiresAt', '<=', now), async (document) => {
@@ -28,7 +28,7 @@ export function releaseAbandonedReservations(objectStorage: ObjectStorage, now: 
 }
 
 /** The record stays, so that the video can be rendered again. */
-export function deleteExpiredStudioOutput(objectStorage: ObjectStorage, now: Date): Promise<void> {
+function deleteExpiredStudioOutput(objectStorage: ObjectStorage, now: Date): Promise<void> {
   const query = getFirestore().collectionGroup('studioExports').where('expiresAt', '<=', now.toISOString());
   return sweepDocuments(query, async ({ ref, updateTime }) => {
     // The precondition fails when a new render has started since the query.
@@ -37,7 +37,7 @@ export function deleteExpiredStudioOutput(objectStorage: ObjectStorage, now: Dat
   });
 }
 
-export function deleteExpiredArchives(objectStorage: ObjectStorage, now: Date): Promise<void> {
+function deleteExpiredArchives(objectStorage: ObjectStorage, now: Date): Promise<void> {
   const query = getFirestore().collectionGroup('archives').where('expiresAt', '<=', now.toISOString());
   return sweepDocuments(query, (document) =>
     deleteArchive(objectStorage, getOwnerAccountId(document.ref), document.id),
@@ -45,9 +45,16 @@ export function deleteExpiredArchives(objectStorage: ObjectStorage, now: Date): 
 }
 
 /** Finishes a purge that failed, and removes what a task that was still running wrote after the first purge. */
-export function finishAccountPurges(objectStorage: ObjectStorage, now: Date): Promise<void> {
+function finishAccountPurges(objectStorage: ObjectStorage, now: Date): Promise<void> {
   return sweepDocuments(getRootCollection('deletedAccounts').where('finalPurgeAt', '<=', now), async (marker) => {
     await purgeAccount(objectStorage, marker.id);
     await marker.ref.update({ finalPurgeAt: FieldValue.delete() });
   });
+}
+
+export async function sweepExpiredData(objectStorage: ObjectStorage, now: Date): Promise<void> {
+  await finishAccountPurges(objectStorage, now);
+  await releaseAbandonedReservations(objectStorage, now);
+  await deleteExpiredStudioOutput(objectStorage, now);
+  await deleteExpiredArchives(objectStorage, now);
 }
