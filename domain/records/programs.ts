@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { FREE_PROGRAM_LIMIT } from '@/domain/limits';
+
+import type { Account } from './account';
 import { baseRecordSchema, elementIdSchema, idSchema, nameSchema, timeMsSchema } from './fields';
 
 /** A rehearsal whose `matchConfidence` is below this value is unmatched. */
@@ -18,10 +21,7 @@ export type IsuCategory = z.infer<typeof isuCategorySchema>;
 export const elementLevelSchema = z.enum(['B', '1', '2', '3', '4']);
 export type ElementLevel = z.infer<typeof elementLevelSchema>;
 
-/**
- * Only the server creates a Program. It also stores `musicFingerprint` and `fingerprintMediaId`, which the app does not
- * keep.
- */
+/** Only the server creates a Program, because their number depends on the plan. */
 export const programSchema = baseRecordSchema.extend({
   skaterId: idSchema,
   name: nameSchema,
@@ -33,6 +33,11 @@ export const programSchema = baseRecordSchema.extend({
   programStartMs: timeMsSchema,
 });
 export type Program = z.infer<typeof programSchema>;
+
+/** `programCount` is the number of programs across all skaters of the account. */
+export function isProgramLimitReached(plan: Account['plan'], programCount: number): boolean {
+  return plan === 'free' && programCount >= FREE_PROGRAM_LIMIT;
+}
 
 export const programItemSchema = baseRecordSchema.extend({
   programId: idSchema,
