@@ -1,0 +1,89 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getOutcomeStyle } from '@/components/elements/OutcomeChip';
+import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
+import { OverlayText } from '@/components/playback/OverlayText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radii, spacing } from '@/constants/theme';
+import { formatDate } from '@/domain/calendarDates';
+import type { StudioClip } from '@/domain/studio/studioClip';
+import { OUTCOME_LABELS } from '@/lib/playback/outcomes';
+import { formatTime } from '@/lib/playback/timeText';
+import { getPosterTimeMs } from '@/lib/studio/clipLibrary';
+
+export const TILE_GAP = spacing.sm;
+
+interface ClipTileProps {
+  clip: StudioClip;
+  /** The clip's one-based position in the video, or null when it is not selected. */
+  position: number | null;
+  onPress: () => void;
+}
+
+export function ClipTile({ clip, position, onPress }: ClipTileProps): ReactElement {
+  const outcome = clip.segment?.outcome;
+  const outcomeStyle = outcome && getOutcomeStyle(outcome);
+  const isUploaded = clip.media.uploadState === 'uploaded';
+  const name = clip.element?.name ?? (clip.segment ? 'Unlabelled' : 'Whole video');
+  const durationText = formatTime(Math.max(1000, clip.endMs - clip.startMs), 0);
+  const details = [name, formatDate(clip.date), outcome && OUTCOME_LABELS[outcome], !isUploaded && 'not backed up'];
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={position !== null}
+      accessibilityLabel={details.filter(Boolean).join(', ')}
+      accessibilityHint={position === null ? undefined : `Clip ${position} of your video`}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <MediaThumbnail media={clip.media} timeMs={getPosterTimeMs(clip)} style={styles.picture}>
+        <LinearGradient colors={[colors.transparent, colors.overlayPanel, colors.background]} style={styles.caption}>
+          <View style={styles.nameRow}>
+            {outcomeStyle && <Icon name={outcomeStyle.icon} size={14} color={outcomeStyle.color} />}
+            <OverlayText style={styles.name}>{clip.element?.hasIsuCode ? clip.element.code : name}</OverlayText>
+          </View>
+          <OverlayText variant="secondary" color={colors.textSecondary} style={styles.details}>
+            {formatDate(clip.date, 'MMM d')} · {durationText}
+          </OverlayText>
+        </LinearGradient>
+        <View style={[styles.outline, position !== null && styles.selectedOutline]} />
+        {!isUploaded && (
+          <View style={[styles.badge, styles.uploadBadge]}>
+            <Icon name="cloud-upload" size={14} color={colors.warning} />
+          </View>
+        )}
+        <View style={[styles.badge, styles.positionBadge, position !== null && styles.selectedBadge]}>
+          {position !== null && <OverlayText color={colors.textInverse}>{position}</OverlayText>}
+        </View>
+      </MediaThumbnail>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { padding: TILE_GAP / 2 },
+  picture: { aspectRatio: 0.8, borderRadius: radii.row },
+  caption: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: spacing.sm, paddingTop: spacing.lg },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+  details: { fontSize: 11, lineHeight: 15 },
+  outline: { ...StyleSheet.absoluteFill, borderRadius: radii.row, borderWidth: 1, borderColor: colors.border },
+  selectedOutline: { borderWidth: 3, borderColor: colors.accent },
+  badge: {
+    position: 'absolute',
+    top: spacing.sm,
+    minWidth: 26,
+    minHeight: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.overlayPill,
+  },
+  uploadBadge: { left: spacing.sm },
+  positionBadge: { right: spacing.sm, borderWidth: 2, borderColor: colors.text },
+  selectedBadge: { borderColor: colors.accent, backgroundColor: colors.accent },
+});

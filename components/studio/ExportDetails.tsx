@@ -1,0 +1,166 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+
+import { ExportButtons } from '@/components/playback/ExportButtons';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Notice, OfflineNote } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { colors } from '@/constants/theme';
+import { renderStudioContract } from '@/domain/api/studio';
+import type { StudioExport } from '@/domain/records/studio';
+import { formatDateRange } from '@/domain/studio/dateRange';
+import { isInProgress, RENDER_FAILED_MESSAGE } from '@/domain/studio/exportStatus';
+import { EXPORT_LIFETIME_DAYS } from '@/domain/studio/limits';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useSession } from '@/hooks/session/useSession';
+import { useFileExport } from '@/hooks/sharing/useFileExport';
+import { useExportPoster } from '@/hooks/studio/useExportPoster';
+import { useExportStatus } from '@/hooks/studio/useExportStatus';
+import { useStudioDraft } from '@/hooks/studio/useStudioDraft';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useServices } from '@/hooks/useServices';
+import { showErrorToast, showToast } from '@/hooks/useToast';
+import { createDraftFromExport } from '@/lib/studio/studioDraft';
+import { downloadExport, getExportDirectory } from '@/lib/studio/studioFiles';
+
+import { ExportPlayer } from './ExportPlayer';
+import { describeExportStatus } from './ExportStatusChip';
+import { TitlePoster } from './TitlePoster';
+import { VideoFrame } from './VideoFrame';
+
+export function ExportDetails({ studioExport }: { studioExport: StudioExport }): ReactElement {
+  const { id, title, format, outputKey, progressFraction, failureMessage } = studioExport;
+  const navigation = useRootNavigation();
+  const services = useServices();
+  const { accountId, deleteRecord, pull } = useSession();
+  const { fields: draftFields, updateDraft } = useStudioDraft();
+  const isOnline = useIsOnline();
+  const status = useExportStatus(studioExport);
+  const poster = useExportPoster(studioExport);
+  const fileExport = useFileExport(() => downloadExport(services, accountId, id), 'video/mp4');
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const statusText = describeExportStatus(studioExport, status);
+  const rerender = useAsyncAction(async () => {
+    await services.callFunction(renderStudioContract, { exportId: id });
+    await pull(['studioExports']);
+  });
+
+  // A download that cannot be removed now is removed when this screen next closes.
+  useEffect(
+    () => () => void Promise.allSettled([services.fileStore.delete(getExportDirectory(accountId))]),
+    [accountId, services],
+  );
+
+  function editCopy(): void {
+    updateDraft(createDraftFromExport(studioExport));
+    if (draftFields.clipIds.length > 0) {
+      showToast({
+        message: 'Your draft was replaced',
+        action: { label: 'Undo', onPress: () => updateDraft(draftFields) },
+      });
+    }
+    navigation.navigate('StudioClips');
+  }
+
+  function deleteExport(): void {
+    setIsConfirmingDeletion(false);
+    navigation.goBack();
+    deleteRecord('studioExports', id).catch(showErrorToast);
+  }
+
+  function renderStatus(): ReactNode {
+    if (status === 'failed') {
+      return <Notice tone="error" title="Export failed" message={failureMessage ?? RENDER_FAILED_MESSAGE} />;
+    }
+    if (status === 'expired') {
+      const message = `Videos are kept for ${EXPORT_LIFETIME_DAYS} days. Export it again to save or share it.`;
+      return <Notice tone="neutral" icon="time" title="This video has expired" message={message} />;
+    }
+    if (status === 'done') {
+      return <Notice tone="success" title={statusText} message="Save it to Photos to keep it for good." />;
+    }
+    return (
+      <Card>
+        <AppText variant="heading" isTabular>
+          {statusText}
+        </AppText>
+        <ProgressBar fraction={progressFraction} accessibilityLabel="Export progress" />
+        <AppText variant="secondary" color={colors.textSecondary}>
+          You can leave or close the app. Your video will be waiting in Studio.
+        </AppText>
+      </Card>
+    );
+  }
+
+  function renderFooter(): ReactNode {
+    if (isInProgress(status)) return !isOnline && <OfflineNote message="Progress will update when you reconnect." />;
+    if (status === 'done') {
+      return (
+        <>
+          {!isOnline && <OfflineNote message="Saving and sharing need a connection." />}
+          <ExportButtons fileExport={fileExport} isDisabled={!isOnline} />
+        </>
+      );
+    }
+    return (
+      <>
+        {!isOnline && <OfflineNote message="Exporting needs a connection." />}
+        <ErrorText message={rerender.errorMessage} />
+        <Button
+          label={status === 'failed' ? 'Retry' : 'Export again'}
+          icon="refresh"
+          isBusy={rerender.isRunning}
+          isDisabled={!isOnline}
+          onPress={rerender.run}
+        />
+      </>
+    );
+  }
+
+  const deleteButton = (
+    <IconButton icon="trash-outline" accessibilityLabel="Delete video" onPress={() => setIsConfirmingDeletion(true)} />
+  );
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={formatDateRange(studioExport)}
+          onBack={navigation.goBack}
+          action={deleteButton}
+        />
+      }
+      footer={renderFooter()}
+    >
+      <VideoFrame format={format} heightFraction={status === 'done' ? 0.54 : 0.42}>
+        {status === 'done' ? (
+          <ExportPlayer outputKey={outputKey} />
+        ) : (
+          <TitlePoster title={title} dateRange={studioExport} {...poster} />
+        )}
+      </VideoFrame>
+      {renderStatus()}
+      {!isInProgress(status) && (
+        <ListGroup>
+          <ListRow icon="create" title="Edit a copy" subtitle="Change clips, music or format" onPress={editCopy} />
+        </ListGroup>
+      )}
+      <ConfirmDialog
+        isVisible={isConfirmingDeletion}
+        title="Delete this video?"
+        message="Your clips stay in your log, and copies that you saved or shared are kept."
+        confirmLabel="Delete"
+        onConfirm={deleteExport}
+        onCancel={() => setIsConfirmingDeletion(false)}
+      />
+    </Screen>
+  );
+}
