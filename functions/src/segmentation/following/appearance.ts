@@ -1,0 +1,41 @@
+import { cropFrame } from '@/functions/src/segmentation/frames/cropFrame';
+import type { VideoFrame } from '@/functions/src/segmentation/frames/readFrames';
+import { computeBodyHeight, computeMeanPosition, type JointName, type Pose } from '@/functions/src/segmentation/pose';
+import { computeMean } from '@/functions/src/segmentation/statistics';
+
+/** The mean red, green and blue of each body part. */
+export type Appearance = number[];
+
+/** Each part is sampled at the middle of its joints. Left and right are pooled, because the model can swap them. */
+const BODY_PARTS: readonly JointName[][][] = [
+  [['leftShoulder', 'rightShoulder', 'leftHip', 'rightHip']],
+  [
+    ['leftShoulder', 'leftElbow'],
+    ['rightShoulder', 'rightElbow'],
+  ],
+  [['leftHip', 'rightHip']],
+  [
+    ['leftHip', 'leftKnee'],
+    ['rightHip', 'rightKnee'],
+  ],
+];
+const PATCH_SIDE_BODY_HEIGHTS = 0.04;
+const PATCH_SIDE_PIXELS = 4;
+/** The mean color difference, in levels of 255, at which the similarity is 1/e. */
+const COLOR_DIFFERENCE_SCALE = 25;
+
+export function measureAppearance(frame: VideoFrame, pose: Pose): Appearance {
+  const side = PATCH_SIDE_BODY_HEIGHTS * computeBodyHeight(pose);
+  return BODY_PARTS.flatMap((patches) => {
+    const values = patches.flatMap((jointNames) => [
+      ...cropFrame(frame, { center: computeMeanPosition(pose, jointNames), side, angle: 0 }, PATCH_SIDE_PIXELS),
+    ]);
+    return [0, 1, 2].map((channel) => computeMean(values.filter((_, index) => index % 3 === channel)));
+  });
+}
+
+/** Returns 1 for identical clothing, and tends to 0 as the colors differ. */
+export function computeSimilarity(first: Appearance, second: Appearance): number {
+  const colorDifference = computeMean(first.map((value, index) => Math.abs(value - second[index]!)));
+  return Math.exp(-colorDifference / COLOR_DIFFERENCE_SCALE);
+}

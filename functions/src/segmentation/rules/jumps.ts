@@ -1,0 +1,120 @@
+import type { TimeRange } from '@/domain/segments';
+import { computeMean, computeMedian, computeSum } from '@/functions/src/segmentation/statistics';
+import { selectAround } from '@/functions/src/segmentation/timeRange';
+
+import { interpolateField, type MotionSample } from './motionSeries';
+
+/*
+ * Lengths are in body heights. The lowest jump of interest has 0.3 s of flight, which lifts the body by 0.07. The knee
+ * bend adds about as much to the torso's rise, and the pointed foot adds 0.04 to the ankle's.
+ */
+const MIN_TORSO_RISE = 0.11;
+const MIN_FOOT_RISE = 0.065;
+/** A rise that is missing on one side of the apex is a step in the series, such as a cut. */
+const MIN_ONE_SIDED_FRACTION = 0.45;
+/** A waltz jump has half a turn. Rising from a knee bend onto the toes has none. */
+const MIN_TURN_COUNT = 0.35;
+/** A flight this high needs no rotation: it is a split jump, or its rotation is too fast for the frame rate. */
+const HIGH_RISE = 0.15;
+/** In flight the legs hang below the torso. Shorter legs are a lifted leg or a failed estimate. */
+const MIN_LEG_EXTENSION = 0.4;
+/** The ankle is already above the ice by this fraction of its rise when the toe pick leaves. */
+const TAKEOFF_RISE_FRACTION = 0.3;
+
+const APEX_OFFSETS_MS = [-50, 0, 50];
+const FLIGHT_OFFSETS_MS = [-100, 0, 100];
+/** Offsets from the apex at which the skater is on the ice, or nearly. */
+const KNEE_BEND_OFFSETS_MS = [300, 400];
+const GROUND_OFFSETS_MS = [300, 400, 500];
+const MAX_HALF_FLIGHT_MS = 500;
+const TURN_RADIUS_MS = 400;
+const MIN_APEX_SEPARATION_MS = 500;
+const EDGE_SEARCH_STEP_MS = 10;
+
+/** The height of an apex above the level before it and above the level after it. */
+interface Rise {
+  before: number;
+  after: number;
+}
+
+interface Apex {
+  timeMs: number;
+  torsoRise: Rise;
+  footRise: Rise;
+  legExtension: number;
+  turnCount: number;
+}
+
+function computeMeanRise({ before, after }: Rise): number {
+  return (before + after) / 2;
+}
+
+function reachesHeight(rise: Rise, minRise: number): boolean {
+  return computeMeanRise(rise) >= minRise && Math.min(rise.before, rise.after) >= MIN_ONE_SIDED_FRACTION * minRise;
+}
+
+/** A fast rotation aliases into changes of both signs, but so does a swap of left and right, so those count half. */
+function countTurns(samples: readonly MotionSample[]): number {
+  const turnChanges = samples.slice(1).map(({ turnChange }) => turnChange);
+  return Math.max(Math.abs(computeSum(turnChanges)), computeSum(turnChanges.map(Math.abs)) / 2);
+}
+
+function measureApex(series: readonly MotionSample[], index: number): Apex {
+  const { timeMs } = series[index]!;
+  const nearbySamples = selectAround(series, index, 2 * MAX_HALF_FLIGHT_MS);
+  const sample = (field: keyof MotionSample, offsetsMs: number[], direction = 1): number[] =>
+    offsetsMs.map((offsetMs) => interpolateField(nearbySamples, field, timeMs + direction * offsetMs));
+  const torsoTop = computeMean(sample('elevation', APEX_OFFSETS_MS));
+  // Ankles are often misplaced for one frame, which a median ignores.
+  const footTop = computeMedian(sample('footElevation', FLIGHT_OFFSETS_MS));
+  return {
+    timeMs,
+    torsoRise: {
+      before: torsoTop - computeMean(sample('elevation', KNEE_BEND_OFFSETS_MS, -1)),
+      after: torsoTop - computeMean(sample('elevation', KNEE_BEND_OFFSETS_MS)),
+    },
+    footRise: {
+      before: footTop - computeMedian(sample('footElevation', GROUND_OFFSETS_MS, -1)),
+      after: footTop - computeMedian(sample('footElevation', GROUND_OFFSETS_MS)),
+    },
+    legExtension: torsoTop - footTop,
+    turnCount: countTurns(selectAround(series, index, TURN_RADIUS_MS)),
+  };
+}
+
+function isFlight({ torsoRise, footRise, legExtension, turnCount }: Apex): boolean {
+  const [minTorsoRise, minFootRise] =
+    turnCount >= MIN_TURN_COUNT ? [MIN_TORSO_RISE, MIN_FOOT_RISE] : [HIGH_RISE, HIGH_RISE];
+  return (
+    legExtension >= MIN_LEG_EXTENSION && reachesHeight(torsoRise, minTorsoRise) && reachesHeight(footRise, minFootRise)
+  );
+}
+
+/** Returns the time nearest to the apex, in `direction`, at which the foot is back near the ice. */
+function findFlightEdgeMs(series: readonly MotionSample[], { timeMs, footRise }: Apex, direction: -1 | 1): number {
+  const getFootElevation = (offsetMs: number): number => interpolateField(series, 'footElevation', timeMs + offsetMs);
+  const footTop = computeMedian(FLIGHT_OFFSETS_MS.map(getFootElevation));
+  const edgeElevation = footTop - (1 - TAKEOFF_RISE_FRACTION) * (direction < 0 ? footRise.before : footRise.after);
+  let offsetMs = Math.max(...FLIGHT_OFFSETS_MS);
+  while (offsetMs < MAX_HALF_FLIGHT_MS && getFootElevation(direction * offsetMs) > edgeElevation) {
+    offsetMs += EDGE_SEARCH_STEP_MS;
+  }
+  return timeMs + direction * offsetMs;
+}
+
+/** Returns the flights in `series`, each from take-off to landing: the torso and both feet rise and fall together. */
+export function findFlights(series: readonly MotionSample[]): TimeRange[] {
+  const candidates = series
+    .map((_, index) => measureApex(series, index))
+    .filter(isFlight)
+    .sort((first, second) => computeMeanRise(second.torsoRise) - computeMeanRise(first.torsoRise));
+
+  const apexes: Apex[] = [];
+  for (const candidate of candidates) {
+    if (apexes.every(({ timeMs }) => Math.abs(timeMs - candidate.timeMs) > MIN_APEX_SEPARATION_MS))
+      apexes.push(candidate);
+  }
+  return apexes
+    .sort((first, second) => first.timeMs - second.timeMs)
+    .map((apex) => ({ startMs: findFlightEdgeMs(series, apex, -1), endMs: findFlightEdgeMs(series, apex, 1) }));
+}
