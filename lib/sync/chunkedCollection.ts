@@ -33,7 +33,7 @@ export class ChunkedCollection<Item extends Identified> {
     readonly schema: z.ZodType<Item>,
   ) {}
 
-  /** Returns the number of unreadable values. They are removed with the cursor, so the next pull restores them. */
+  /** Returns the number of unreadable values. They are removed and the cursor is reset, so a pull restores them. */
   async load(): Promise<number> {
     const valueSchema = z.union([z.number(), z.array(this.schema)]);
     const { valuesByName, unreadableNames } = await this.storage.readSection(this.section, valueSchema);
@@ -49,9 +49,12 @@ export class ChunkedCollection<Item extends Identified> {
     this.records = records;
 
     if (unreadableNames.length > 0) {
-      this.cursorMs = null;
-      await this.storage.remove(this.section, [CURSOR_NAME]);
-      await this.storage.remove(this.section, unreadableNames);
+      this.cursorMs = 0;
+      await this.storage.write(this.section, CURSOR_NAME, this.cursorMs);
+      await this.storage.remove(
+        this.section,
+        unreadableNames.filter((name) => name !== CURSOR_NAME),
+      );
     }
     return unreadableNames.length;
   }

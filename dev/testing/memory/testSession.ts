@@ -13,8 +13,14 @@ import type { NewMedia } from '@/lib/localMedia/addMedia';
 import { openAccountSession, type AccountSession } from '@/lib/session/accountSession';
 import type { SessionServices } from '@/lib/session/sessionServices';
 
-import type { RecordLists } from './memoryCloud';
-import { createMemoryDevice, downloadLog, type MemoryDevice } from './memoryDevice';
+import type { MemoryCloud, RecordLists } from './memoryCloud';
+import {
+  createMemoryDevice,
+  createSyncedDevice,
+  downloadLog,
+  type MemoryDevice,
+  type SyncedDeviceOptions,
+} from './memoryDevice';
 import type { MemoryFileStore } from './memoryFileStore';
 
 export const TEST_SEGMENT_ID = 'segment-1';
@@ -67,6 +73,14 @@ export function buildSmallLog(): RecordLists {
     media: [buildVideo({ id: TEST_MEDIA_ID })],
     segments: [buildSegment({ id: TEST_SEGMENT_ID })],
   };
+}
+
+/** Opens a session on a phone that has synced `buildSmallLog`. */
+export async function openSmallLog(
+  options: SyncedDeviceOptions = {},
+): Promise<{ session: AccountSession; device: MemoryDevice; cloud: MemoryCloud }> {
+  const device = await createSyncedDevice({ records: buildSmallLog(), ...options });
+  return { session: await openTestSession(device), device, cloud: device.cloud };
 }
 
 /** Writes a recording with `content` to the cache, and returns the argument of `addMedia` for it. */
