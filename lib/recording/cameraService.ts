@@ -36,7 +36,7 @@ export interface CameraHandle {
   /** Resolves when the recording ends: after `stopRecording`, at `maxDurationMs`, or on a system interruption. */
   record(maxDurationMs: number): Promise<Recording>;
   stopRecording(): void;
-  /** Resolves when the camera can record again. It must not be called during a recording. */
+  /** Android rebinds the camera when a texture is created or released, so neither may happen during a recording. */
   createTexture(glView: GLView, gl: ExpoWebGLRenderingContext): Promise<CameraTexture>;
 }
 
@@ -57,7 +57,6 @@ export interface CameraService {
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
   getInterfaceOrientation(): Promise<Orientation>;
-  getFreeDiskBytes(): number;
   /** Lists the files in the camera's cache directory: recordings that are in progress or were never saved. */
   listCachedRecordings(): Promise<CachedRecording[]>;
 }

@@ -1,0 +1,64 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/components/ui/IconButton';
+import type { IconName } from '@/components/ui/Icon';
+import { colors } from '@/constants/theme';
+import type { Recorder } from '@/lib/recording/recorder';
+import type { RecorderNotice } from '@/lib/recording/recorderState';
+import type { LiveTracking } from '@/lib/tracking/liveTracking';
+
+import { CameraPill } from './CameraPill';
+
+const NOTICE_TEXTS: Record<RecorderNotice, string> = {
+  lowDisk: 'Your phone is almost full. Free some space to record more.',
+  interrupted: 'Recording was interrupted. Your clip is saved.',
+  clipLost: "That clip couldn't be recorded. Please try again.",
+};
+
+const STATUS_MESSAGES = {
+  starting: { icon: 'videocam', text: 'Opening camera…', color: colors.textSecondary },
+  saving: { icon: 'download', text: 'Saving clip…', color: colors.text },
+  off: { icon: 'eye-off', text: 'Tracking is off. Recording still works.', color: colors.warning },
+  noTarget: { icon: 'finger-print', text: 'Tap the skater to follow', color: colors.accent },
+  tracking: { icon: 'scan', text: 'Following', color: colors.accent },
+  lost: { icon: 'alert-circle', text: 'Tap skater again', color: colors.warning },
+} satisfies Record<string, { icon: IconName; text: string; color: string }>;
+
+/** Says why the last take ended, and what the camera and the tracker are doing. */
+export function CameraMessages({ recorder, tracking }: { recorder: Recorder; tracking: LiveTracking }): ReactElement {
+  const { phase, notice, isTrackingAvailable } = useStore(recorder.store);
+  const trackingStatus = useStore(tracking.store, (state) => state.status);
+  const liveStatus = isTrackingAvailable ? trackingStatus : 'off';
+  const isLive = phase.status === 'ready' || phase.status === 'recording';
+  const status = isLive ? liveStatus : phase.status === 'saving' ? 'saving' : 'starting';
+  const noticeText = notice && phase.status !== 'saving' ? NOTICE_TEXTS[notice] : null;
+
+  const announcement = noticeText ?? STATUS_MESSAGES[status].text;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+
+  return (
+    <>
+      {noticeText && <CameraPill icon="warning" color={colors.warning} text={noticeText} />}
+      <CameraPill {...STATUS_MESSAGES[status]}>
+        {status === 'tracking' && (
+          <IconButton
+            icon="contract"
+            variant="overlay"
+            accessibilityLabel="Stop following"
+            onPress={() => tracking.clearTarget()}
+          />
+        )}
+        {status === 'off' && phase.status === 'ready' && (
+          <IconButton
+            icon="refresh"
+            variant="overlay"
+            accessibilityLabel="Turn tracking on"
+            onPress={recorder.restartCamera}
+          />
+        )}
+      </CameraPill>
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { NormalizedBox, Point } from '@/domain/tracking/geometry';
+import { LOSS_TIMEOUT_MS } from '@/domain/tracking/trackingPath';
+
+import type { FrameRenderer } from './frameRenderer';
+import { SkaterTracker } from './tracker/skaterTracker';
+import { TRACKER_INTERVAL_MS, type TrackerFrame } from './trackerFrame';
+
+export type TrackingStatus = 'noTarget' | 'tracking' | 'lost';
+
+export interface LiveTrackingState {
+  status: TrackingStatus;
+  box: NormalizedBox | null;
+}
+
+export interface FrameSourceListener {
+  /** The picture has changed for the first time, so the camera is delivering frames. */
+  onFirstFrame(): void;
+  /** The picture has not changed for FRAME_TIMEOUT_MS. Tracking has ended. */
+  onFramesUnavailable(): void;
+}
+
+export const FRAME_TIMEOUT_MS = 4000;
+/** Reading pixels blocks JavaScript, so without a target frames are read only to see that they still arrive. */
+const PROBE_INTERVAL_MS = 200;
+/** A prime, so that the sampled bytes cover all channels and columns. */
+const CHECKSUM_STRIDE = 61;
+
+function computeChecksum({ pixels }: TrackerFrame): number {
+  let checksum = 0;
+  for (let index = 0; index < pixels.length; index += CHECKSUM_STRIDE) checksum = (checksum * 31 + pixels[index]!) | 0;
+  return checksum;
+}
+
+/** Draws the camera's frames at display rate and follows the tapped skater in them at the tracker's rate. */
+export class LiveTracking {
+  readonly store = createStore<LiveTrackingState>(() => ({ status: 'noTarget', box: null }));
+  private renderer: FrameRenderer | null = null;
+  private tracker: SkaterTracker | null = null;
+  private lastSeenAtMs = 0;
+
+  constructor(private readonly onSample: (box: NormalizedBox | null) => void) {}
+
+  /** Starts the frame loop and returns the function that ends it. */
+  start(renderer: FrameRenderer, listener: FrameSourceListener): () => void {
+    let checksum = computeChecksum(renderer.readFrame());
+    let hasFrames = false;
+    let unchangedDurationMs = 0;
+    let nextReadTimeMs = 0;
+
+    const readFrame = (timeMs: number): void => {
+      const intervalMs = this.tracker ? TRACKER_INTERVAL_MS : PROBE_INTERVAL_MS;
+      nextReadTimeMs = Math.max(nextReadTimeMs + intervalMs, timeMs + intervalMs / 2);
+      const frame = renderer.readFrame();
+      const previousChecksum = checksum;
+      checksum = computeChecksum(frame);
+      // Counting intervals, not clock time, keeps a pause of the app from looking like a stalled camera.
+      unchangedDurationMs = checksum === previousChecksum ? unchangedDurationMs + intervalMs : 0;
+      if (unchangedDurationMs > 0) return;
+      if (!hasFrames) listener.onFirstFrame();
+      hasFrames = true;
+      if (this.tracker) this.publish(this.tracker.update(frame));
+    };
+
+    const stop = (): void => {
+      cancelAnimationFrame(requestId);
+      this.renderer = null;
+      this.clearTarget();
+    };
+
+    const runFrame = (timeMs: number): void => {
+      requestId = requestAnimationFrame(runFrame);
+      // The read precedes the draw, so that it does not wait for the GPU to finish the preview.
+      if (timeMs >= nextReadTimeMs) readFrame(timeMs);
+      renderer.drawPreview();
+      if (unchangedDurationMs < FRAME_TIMEOUT_MS) return;
+      stop();
+      listener.onFramesUnavailable();
+    };
+
+    let requestId = requestAnimationFrame(runFrame);
+    this.renderer = renderer;
+    return stop;
+  }
+
+  /** Follows the skater at `point`, a normalized point of the full frame, in place of any previous target. */
+  setTarget(point: Point): void {
+    if (!this.renderer) return;
+    this.tracker = new SkaterTracker(this.renderer.readFrame(), point);
+    this.publish(this.tracker.getBox());
+  }
+
+  clearTarget(): void {
+    if (this.tracker) this.onSample(null);
+    this.tracker = null;
+    this.store.setState({ status: 'noTarget', box: null });
+  }
+
+  private publish(box: NormalizedBox | null): void {
+    if (box) this.lastSeenAtMs = Date.now();
+    this.store.setState({ box, status: Date.now() - this.lastSeenAtMs > LOSS_TIMEOUT_MS ? 'lost' : 'tracking' });
+    this.onSample(box);
+  }
+}

@@ -1,0 +1,72 @@
+import { clamp } from '@/domain/tracking/geometry';
+
+import { COLOR_BIN_COUNT } from './colorBins';
+import { CELL_COUNT, COLUMN_COUNT, countBins, ROW_COUNT, type SearchWindow } from './searchWindow';
+
+/** The strip's least half width, as a fraction of the skater's height. */
+const MIN_STRIP_HALF_WIDTH = 0.3;
+const STRIP_HALF_WIDTH_PER_WIDTH = 0.55;
+/** Distances from the strip, in cells, at which the background is sampled on each side. */
+const FLANK_OFFSETS = [1, 4, 9];
+/** The RGB distance from the background at which a cell has half of the full contrast. */
+const HALF_CONTRAST_DISTANCE = 70;
+
+/** The columns of a window that hold the skater, with the contrast of each cell. It knows nothing of the skater's colors. */
+export class ContrastStrip {
+  /** Between 0 and 1: how clearly a cell differs from what lies beside the strip. Valid only inside the strip. */
+  readonly contrasts = new Float32Array(CELL_COUNT);
+  centerColumn = 0;
+  halfWidth = 0;
+  startColumn = 0;
+  endColumn = 0;
+  private readonly stripCounts = new Int16Array(COLOR_BIN_COUNT);
+
+  /** `width` is the skater's width in cells. */
+  measure(window: SearchWindow, centerColumn: number, width: number): void {
+    const halfWidth = Math.max(window.heightInColumns * MIN_STRIP_HALF_WIDTH, width * STRIP_HALF_WIDTH_PER_WIDTH);
+    this.centerColumn = centerColumn;
+    this.halfWidth = clamp(halfWidth, 2, COLUMN_COUNT / 3);
+    this.startColumn = clamp(Math.round(centerColumn - this.halfWidth), 0, COLUMN_COUNT - 1);
+    this.endColumn = clamp(Math.round(centerColumn + this.halfWidth), this.startColumn + 1, COLUMN_COUNT);
+
+    const columns = [this.startColumn, this.endColumn] as const;
+    const flankColumns = FLANK_OFFSETS.flatMap((offset) => [columns[0] - offset, columns[1] - 1 + offset]).filter(
+      (column) => column >= 0 && column < COLUMN_COUNT,
+    );
+    this.stripCounts.fill(0);
+    countBins(this.stripCounts, window.bins, 0, columns, 1);
+    for (let row = 0; row < ROW_COUNT; row++) {
+      countBins(this.stripCounts, window.bins, row + 1, columns, 1);
+      countBins(this.stripCounts, window.bins, row - 2, columns, -1);
+      this.measureRow(window, row, flankColumns);
+    }
+  }
+
+  /** A cell's contrast is the share of its color in the band that lies inside the strip, weighted by color distance. */
+  private measureRow({ colors, bins, bandCounts }: SearchWindow, row: number, flankColumns: number[]): void {
+    const { contrasts, stripCounts } = this;
+    const rowIndex = row * COLUMN_COUNT;
+    const flankColors = flankColumns.map((column) => colors[rowIndex + column]!);
+    const flankCount = flankColors.length;
+    const endIndex = rowIndex + this.endColumn;
+    const halfDistanceSquared = HALF_CONTRAST_DISTANCE * HALF_CONTRAST_DISTANCE;
+    for (let index = rowIndex + this.startColumn; index < endIndex; index++) {
+      const color = colors[index]!;
+      const red = color & 255;
+      const green = (color >> 8) & 255;
+      const blue = (color >> 16) & 255;
+      let nearestSquared = 1e6;
+      for (let flankIndex = 0; flankIndex < flankCount; flankIndex++) {
+        const flankColor = flankColors[flankIndex]!;
+        const redDifference = red - (flankColor & 255);
+        const greenDifference = green - ((flankColor >> 8) & 255);
+        const blueDifference = blue - ((flankColor >> 16) & 255);
+        const squared =
+          redDifference * redDifference + greenDifference * greenDifference + blueDifference * blueDifference;
+        if (squared < nearestSquared) nearestSquared = squared;
+      }
+      const exclusivity = stripCounts[bins[index]!]! / bandCounts[index]!;
+      contrasts[index] = (exclusivity * nearestSquared) / (nearestSquared + halfDistanceSquared);
+    }
+  }
+}

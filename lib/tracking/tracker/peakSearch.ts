@@ -1,0 +1,99 @@
+import { clamp } from '@/domain/tracking/geometry';
+
+import { COLUMN_COUNT, getRowRange, ROW_COUNT, type SearchWindow } from './searchWindow';
+
+export interface Peak {
+  column: number;
+  /** The mean likelihood over the figure, less that of its surroundings. */
+  response: number;
+}
+
+/** As fractions of the skater's height. */
+const VERTICAL_RADIUS = 0.62;
+const BODY_RADIUS = 0.22;
+const SURROUND_RADIUS = 0.52;
+const SURROUND_WEIGHT = 0.7;
+
+/** Returns the mean likelihood of each column over the rows in which the skater is expected. */
+function projectColumns({ centerRow, heightInRows }: SearchWindow, likelihoods: Float32Array): Float32Array {
+  const profile = new Float32Array(COLUMN_COUNT);
+  const radius = heightInRows * VERTICAL_RADIUS;
+  const [startRow, endRow] = getRowRange(centerRow, 2 * radius);
+  const rowWeights = Array.from({ length: endRow - startRow }, (_, index) =>
+    Math.max(1e-3, 1 - ((startRow + index + 0.5 - centerRow) / radius) ** 4),
+  );
+  const totalWeight = rowWeights.reduce((sum, weight) => sum + weight, 0);
+  const rowCount = rowWeights.length;
+  const stride = COLUMN_COUNT;
+  for (let column = 0; column < stride; column++) {
+    let sum = 0;
+    for (let row = 0, index = startRow * stride + column; row < rowCount; row++, index += stride) {
+      sum += rowWeights[row]! * likelihoods[index]!;
+    }
+    profile[column] = sum / totalWeight;
+  }
+  return profile;
+}
+
+/**
+ * Finds the column that looks most like an upright figure of the skater's colors. A peak at `searchRadius` skater
+ * heights from the window's center needs twice the response, which keeps the tracker from jumping to a neighbor.
+ */
+export function findPeak(window: SearchWindow, likelihoods: Float32Array, searchRadius: number): Peak {
+  const { centerColumn, heightInColumns } = window;
+  const profile = projectColumns(window, likelihoods);
+  const bodyRadius = Math.max(2, heightInColumns * BODY_RADIUS);
+  const surroundRadius = Math.ceil((bodyRadius * SURROUND_RADIUS) / BODY_RADIUS);
+
+  let peak: Peak = { column: centerColumn, response: 0 };
+  let bestScore = 0;
+  for (let column = 0; column < COLUMN_COUNT; column++) {
+    let bodySum = 0;
+    let bodyWeight = 0;
+    let surroundSum = 0;
+    let surroundCount = 0;
+    const lastColumn = Math.min(COLUMN_COUNT - 1, column + surroundRadius);
+    for (let other = Math.max(0, column - surroundRadius); other <= lastColumn; other++) {
+      const weight = 1 - (other < column ? column - other : other - column) / bodyRadius;
+      if (weight > 0) {
+        bodySum += weight * profile[other]!;
+        bodyWeight += weight;
+      } else {
+        surroundSum += profile[other]!;
+        surroundCount++;
+      }
+    }
+    const response = bodySum / bodyWeight - (SURROUND_WEIGHT * surroundSum) / (surroundCount || 1);
+    const distance = (column + 0.5 - centerColumn) / (heightInColumns * searchRadius);
+    const score = response / (1 + distance * distance);
+    if (score <= bestScore) continue;
+    bestScore = score;
+    peak = { column: column + 0.5, response };
+  }
+  return peak;
+}
+
+/**
+ * Finds the block of `rowCount` cells in one column with the highest likelihood, among the columns that `isAllowed`
+ * accepts. Returns its center in cells, or null when no such cell has a color of the skater.
+ */
+export function findBestBlock(
+  likelihoods: Float32Array,
+  rowCount: number,
+  isAllowed: (column: number) => boolean,
+): { column: number; row: number } | null {
+  const blockRowCount = clamp(Math.round(rowCount), 1, ROW_COUNT);
+  let best = null;
+  let bestSum = 0;
+  for (let column = 0; column < COLUMN_COUNT; column++) {
+    if (!isAllowed(column + 0.5)) continue;
+    let sum = 0;
+    for (let row = 0, index = column; row < ROW_COUNT; row++, index += COLUMN_COUNT) {
+      sum += likelihoods[index]! - (row < blockRowCount ? 0 : likelihoods[index - blockRowCount * COLUMN_COUNT]!);
+      if (sum <= bestSum) continue;
+      bestSum = sum;
+      best = { column: column + 0.5, row: Math.max(row + 1, blockRowCount) - blockRowCount / 2 };
+    }
+  }
+  return best;
+}

@@ -1,0 +1,111 @@
+import { clamp } from '@/domain/tracking/geometry';
+
+import type { ContrastStrip } from './contrast';
+import { CELL_COUNT, COLUMN_COUNT, getRowRange, ROW_COUNT, type SearchWindow } from './searchWindow';
+
+/** The figure in a contrast strip. All values are in cells. */
+export interface Silhouette {
+  centerColumn: number;
+  centerRow: number;
+  columnCount: number;
+  rowCount: number;
+  /** The figure's width in each row of the window, as a fraction of the expected height. */
+  rowWidths: number[];
+}
+
+/** The weight of contrast alone, through which a part with colors that are not learned yet can join the figure. */
+const UNKNOWN_COLOR_WEIGHT = 0.15;
+/** The contrast from which a cell with the skater's colors counts fully. */
+const FULL_CONTRAST = 0.25;
+/** A row belongs to the figure when it is wider than this fraction of the mean row, and than MIN_ROW_WIDTH. */
+const ROW_WIDTH_THRESHOLD = 0.4;
+const MIN_ROW_WIDTH = 0.012;
+/** One wide row, such as a line on the boards, counts at most this many thresholds. */
+const MAX_ROW_EVIDENCE = 2.5;
+/** The threshold rises by this factor per skater height beyond the expected extent. */
+const DISTANT_ROW_PENALTY = 1.75;
+/** The figure must reach to within this fraction of the height from the expected center. */
+const MAX_CENTER_GAP = 0.3;
+const WIDTH_PER_STANDARD_DEVIATION = 3.2;
+
+const weights = new Float32Array(CELL_COUNT);
+
+/** Fills `weights` inside the strip and returns their sum per row, tapered toward the strip's sides. */
+function weighCells(window: SearchWindow, strip: ContrastStrip, likelihoods: Float32Array | null): number[] {
+  const { contrasts, centerColumn, startColumn, endColumn } = strip;
+  const taperScale = 1 / (strip.halfWidth * 1.15);
+  const rowWidths: number[] = [];
+  for (let row = 0; row < ROW_COUNT; row++) {
+    let sum = 0;
+    for (let column = startColumn, index = row * COLUMN_COUNT + column; column < endColumn; column++, index++) {
+      let weight = contrasts[index]!;
+      if (likelihoods) {
+        const visibility = weight > FULL_CONTRAST ? 1 : weight / FULL_CONTRAST;
+        weight = UNKNOWN_COLOR_WEIGHT * weight + (1 - UNKNOWN_COLOR_WEIGHT) * likelihoods[index]! * visibility;
+      }
+      const offset = (column + 0.5 - centerColumn) * taperScale;
+      weights[index] = weight;
+      sum += weight * (1 - offset * offset);
+    }
+    rowWidths.push(sum / window.heightInColumns);
+  }
+  return rowWidths;
+}
+
+/** Finds the run of rows with the most evidence (a maximum subarray), or else returns the expected rows. */
+function findRowRange(rowWidths: number[], { centerRow, heightInRows }: SearchWindow): [number, number] {
+  let bestRange = getRowRange(centerRow, heightInRows);
+  const expectedWidths = rowWidths.slice(...bestRange);
+  const meanWidth = expectedWidths.reduce((sum, width) => sum + width, 0) / expectedWidths.length;
+  const threshold = Math.max(meanWidth * ROW_WIDTH_THRESHOLD, MIN_ROW_WIDTH);
+
+  let bestEvidence = 0;
+  let evidence = 0;
+  let startRow = 0;
+  for (let row = 0; row < ROW_COUNT; row++) {
+    const offset = (row + 0.5 - centerRow) / heightInRows;
+    if (evidence < 0 && offset <= MAX_CENTER_GAP) {
+      evidence = 0;
+      startRow = row;
+    }
+    const penalty = 1 + DISTANT_ROW_PENALTY * Math.max(0, Math.abs(offset) - 0.5);
+    evidence += clamp(rowWidths[row]! / threshold, 0, MAX_ROW_EVIDENCE) - penalty;
+    if (offset >= -MAX_CENTER_GAP && evidence > bestEvidence) {
+      bestEvidence = evidence;
+      bestRange = [startRow, row + 1];
+    }
+  }
+  return bestRange;
+}
+
+/** Measures the figure in `strip`. `likelihoods` is null until the skater's colors are known. */
+export function measureSilhouette(
+  window: SearchWindow,
+  strip: ContrastStrip,
+  likelihoods: Float32Array | null,
+): Silhouette {
+  const rowWidths = weighCells(window, strip, likelihoods);
+  const [startRow, endRow] = findRowRange(rowWidths, window);
+
+  let total = 1e-6;
+  let firstMoment = 0;
+  let secondMoment = 0;
+  const endIndex = endRow * COLUMN_COUNT;
+  for (let column = strip.startColumn; column < strip.endColumn; column++) {
+    let sum = 0;
+    for (let index = startRow * COLUMN_COUNT + column; index < endIndex; index += COLUMN_COUNT) sum += weights[index]!;
+    const offset = column + 0.5 - strip.centerColumn;
+    total += sum;
+    firstMoment += sum * offset;
+    secondMoment += sum * offset * offset;
+  }
+  const meanOffset = firstMoment / total;
+  const standardDeviation = Math.sqrt(Math.max(0, secondMoment / total - meanOffset * meanOffset));
+  return {
+    centerColumn: strip.centerColumn + meanOffset,
+    centerRow: (startRow + endRow) / 2,
+    columnCount: WIDTH_PER_STANDARD_DEVIATION * standardDeviation + 1,
+    rowCount: endRow - startRow,
+    rowWidths,
+  };
+}
