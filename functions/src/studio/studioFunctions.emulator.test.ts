@@ -87,9 +87,7 @@ function buildRequest(segmentIds: string[], overrides: Partial<ExportRequest> = 
 
 async function waitForResult(account: TestAccount, exportId: string): Promise<StudioExport> {
   const readExport = (): Promise<StudioExport> => requireRecord(account.id, 'studioExports', exportId);
-  await waitUntil(async () => ['done', 'failed'].includes((await readExport()).state), {
-    timeoutMs: RENDER_TIMEOUT_MS,
-  });
+  await waitUntil(async () => ['done', 'failed'].includes((await readExport()).state), RENDER_TIMEOUT_MS);
   return readExport();
 }
 
