@@ -10,8 +10,7 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryDirectory];
 config.resolver.blockList = [
   config.resolver.blockList,
-  /[\\/](\.dev-data|\.git|screenshots-output|functions[\\/]dist)[\\/]/,
-  /(?<!node_modules)[\\/]\.cache[\\/]/,
+  /(?<!node_modules.*)[\\/](\.cache|\.dev-data|\.git|dist|screenshots-output)[\\/]/,
 ].flat();
 
 module.exports = config;

@@ -13,6 +13,8 @@ import { LOOPBACK_HOST, type StackAddresses } from './stackAddresses';
 const READY_MESSAGE = 'All emulators ready';
 const FUNCTIONS_FAILURE_MESSAGE = 'Failed to load function definition';
 const DISCOVERY_TIMEOUT_SECONDS = 120;
+/** Each parallel invocation takes a Node process, and one deletion can start dozens of triggers. */
+const MAX_PARALLEL_INVOCATION_COUNT = 12;
 
 export interface EmulatorOptions {
   addresses: StackAddresses;
@@ -88,7 +90,11 @@ export async function startFirebaseEmulators(services: ServiceGroup, options: Em
     ],
     {
       cwd: functionsDirectory,
-      env: { TMPDIR: temporaryDirectory, FUNCTIONS_DISCOVERY_TIMEOUT: String(DISCOVERY_TIMEOUT_SECONDS) },
+      env: {
+        TMPDIR: temporaryDirectory,
+        FUNCTIONS_DISCOVERY_TIMEOUT: String(DISCOVERY_TIMEOUT_SECONDS),
+        FUNCTIONS_EMULATOR_PARALLEL: String(MAX_PARALLEL_INVOCATION_COUNT),
+      },
       stdio: ['ignore', 'pipe', 'inherit'],
       // Ctrl-C must not reach the CLI directly: a second signal makes it skip the export.
       detached: true,

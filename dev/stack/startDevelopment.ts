@@ -19,7 +19,7 @@ import { deriveStackAddresses, getServiceUrl, LOOPBACK_HOST, type StackAddresses
 const DEFAULT_PORT = '8400';
 /** Matches the start-up banner of the emulators, and the lines that they print for every invocation. */
 const ROUTINE_OUTPUT_PATTERN =
-  /Beginning execution of|Finished "|Callable request verification|[│─]|Emulator Hub|reserved ports|Issues\? Report|Loaded (environment|functions)|^Serving at port/;
+  /Beginning execution of|Finished "|Callable request verification|[│─]|Emulator Hub|reserved ports|Issues\? Report|Loaded (environment|functions)|^Serving at port|requested "node" version/;
 
 function findLanHost(): string {
   const addresses = Object.values(networkInterfaces()).flat();

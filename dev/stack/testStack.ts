@@ -20,7 +20,7 @@ export async function startTestStack(services: ServiceGroup, scope: 'backend' | 
   await mkdir(dataDirectory, { recursive: true });
   await writeFile(logFile, '');
   services.addTemporaryDirectory(dataDirectory);
-  console.log(
+  console.error(
     `Starting a stack at ${getServiceUrl(addresses, 'app')}. The functions log to ${path.relative('.', logFile)}.`,
   );
 
