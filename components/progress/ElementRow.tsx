@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ElementBadge } from '@/components/elements/ElementBadge';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors } from '@/constants/theme';
+import { formatCount } from '@/domain/formatting';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import type { ElementSummary } from '@/lib/progress/elementSummaries';
+import { formatLandingRate, getSuccessLabel } from '@/lib/progress/progressText';
+
+import { rowStyles } from './rowStyles';
+import { TREND_STYLES } from './TrendChip';
+
+export function ElementRow({ summary }: { summary: ElementSummary }): ReactElement {
+  const navigation = useRootNavigation();
+  const { element, attemptCount, landingRate, landingTrend } = summary;
+  const rateText =
+    landingRate && `${formatLandingRate(landingRate)} ${getSuccessLabel(element.category).toLowerCase()}`;
+  const trendStyle = landingTrend && TREND_STYLES[landingTrend.direction];
+  const labelParts = [element.name, formatCount(attemptCount, 'attempt'), rateText, trendStyle?.label];
+
+  return (
+    <Touchable
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.push('ElementProgress', { elementId: element.id })}
+      style={rowStyles.row}
+    >
+      <ElementBadge element={element} />
+      <View style={rowStyles.text}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {element.name}
+        </AppText>
+        <View style={rowStyles.details}>
+          <AppText variant="secondary" color={colors.textMuted} isTabular>
+            {rateText ?? 'No outcomes yet'}
+          </AppText>
+          {trendStyle && <Icon name={trendStyle.icon} size={16} color={trendStyle.color ?? colors.textMuted} />}
+        </View>
+      </View>
+      <View style={styles.count}>
+        <AppText variant="heading" isTabular>
+          {attemptCount}
+        </AppText>
+        <AppText variant="secondary" color={colors.textMuted} maxFontSizeMultiplier={1.3} style={styles.unit}>
+          {attemptCount === 1 ? 'attempt' : 'attempts'}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { alignItems: 'flex-end' },
+  unit: { fontSize: 11, lineHeight: 14 },
+});

@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { StatTile, StatTileRow } from '@/components/ui/StatTile';
+import { colors } from '@/constants/theme';
+import type { SkatingElement } from '@/domain/elements/element';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { formatSeconds } from '@/lib/playback/timeText';
+import { summarizeAirTimes } from '@/lib/progress/airTimes';
+import { type Attempt, countSessions } from '@/lib/progress/attempts';
+import { computeLandingRate } from '@/lib/progress/landingRate';
+import { formatLandingRate, getSuccessLabel } from '@/lib/progress/progressText';
+
+import { ElementTrends } from './ElementTrends';
+
+/** `attempts` are those of `element`, newest first. */
+export function ElementStats({
+  element,
+  attempts,
+}: {
+  element: SkatingElement;
+  attempts: readonly Attempt[];
+}): ReactElement {
+  const navigation = useRootNavigation();
+  const airTimes = useMemo(() => summarizeAirTimes(attempts, element), [attempts, element]);
+  const landingRate = computeLandingRate(attempts);
+  const [latestAttempt, ...earlierAttempts] = attempts;
+  const firstAttempt = earlierAttempts.at(-1);
+
+  return (
+    <>
+      <StatTileRow>
+        <StatTile label="Attempts" value={String(attempts.length)} color={colors.accent} />
+        <StatTile
+          label={getSuccessLabel(element.category)}
+          value={landingRate ? formatLandingRate(landingRate) : '–'}
+        />
+        {airTimes ? (
+          <StatTile label="Best air" value={formatSeconds(airTimes.bestMs)} />
+        ) : (
+          <StatTile label="Sessions" value={String(countSessions(attempts))} />
+        )}
+      </StatTileRow>
+      {firstAttempt && latestAttempt && (
+        <Button
+          label="First and latest"
+          variant="accent"
+          icon="git-compare"
+          onPress={() =>
+            navigation.navigate('Comparison', {
+              firstSegmentId: firstAttempt.segment.id,
+              secondSegmentId: latestAttempt.segment.id,
+            })
+          }
+        />
+      )}
+      <ElementTrends element={element} attempts={attempts} airTimes={airTimes} />
+    </>
+  );
+}
