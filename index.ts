@@ -21,7 +21,7 @@ const deviceServices = createDeviceServices();
 const services: AppServices = {
   ...deviceServices,
   ...createCloudServices(firebaseHandles, deviceServices.fileStore),
-  auth: createFirebaseAuthService(firebaseHandles.auth),
+  auth: createFirebaseAuthService(firebaseHandles.auth, AsyncStorage),
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -2,12 +2,17 @@ import { FirebaseError } from 'firebase/app';
 import { AuthErrorCodes, onAuthStateChanged, signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
 
 import { AppError } from '@/domain/errors';
+import type { KeyValueStorage } from '@/lib/session/deviceServices';
 
 import type { AuthService } from './authService';
+import { subscribeWithStoredAccountId } from './storedAccountId';
 
-export function createFirebaseAuthService(auth: Auth): AuthService {
+export function createFirebaseAuthService(auth: Auth, keyValueStorage: KeyValueStorage): AuthService {
   return {
-    subscribeToAccountId: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
+    subscribeToAccountId: (listener) =>
+      subscribeWithStoredAccountId(keyValueStorage, listener, (onChange) =>
+        onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null)),
+      ),
     signInWithToken: async (customToken) => {
       try {
         await signInWithCustomToken(auth, customToken);
