@@ -1,0 +1,134 @@
+import type { ReactElement } from 'react';
+
+import { AutoSegmentPanel } from '@/components/segmentation/AutoSegmentPanel';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { colors } from '@/constants/theme';
+import type { Program, ProgramItem } from '@/domain/records/programs';
+import type { TimeRange } from '@/domain/segments';
+import { useElementResolver } from '@/hooks/elements/useElementResolver';
+import type { Clip } from '@/hooks/playback/useClipPlayer';
+import { useLog } from '@/hooks/session/useLog';
+import { useSession } from '@/hooks/session/useSession';
+import { showErrorToast } from '@/hooks/useToast';
+import { selectSegmentsOfMedia } from '@/lib/log/selectors';
+import { formatRange, getSegmentTitle } from '@/lib/playback/segmentText';
+import { formatTime } from '@/lib/playback/timeText';
+import { copySegmentsToItems, saveItemOrder } from '@/lib/programs/programEdits';
+import { getItemRange, isSortedByTime, listUnlabelledSegments, sortByTime } from '@/lib/programs/programItems';
+
+import { ElementLine } from './ElementLine';
+
+interface ItemListProps {
+  program: Program;
+  items: readonly ProgramItem[];
+  clip: Clip | undefined;
+  selectedItem: ProgramItem | undefined;
+  onSelectItem: (item: ProgramItem) => void;
+  onAddItem: (range: TimeRange) => void;
+}
+
+function describeItem(item: ProgramItem): string {
+  return [formatRange(getItemRange(item)), !item.planned && 'Not planned'].filter(Boolean).join(' · ');
+}
+
+/** The items in program order, and the reference video's segments that can become items. */
+export function ItemList({ program, items, clip, selectedItem, onSelectItem, onAddItem }: ItemListProps): ReactElement {
+  const session = useSession();
+  const resolveElement = useElementResolver();
+  const segments = useLog((log) => selectSegmentsOfMedia(log, program.referenceMediaId));
+  const unlabelledSegments = listUnlabelledSegments(segments, items);
+
+  function setProgramStart(positionMs: number): void {
+    session.updateRecord('programs', program.id, { programStartMs: Math.round(positionMs) }).catch(showErrorToast);
+  }
+
+  return (
+    <>
+      {items.length === 0 && clip && (
+        <Notice
+          icon="musical-notes"
+          title="Label the choreography"
+          message="Play the video, pause on each jump, spin and move, and tap + Element."
+        >
+          {segments.some((segment) => segment.elementId !== null) && (
+            <Button
+              label="Use the video’s labels"
+              variant="accent"
+              onPress={() => copySegmentsToItems(session, program).catch(showErrorToast)}
+            />
+          )}
+        </Notice>
+      )}
+      {items.length === 0 && clip && segments.length === 0 && <AutoSegmentPanel mediaId={clip.media.id} />}
+
+      {!isSortedByTime(items) && (
+        <Notice tone="neutral" icon="swap-vertical" message="The order differs from the times in the video.">
+          <Button
+            label="Sort by time"
+            variant="secondary"
+            shape="pill"
+            onPress={() => saveItemOrder(session, sortByTime(items)).catch(showErrorToast)}
+          />
+        </Notice>
+      )}
+      {items.length > 0 && (
+        <ListGroup>
+          {items.map((item, index) => {
+            const element = resolveElement(item.elementId);
+            return (
+              <ElementLine
+                key={item.id}
+                position={index + 1}
+                element={element}
+                title={element?.name ?? 'Unknown element'}
+                detail={describeItem(item)}
+                isSelected={item === selectedItem}
+                onPress={() => onSelectItem(item)}
+              />
+            );
+          })}
+        </ListGroup>
+      )}
+
+      {unlabelledSegments.length > 0 && (
+        <>
+          <SectionHeader title="Segments to label" />
+          <ListGroup>
+            {unlabelledSegments.map((segment) => (
+              <ElementLine
+                key={segment.id}
+                element={undefined}
+                title={getSegmentTitle(segment, undefined)}
+                detail={formatRange(segment)}
+                trailing={<Icon name="add-circle" size={24} color={colors.accent} />}
+                onPress={() => onAddItem(segment)}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+
+      {clip && items.length > 0 && (
+        <ListGroup>
+          <ListRow
+            title={`Skating starts at ${formatTime(program.programStartMs, 1)}`}
+            subtitle="The second-half bonus counts from here."
+            trailing={
+              <Button
+                label="At playhead"
+                accessibilityLabel="Set the start of the program to playhead"
+                variant="secondary"
+                shape="pill"
+                onPress={() => setProgramStart(clip.controller.getPositionMs())}
+              />
+            }
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}

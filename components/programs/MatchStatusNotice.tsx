@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Notice, OfflineNote } from '@/components/ui/Notice';
+import { matchRehearsalContract } from '@/domain/api/programs';
+import type { Program, Rehearsal } from '@/domain/records/programs';
+import { useRehearsalStatus } from '@/hooks/programs/useRehearsalStatus';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useSession } from '@/hooks/session/useSession';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useServices } from '@/hooks/useServices';
+
+import { REHEARSAL_STATUS_STYLES } from './rehearsalStatusStyles';
+
+interface MatchStatusNoticeProps {
+  program: Program;
+  rehearsal: Rehearsal;
+  onEditOffset: () => void;
+}
+
+/** Shows the live state of the match, and what the user can do about it. */
+export function MatchStatusNotice({ program, rehearsal, onEditOffset }: MatchStatusNoticeProps): ReactElement {
+  const { callFunction } = useServices();
+  const { waitForOutbox, pull } = useSession();
+  const isOnline = useIsOnline();
+  const { kind, label, message } = useRehearsalStatus(rehearsal, program);
+  const { icon, tone } = REHEARSAL_STATUS_STYLES[kind];
+
+  const matching = useAsyncAction(async () => {
+    await waitForOutbox([program.id, rehearsal.id]);
+    await callFunction(matchRehearsalContract, { rehearsalId: rehearsal.id });
+    await pull(['rehearsals']);
+  });
+
+  if (kind === 'aligned')
+    return <Notice tone={tone} icon={icon} title={label} message={message} onPress={onEditOffset} />;
+
+  const canRetry = kind === 'matching' || rehearsal.unmatchedReason === 'analysisFailed';
+  return (
+    <>
+      <Notice tone={tone} icon={icon} title={label} message={message} />
+      <Button
+        label="Set the offset by hand"
+        icon="options"
+        variant={kind === 'unmatched' ? 'primary' : 'secondary'}
+        onPress={onEditOffset}
+      />
+      {canRetry && (
+        <Button
+          label={kind === 'matching' ? 'Taking long? Match again' : 'Match again'}
+          variant={kind === 'matching' ? 'plain' : 'secondary'}
+          isBusy={matching.isRunning}
+          isDisabled={!isOnline}
+          onPress={matching.run}
+        />
+      )}
+      {canRetry && !isOnline && <OfflineNote message="Matching needs a connection." />}
+      <ErrorText message={matching.errorMessage} />
+    </>
+  );
+}
