@@ -9,6 +9,7 @@ import { createUploadContract } from '@/domain/api/uploads';
 import { buildObjectKey } from '@/domain/objectKeys';
 import { queueArchive } from '@/functions/src/archive/archiveRecords';
 import { buildArchive } from '@/functions/src/archive/buildArchive';
+import { getRecordReference } from '@/functions/src/database/references';
 
 import { putPendingVideo, putSampleRecords } from './sampleRecords';
 import { createTestAccount, putRecord, removeRecord, type TestAccount } from './testAccount';
@@ -39,7 +40,7 @@ export async function exportData(account: TestAccount): Promise<ArchiveStatus> {
 /** Creates an account with a document in every collection, an object of every kind and an unfinished upload. */
 export async function createFilledAccount(): Promise<TestAccount> {
   const account = await createTestAccount();
-  const { media, musicFiles, studioExports } = await putSampleRecords(account);
+  const { media, musicFiles, programs, studioExports } = await putSampleRecords(account);
 
   await uploadObject(account, buildObjectKey('original', media.id), FILE_CONTENTS.video);
   await uploadObject(account, buildObjectKey('thumbnail', media.id), randomBytes(100));
@@ -50,6 +51,10 @@ export async function createFilledAccount(): Promise<TestAccount> {
   await putObject(account.id, outputKey, FILE_CONTENTS.highlight);
   await putRecord(account, 'studioExports', buildStudioExport({ ...studioExports, state: 'done', outputKey }));
 
+  await getRecordReference(account.id, 'programFingerprints', programs.id).set({
+    mediaId: media.id,
+    musicFingerprint: randomBytes(100),
+  });
   await removeRecord(account, 'segments', 'deleted-segment');
   await account.call(reportCrashContract, SAMPLE_CRASH_REPORT);
   await account.call(requestCodeContract, { email: account.email });

@@ -1,5 +1,3 @@
-import { Readable } from 'node:stream';
-
 import { type CollectionReference, type DocumentData, Timestamp } from 'firebase-admin/firestore';
 
 import { BRAND_NAME } from '@/domain/brand';
@@ -10,7 +8,7 @@ import type { ObjectStorage } from '@/functions/src/storage/objectStorage';
 import { toStoragePath } from '@/functions/src/storage/storagePaths';
 
 import type { ArchiveFile } from './archiveFiles';
-import type { ZipEntry } from './storeZip';
+import type { ZipEntry } from './generateZip';
 
 const INTRODUCTION = `Your ${BRAND_NAME} data
 
@@ -31,18 +29,34 @@ function formatDocument(fields: DocumentData): string {
   return JSON.stringify(Object.fromEntries(jsonFields), null, 2);
 }
 
-async function* formatCollection(collection: CollectionReference): AsyncIterable<string> {
-  yield '[';
+async function* formatCollection(collection: CollectionReference): AsyncIterable<Buffer> {
+  yield Buffer.from('[');
   let separator = '\n';
   for await (const document of iterateDocuments(collection)) {
-    yield separator + formatDocument({ id: document.id, ...document.data() });
+    yield Buffer.from(separator + formatDocument({ id: document.id, ...document.data() }));
     separator = ',\n';
   }
-  yield '\n]\n';
+  yield Buffer.from('\n]\n');
 }
 
-function createTextEntry(path: string, text: string | AsyncIterable<string>): ZipEntry {
-  return { path, body: Readable.from(text, { objectMode: false }), isCompressed: true };
+function createTextEntry(path: string, text: string): ZipEntry {
+  return { path, body: [Buffer.from(text)], modifiedAt: new Date() };
+}
+
+/** Yields each file, and then an index that links the files to their records. */
+export async function* generateFileEntries(
+  objectStorage: ObjectStorage,
+  accountId: string,
+  files: ArchiveFile[],
+): AsyncIterable<ZipEntry> {
+  // The path is null for an object that was deleted after the list was made.
+  const fileIndex: { recordId: string; path: string | null }[] = [];
+  for (const { recordId, key, path, modifiedAt } of files) {
+    const body = await objectStorage.readObject(toStoragePath(accountId, key));
+    fileIndex.push({ recordId, path: body && path });
+    if (body) yield { path, body, modifiedAt };
+  }
+  yield createTextEntry('Data/files.json', JSON.stringify(fileIndex, null, 2));
 }
 
 /** Yields every subcollection that exists, so that a new collection needs no change here, and then the files. */
@@ -54,15 +68,7 @@ export async function* generateArchiveEntries(
   yield createTextEntry('README.txt', INTRODUCTION);
   yield createTextEntry('Data/account.json', formatDocument(await requireAccount(accountId)));
   for (const collection of await getAccountReference(accountId).listCollections()) {
-    yield createTextEntry(`Data/${collection.id}.json`, formatCollection(collection));
+    yield { path: `Data/${collection.id}.json`, body: formatCollection(collection), modifiedAt: new Date() };
   }
-
-  // The path is null for an object that was deleted after the list was made.
-  const fileIndex: { recordId: string; path: string | null }[] = [];
-  for (const { recordId, key, path, modifiedAt } of files) {
-    const body = await objectStorage.readObject(toStoragePath(accountId, key));
-    fileIndex.push({ recordId, path: body && path });
-    if (body) yield { path, body, modifiedAt, isCompressed: false };
-  }
-  yield createTextEntry('Data/files.json', JSON.stringify(fileIndex, null, 2));
+  yield* generateFileEntries(objectStorage, accountId, files);
 }

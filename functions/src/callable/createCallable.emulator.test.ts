@@ -1,17 +1,37 @@
 import { collectOutcomes, countAdmittedCalls, createSeparateCaller } from '@/dev/testing/emulator/callFunction';
 import { createTestAccount } from '@/dev/testing/emulator/testAccount';
+import { listContracts } from '@/dev/testing/listContracts';
 import { grantFeedbackBonusContract } from '@/domain/api/account';
+import type { CallFunction } from '@/domain/api/callables';
+import type { ErrorCode } from '@/domain/errors';
 import { FEEDBACK_LIMIT } from '@/functions/src/account/accountFunctions';
-import { getAccountCollection } from '@/functions/src/database/references';
+import { getAccountCollection, getAccountReference } from '@/functions/src/database/references';
 
 import { enforceRateLimit } from './rateLimits';
 
 const REQUEST = { feedbackId: 'feedback-1', text: 'Thanks' };
 
-test('refuses a signed-out caller', async () => {
-  await expect(createSeparateCaller()(grantFeedbackBonusContract, REQUEST)).rejects.toMatchObject({
-    code: 'unauthenticated',
-  });
+const PUBLIC_FUNCTION_NAMES = ['getAccountStatus', 'reportCrash', 'requestCode', 'verifyCode'];
+
+/** Calls every function with an empty request, and returns the names of those that do not answer `errorCode`. */
+async function listFunctionsNotRefusing(call: CallFunction, errorCode: ErrorCode): Promise<string[]> {
+  const names: string[] = [];
+  for (const contract of await listContracts()) {
+    const [outcome] = await collectOutcomes([call(contract, {})]);
+    if (outcome !== errorCode) names.push(contract.name);
+  }
+  return names.sort();
+}
+
+test('every function but the public ones refuses a signed-out caller', async () => {
+  expect(await listFunctionsNotRefusing(createSeparateCaller(), 'unauthenticated')).toEqual(PUBLIC_FUNCTION_NAMES);
+});
+
+test('every function but the public ones refuses the token of a deleted account', async () => {
+  const account = await createTestAccount();
+  await getAccountReference(account.id).delete();
+
+  expect(await listFunctionsNotRefusing(account.call, 'accountDeleted')).toEqual(PUBLIC_FUNCTION_NAMES);
 });
 
 test('names an invalid field without quoting its value', async () => {

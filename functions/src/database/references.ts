@@ -6,6 +6,7 @@ import { COLLECTION_NAMES } from '@/domain/records/collections';
 export const ACCOUNT_COLLECTION_NAMES = [
   ...COLLECTION_NAMES,
   'tombstones',
+  'programFingerprints',
   'uploads',
   'archives',
   'crashReports',

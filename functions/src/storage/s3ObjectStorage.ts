@@ -163,12 +163,14 @@ export class S3ObjectStorage implements ObjectStorage {
 
   async *listMultipartUploads(prefix: string): AsyncIterable<MultipartUpload> {
     const { s3, Bucket } = await this.connect();
+    // MinIO matches Prefix only against a whole path, so a directory is filtered here.
+    const Prefix = prefix.endsWith('/') ? undefined : prefix;
     let page: S3Module.ListMultipartUploadsOutput | undefined;
     do {
       const markers = { KeyMarker: page?.NextKeyMarker, UploadIdMarker: page?.NextUploadIdMarker };
-      page = await s3.listMultipartUploads({ Bucket, Prefix: prefix, ...markers });
+      page = await s3.listMultipartUploads({ Bucket, Prefix, ...markers });
       for (const { Key, UploadId } of page.Uploads ?? []) {
-        if (Key && UploadId) yield { path: Key, uploadId: UploadId };
+        if (Key?.startsWith(prefix) && UploadId) yield { path: Key, uploadId: UploadId };
       }
     } while (page.IsTruncated);
   }
