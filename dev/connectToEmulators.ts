@@ -32,6 +32,6 @@ export function connectToEmulators(
   return {
     ...localServices,
     ...createCloudServices(handles, localServices.fileStore),
-    auth: createFirebaseAuthService(handles.auth),
+    auth: createFirebaseAuthService(handles.auth, localServices.keyValueStorage),
   };
 }

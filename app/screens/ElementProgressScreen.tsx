@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ElementBadge } from '@/components/elements/ElementBadge';
 import { AttemptRow } from '@/components/progress/AttemptRow';
-import { ElementRow } from '@/components/progress/ElementRow';
+import { ElementRow, hasLongCode } from '@/components/progress/ElementRow';
 import { ElementStats } from '@/components/progress/ElementStats';
 import { ProgressList } from '@/components/progress/ProgressList';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { formatCount } from '@/domain/formatting';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
 import { useAttempts } from '@/hooks/progress/useAttempts';
 import { useSelectedSkater } from '@/hooks/skaters/useSelectedSkater';
@@ -34,9 +35,9 @@ export function ElementProgressScreen({ navigation, route }: RootScreenProps<'El
   const header = (
     <ScreenHeader
       title={element?.name ?? 'Element'}
-      subtitle={skater.name}
+      subtitle={`${formatCount(attempts.length, 'attempt')} · ${skater.name}`}
       onBack={navigation.goBack}
-      action={<ElementBadge element={element} />}
+      action={element && !hasLongCode(element) && <ElementBadge element={element} />}
     />
   );
 

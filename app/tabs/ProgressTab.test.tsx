@@ -53,7 +53,7 @@ test('pages the weekly chart back to earlier weeks', async () => {
 test('counts only the attempts of the selected period', async () => {
   await renderProgress([buildAttempt({ date: getDateDaysAgo(0) }), buildAttempt({ date: getDateDaysAgo(60) })]);
 
-  fireEvent.press(screen.getByRole('radio', { name: '4 weeks' }));
+  fireEvent.press(screen.getByRole('radio', { name: '4 wks' }));
 
   expect(screen.getByLabelText('Attempts: 1')).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test('lists only the elements of the selected category', async () => {
 
 test('leads from a period without attempts back to all of them', async () => {
   await renderProgress([buildAttempt({ date: getDateDaysAgo(60) })]);
-  fireEvent.press(screen.getByRole('radio', { name: '4 weeks' }));
+  fireEvent.press(screen.getByRole('radio', { name: '4 wks' }));
 
   fireEvent.press(screen.getByRole('button', { name: 'Show all attempts' }));
 

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import { formatDate } from '@/domain/calendarDates';
 import type { SkatingElement } from '@/domain/elements/element';
+import type { Segment } from '@/domain/records/log';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { OUTCOME_LABELS } from '@/lib/playback/outcomes';
 import { formatSeconds } from '@/lib/playback/timeText';
@@ -15,6 +16,11 @@ import { getAttemptAirTime } from '@/lib/progress/airTimes';
 import type { Attempt } from '@/lib/progress/attempts';
 
 import { rowStyles } from './rowStyles';
+
+/** Returns the top of a marked jump, or else the middle of the segment. */
+function getThumbnailTimeMs({ startMs, endMs, takeoffMs, landingMs }: Segment): number {
+  return takeoffMs !== null && landingMs !== null ? (takeoffMs + landingMs) / 2 : (startMs + endMs) / 2;
+}
 
 function describeAirTime(attempt: Attempt, element: SkatingElement): string | null {
   const airTime = getAttemptAirTime(attempt, element);
@@ -40,7 +46,7 @@ export function AttemptRow({ attempt, element }: { attempt: Attempt; element: Sk
       onPress={() => navigation.navigate('ClipPlayer', { mediaId: media.id, segmentId: segment.id })}
       style={[rowStyles.row, styles.row]}
     >
-      <MediaThumbnail media={media} timeMs={(segment.startMs + segment.endMs) / 2} style={styles.thumbnail} />
+      <MediaThumbnail media={media} timeMs={getThumbnailTimeMs(segment)} style={styles.thumbnail} />
       <View style={rowStyles.text}>
         <AppText variant="bodyStrong">{formatDate(date)}</AppText>
         <View style={rowStyles.details}>

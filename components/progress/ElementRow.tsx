@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
+import type { SkatingElement } from '@/domain/elements/element';
 import { formatCount } from '@/domain/formatting';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { ElementSummary } from '@/lib/progress/elementSummaries';
@@ -13,6 +14,13 @@ import { formatLandingRate, getSuccessLabel } from '@/lib/progress/progressText'
 
 import { rowStyles } from './rowStyles';
 import { TREND_STYLES } from './TrendChip';
+
+const MAX_BADGE_CODE_LENGTH = 6;
+
+/** The badge of a long code, such as a combination's, leaves no room for a name beside it on a small phone. */
+export function hasLongCode({ code }: SkatingElement): boolean {
+  return code.length > MAX_BADGE_CODE_LENGTH;
+}
 
 export function ElementRow({ summary }: { summary: ElementSummary }): ReactElement {
   const navigation = useRootNavigation();
@@ -28,8 +36,13 @@ export function ElementRow({ summary }: { summary: ElementSummary }): ReactEleme
       onPress={() => navigation.push('ElementProgress', { elementId: element.id })}
       style={rowStyles.row}
     >
-      <ElementBadge element={element} />
+      {!hasLongCode(element) && <ElementBadge element={element} />}
       <View style={rowStyles.text}>
+        {hasLongCode(element) && (
+          <View style={rowStyles.details}>
+            <ElementBadge element={element} size="small" />
+          </View>
+        )}
         <AppText variant="bodyStrong" numberOfLines={3}>
           {element.name}
         </AppText>

@@ -30,13 +30,13 @@ export function ElementStats({
   return (
     <>
       <StatTileRow>
-        <StatTile label="Attempts" value={String(attempts.length)} color={colors.accent} />
         <StatTile
           label={getSuccessLabel(element.category)}
           value={landingRate ? formatLandingRate(landingRate) : '–'}
+          color={colors.accent}
         />
         {airTimes ? (
-          <StatTile label="Best air" value={formatSeconds(airTimes.bestMs)} />
+          <StatTile label="Best air time" value={formatSeconds(airTimes.bestMs)} />
         ) : (
           <StatTile label="Sessions" value={String(countSessions(attempts))} />
         )}

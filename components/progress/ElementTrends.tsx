@@ -42,7 +42,7 @@ function TrendCard({ title, trend, points, getAxisRange, formatValue }: TrendCar
         </View>
         {trend && (
           <AppText variant="secondary" color={colors.textMuted}>
-            {`${formatValue(trend.recentMean)} in the last ${trend.windowSize}, ${formatValue(trend.earlierMean)} in the ${trend.windowSize} before`}
+            {`${formatValue(trend.recentMean)} in the last ${trend.windowSize}, ${formatValue(trend.earlierMean)} before that`}
           </AppText>
         )}
       </View>

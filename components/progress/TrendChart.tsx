@@ -79,7 +79,7 @@ export function TrendChart({ title, points, minValue, maxValue, formatValue }: T
         </View>
         <View style={styles.dateAxis}>
           {endPoints.map(({ date }) => (
-            <AxisLabel key={date} text={formatDate(date, 'MMM d')} />
+            <AxisLabel key={date} text={formatDate(date)} />
           ))}
         </View>
       </View>

@@ -43,4 +43,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
   useOnListLoad: () => ({ isLoaded: true }),
 }));
 
+// The tab navigator sets state 32 ms after each change of tab, outside act(), and React reports that as an error.
+const logError = console.error;
+console.error = (...logArguments) => {
+  const [message, componentName] = logArguments;
+  const isTabTimerWarning = String(message).includes('not wrapped in act') && componentName === 'BottomTabView';
+  if (!isTabTimerWarning) logError(...logArguments);
+};
+
 beforeEach(resetVideoPlayers);

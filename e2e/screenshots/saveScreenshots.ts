@@ -1,27 +1,27 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
-import type { Page } from 'playwright-core';
+import { setTimeout } from 'node:timers/promises';
 
 import { type DisplayName, DISPLAYS } from '@/e2e/support/displays';
 import type { Phone } from '@/e2e/support/phone';
 
 import { createSystemBarsHtml } from './systemBars';
 
-/** A spinner or a playing video never stops changing. */
-const MAX_ATTEMPT_COUNT = 5;
+/** A spinner or a playing video never stops changing, and a scene may hold a request open to show a busy state. */
+const SETTLE_TIMEOUT_MS = 6_000;
+const POLL_INTERVAL_MS = 250;
 
-async function takeStableScreenshot(page: Page): Promise<Buffer> {
-  await page.waitForFunction(
-    () => document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
-  );
-  let screenshot = await page.screenshot();
-  for (let attemptIndex = 1; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
-    const previousScreenshot = screenshot;
-    screenshot = await page.screenshot();
-    if (screenshot.equals(previousScreenshot)) break;
+/** Takes screenshots until two in a row are equal while no request is pending, or until SETTLE_TIMEOUT_MS. */
+async function takeStableScreenshot({ page, pendingRequests }: Phone): Promise<Buffer> {
+  const deadlineMs = Date.now() + SETTLE_TIMEOUT_MS;
+  let previousScreenshot: Buffer | undefined;
+  while (Date.now() < deadlineMs) {
+    const screenshot = pendingRequests.size === 0 ? await page.screenshot() : undefined;
+    if (screenshot && previousScreenshot?.equals(screenshot)) return screenshot;
+    previousScreenshot = screenshot;
+    await setTimeout(POLL_INTERVAL_MS);
   }
-  return screenshot;
+  return page.screenshot();
 }
 
 async function saveScreenshot(phone: Phone, displayName: DisplayName, pathPrefix: string): Promise<void> {
@@ -32,7 +32,7 @@ async function saveScreenshot(phone: Phone, displayName: DisplayName, pathPrefix
     createSystemBarsHtml(display),
   );
   const file = `${pathPrefix}.${display.width}x${display.height}.png`;
-  await writeFile(file, await takeStableScreenshot(phone.page));
+  await writeFile(file, await takeStableScreenshot(phone));
   await overlay.evaluate((element) => element.remove());
   console.log(path.relative('.', file));
 }

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import type { CDPSession, Locator, Page } from 'playwright-core';
+import type { CDPSession, Locator, Page, Request } from 'playwright-core';
 
 import { createLaunchUrl } from '@/dev/preview/launchOptions';
 import type { PreviewSwitch } from '@/dev/preview/previewSwitches';
@@ -34,11 +34,29 @@ function getAppUrl(): string {
 /** The browser preview in a browser profile of its own, which stands for one phone. */
 export class Phone {
   displayName: DisplayName = 'regular';
+  /** The calls to functions and the file transfers that are in progress. */
+  readonly pendingRequests = new Set<Request>();
 
   constructor(
     readonly page: Page,
     private readonly devTools: CDPSession,
-  ) {}
+  ) {
+    // Firestore's listeners and a video's stream stay open indefinitely.
+    const { firestore: firestorePort } = getStackAddresses().ports;
+    page.on('request', (request) => {
+      const isFinite = request.resourceType() !== 'media' && !request.url().includes(`:${firestorePort}/`);
+      if (isFinite) this.pendingRequests.add(request);
+    });
+    page.on('requestfinished', (request) => this.pendingRequests.delete(request));
+    page.on('requestfailed', (request) => this.pendingRequests.delete(request));
+  }
+
+  /** Scrolls the content in the middle of the screen down by `distance` points. */
+  async scrollBy(distance: number): Promise<void> {
+    const { width, height } = DISPLAYS[this.displayName];
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, distance);
+  }
 
   /** Matches visible elements only, since covered screens stay mounted. A string must equal the whole name. */
   getByRole(role: Parameters<Page['getByRole']>[0], name: string | RegExp): Locator {

@@ -6,8 +6,8 @@ const EPOCH_DAYS_AFTER_MONDAY = 3;
 const MIN_WEEK_COUNT = 8;
 
 export const PERIODS = {
-  fourWeeks: { label: '4 weeks', weekCount: 4 },
-  twelveWeeks: { label: '12 weeks', weekCount: 12 },
+  fourWeeks: { label: '4 wks', weekCount: 4 },
+  twelveWeeks: { label: '12 wks', weekCount: 12 },
   year: { label: 'Year', weekCount: 52 },
   all: { label: 'All', weekCount: Infinity },
 } as const;
