@@ -47,7 +47,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       <UnsentWorkCard consequence="Deleting your account erases that too." />
       <AppText variant="title">This deletes everything</AppText>
       <AppText color={colors.textSecondary}>
-        You're signed out right away and this phone is cleared. Your other phones are cleared when they next connect.
+        You’re signed out right away and this phone is cleared. Your other phones are cleared when they next connect.
         Every video and record leaves our servers within 30 days.
       </AppText>
       <StatTileRow>

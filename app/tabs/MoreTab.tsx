@@ -65,7 +65,7 @@ export function MoreTab(): ReactElement {
         <SwitchRow
           icon="leaf"
           title="Storage saver"
-          subtitle="Record in 720p, at less than half the size"
+          subtitle="Record smaller clips, in 720p"
           value={isStorageSaverEnabled}
           onChange={setIsStorageSaverEnabled}
         />

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { colors, spacing } from '@/constants/theme';
 import { BRAND_NAME, BRAND_TAGLINE } from '@/domain/brand';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 import { IceTracings } from './IceTracings';
 
@@ -18,12 +19,13 @@ interface AuthLayoutProps {
   children: ReactNode;
 }
 
-/** The frame of the sign-in steps: the wordmark over one card. */
+/** The frame of the sign-in steps: the wordmark over one card. The wordmark gives way to the keyboard. */
 export function AuthLayout({ title, message, children }: AuthLayoutProps): ReactElement {
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <Screen>
-      <View style={styles.brand}>
+      <View style={[styles.brand, isKeyboardVisible && styles.hidden]}>
         <IceTracings />
         <BrandMark size={isCompact ? 48 : 92} />
         <AppText variant="display" maxFontSizeMultiplier={1.4}>
@@ -55,5 +57,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.lg,
     paddingVertical: spacing.sm,
   },
+  hidden: { display: 'none' },
   heading: { gap: spacing.xs, marginBottom: spacing.xs },
 });

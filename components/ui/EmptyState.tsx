@@ -20,7 +20,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <View style={styles.icon}>
         <Icon name={icon} size={32} color={colors.accent} />
       </View>
-      <AppText variant="heading" isCentered style={styles.text}>
+      <AppText variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
       {message !== undefined && (
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     ...getTintStyle(colors.accent),
   },
+  title: { maxWidth: 250 },
   text: { maxWidth: 300 },
   actions: { width: '100%', maxWidth: 300, gap: spacing.sm, marginTop: spacing.md },
 });

@@ -44,7 +44,7 @@ export function BackupNotice(): ReactNode {
       tone={isOnline && !isWaitingForWifi ? 'info' : 'warning'}
       icon={isOnline ? 'cloud-upload' : 'cloud-offline'}
       title={clipText}
-      message={isOnline ? onlineMessage : 'Offline. Safe on this phone until you reconnect.'}
+      message={isOnline ? onlineMessage : 'Offline. Saved on this phone for now.'}
       onPress={() => navigation.navigate('Storage')}
     />
   );

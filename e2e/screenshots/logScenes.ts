@@ -38,7 +38,7 @@ export const scenes: Scenes = {
 
   async log(capture) {
     const phone = await openPhone({ account: await getSharedDemoAccount() });
-    await phone.page.locator('img').first().waitFor();
+    await phone.waitForText('Uploaded');
     await capture(phone, 'log');
 
     await phone.tapButton('Add');
