@@ -51,9 +51,19 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
     if (recorder.pressMark()) void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
   }
 
+  const storageSaverButton = isIdle && (
+    <OverlayButton
+      accessibilityLabel="Storage saver"
+      caption={profile.resolution}
+      isSelected={isStorageSaverEnabled}
+      onPress={() => setIsStorageSaverEnabled(!isStorageSaverEnabled)}
+      style={isWide && styles.bottomLeft}
+    />
+  );
+
   const safeArea = { top: insets.top, right: insets.right, bottom: insets.bottom, left: insets.left };
   return (
-    <View pointerEvents="box-none" style={[styles.controls, isWide && styles.row, safeArea]}>
+    <View pointerEvents="box-none" style={[styles.controls, safeArea]}>
       <View pointerEvents="box-none" style={styles.main}>
         <View pointerEvents="box-none" style={styles.topBar}>
           <IconButton icon="close" variant="overlay" accessibilityLabel="Close camera" onPress={onClose} />
@@ -63,18 +73,11 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
             onPress={canSwitchSkater && isIdle ? () => setIsSwitcherVisible(true) : undefined}
           />
           <View pointerEvents="box-none" style={styles.topBarSlot}>
-            {isIdle && (
-              <OverlayButton
-                accessibilityLabel="Storage saver"
-                caption={profile.resolution}
-                isSelected={isStorageSaverEnabled}
-                onPress={() => setIsStorageSaverEnabled(!isStorageSaverEnabled)}
-              />
-            )}
+            {!isWide && storageSaverButton}
           </View>
         </View>
         <RecordingClock startedAtMs={phase.status === 'recording' ? phase.startedAtMs : null} profile={profile} />
-        <View pointerEvents="box-none" style={styles.messages}>
+        <View pointerEvents="box-none" style={[styles.messages, isWide && styles.betweenColumns]}>
           <CameraMessages recorder={recorder} tracking={tracking} />
         </View>
       </View>
@@ -96,6 +99,7 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
           )}
         </View>
       </View>
+      {isWide && storageSaverButton}
       <SkaterSwitcherSheet isVisible={isSwitcherVisible} onClose={() => setIsSwitcherVisible(false)} />
     </View>
   );
@@ -103,13 +107,14 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  row: { flexDirection: 'row' },
   main: { flex: 1, gap: spacing.sm },
   topBar: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   topBarSlot: { minWidth: sizes.touchTargetOverVideo },
   messages: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
   shutterBar: { alignItems: 'center', justifyContent: 'space-evenly' },
   shutterRow: { flexDirection: 'row', paddingBottom: spacing.md },
-  shutterColumn: { flexDirection: 'column-reverse' },
+  shutterColumn: { position: 'absolute', top: 0, right: spacing.lg, bottom: 0, flexDirection: 'column-reverse' },
+  betweenColumns: { marginHorizontal: SHUTTER_SIZE + spacing.lg },
+  bottomLeft: { position: 'absolute', bottom: spacing.md, left: spacing.lg },
   shutterBarSlot: { width: SHUTTER_SIZE, height: SHUTTER_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { IconButton } from '@/components/ui/IconButton';
 import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/theme';
 import type { Recorder } from '@/lib/recording/recorder';
 import type { RecorderNotice } from '@/lib/recording/recorderState';
@@ -21,8 +21,7 @@ const STATUS_MESSAGES = {
   starting: { icon: 'videocam', text: 'Opening camera…', color: colors.textSecondary },
   saving: { icon: 'download', text: 'Saving clip…', color: colors.text },
   off: { icon: 'eye-off', text: 'Tracking is off. Recording still works.', color: colors.warning },
-  noTarget: { icon: 'finger-print', text: 'Tap the skater to follow', color: colors.accent },
-  tracking: { icon: 'scan', text: 'Following', color: colors.accent },
+  noTarget: { icon: 'scan', text: 'Tap the skater to follow', color: colors.accent },
   lost: { icon: 'alert-circle', text: 'Tap skater again', color: colors.warning },
 } satisfies Record<string, { icon: IconName; text: string; color: string }>;
 
@@ -35,30 +34,37 @@ export function CameraMessages({ recorder, tracking }: { recorder: Recorder; tra
   const status = isLive ? liveStatus : phase.status === 'saving' ? 'saving' : 'starting';
   const noticeText = notice && phase.status !== 'saving' ? NOTICE_TEXTS[notice] : null;
 
-  const announcement = noticeText ?? STATUS_MESSAGES[status].text;
+  const announcement = noticeText ?? (status === 'tracking' ? 'Following' : STATUS_MESSAGES[status].text);
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
     <>
       {noticeText && <CameraPill icon="warning" color={colors.warning} text={noticeText} />}
-      <CameraPill {...STATUS_MESSAGES[status]}>
-        {status === 'tracking' && (
-          <IconButton
-            icon="contract"
-            variant="overlay"
-            accessibilityLabel="Stop following"
-            onPress={() => tracking.clearTarget()}
-          />
-        )}
-        {status === 'off' && phase.status === 'ready' && (
-          <IconButton
-            icon="refresh"
-            variant="overlay"
-            accessibilityLabel="Turn tracking on"
-            onPress={recorder.restartCamera}
-          />
-        )}
-      </CameraPill>
+      {status === 'tracking' ? (
+        <IconButton
+          icon="contract"
+          variant="overlay"
+          color={colors.accent}
+          accessibilityLabel="Stop following"
+          onPress={() => tracking.clearTarget()}
+          style={styles.stopButton}
+        />
+      ) : (
+        <CameraPill {...STATUS_MESSAGES[status]}>
+          {status === 'off' && phase.status === 'ready' && (
+            <IconButton
+              icon="refresh"
+              variant="overlay"
+              accessibilityLabel="Turn tracking on"
+              onPress={recorder.restartCamera}
+            />
+          )}
+        </CameraPill>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stopButton: { alignSelf: 'flex-end' },
+});

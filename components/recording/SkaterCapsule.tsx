@@ -41,6 +41,7 @@ export function SkaterCapsule({ name, status, onPress }: SkaterCapsuleProps): Re
 const styles = StyleSheet.create({
   capsule: {
     flexShrink: 1,
+    maxWidth: 280,
     height: sizes.touchTargetOverVideo,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 import * as Haptics from 'expo-haptics';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors } from '@/constants/theme';
@@ -76,15 +76,16 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
           </Animated.View>
           <TrackingBox liveCrop={liveCrop} viewport={viewport} />
           <FrameOverview liveCrop={liveCrop} frameAspectRatio={frameAspectRatio} />
-          <Pressable
+          <View
+            accessible
             role="button"
             accessibilityLabel="Camera view"
             accessibilityHint="Follows the skater in the middle of the view"
             accessibilityActions={[{ name: 'activate' }]}
-            disabled={!isTrackingAvailable}
             onAccessibilityAction={() => selectTarget({ x: 0.5, y: 0.5 })}
             // The skater has moved on by the time that the finger lifts.
-            onPressIn={({ nativeEvent: { pageX, pageY } }) =>
+            onStartShouldSetResponder={() => isTrackingAvailable}
+            onResponderGrant={({ nativeEvent: { pageX, pageY } }) =>
               selectTarget({ x: pageX / viewport.width, y: pageY / viewport.height })
             }
             style={StyleSheet.absoluteFill}

@@ -13,6 +13,8 @@ import { isSwitchOn } from './previewSwitches';
 
 const SENSOR_SIZE = { longSide: 960, shortSide: 540 };
 const FRAME_RATE = 30;
+/** Keeps the canvases in main memory, which is several times faster where the GPU is emulated. */
+const CONTEXT_OPTIONS = { willReadFrequently: true, alpha: false };
 const SENSOR_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
 function getOrientation(): Orientation {
@@ -29,7 +31,9 @@ function drawSensor(sensor: HTMLCanvasElement, video: HTMLVideoElement, zoom: nu
   const scale = zoom * Math.max(sensor.width / video.videoWidth, sensor.height / video.videoHeight);
   const width = video.videoWidth * scale;
   const height = video.videoHeight * scale;
-  sensor.getContext('2d')!.drawImage(video, (sensor.width - width) / 2, (sensor.height - height) / 2, width, height);
+  sensor
+    .getContext('2d', CONTEXT_OPTIONS)!
+    .drawImage(video, (sensor.width - width) / 2, (sensor.height - height) / 2, width, height);
 }
 
 /** Lays the picture out as a phone's camera texture is: on the portrait axes, and mirrored. */
@@ -40,7 +44,7 @@ function createTexture(
 ): CameraTexture {
   const { shortSide: width, longSide: height } = SENSOR_SIZE;
   const { origin, xAxis, yAxis } = getTextureTransform(getOrientation());
-  const context = new OffscreenCanvas(width, height).getContext('2d')!;
+  const context = new OffscreenCanvas(width, height).getContext('2d', CONTEXT_OPTIONS)!;
   context.scale(width, height);
   context.transform(xAxis.x, xAxis.y, yAxis.x, yAxis.y, origin.x, origin.y);
   const texture = gl.createTexture();
@@ -70,7 +74,7 @@ function startRecorder(recorder: MediaRecorder, maxDurationMs: number): Promise<
 
 /** A camera that films the looping video at `videoUrl`, without sound. */
 export function createPreviewCamera({ videoUrl }: { videoUrl: string }): CameraService {
-  function Camera({ ref, profile, zoom, onReady, onError }: CameraProps): ReactElement {
+  function Camera({ ref, profile, zoom, previewMode, onReady, onError }: CameraProps): ReactElement {
     const videoRef = useRef<HTMLVideoElement>(null);
     const sensorRef = useRef<HTMLCanvasElement>(null);
     const recorderRef = useRef<MediaRecorder>(null);
@@ -125,7 +129,7 @@ export function createPreviewCamera({ videoUrl }: { videoUrl: string }): CameraS
           style={{ position: 'absolute', width: 1, height: 1 }}
           onError={() => onError(new Error(`Cannot play videoUrl=${videoUrl}`))}
         />
-        <canvas ref={sensorRef} width={width} height={height} style={SENSOR_STYLE} />
+        <canvas ref={sensorRef} hidden={previewMode === 'texture'} width={width} height={height} style={SENSOR_STYLE} />
       </>
     );
   }

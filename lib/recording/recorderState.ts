@@ -69,6 +69,7 @@ function reconcileCamera(state: RecorderState): RecorderState {
     return { ...state, mount: null, phase: { status: 'needsPermission', permission } };
   }
   if (!isActive || !permission || !configuration) return { ...state, mount: null, phase: { status: 'inactive' } };
+  if (state.phase.status === 'startFailed') return state;
 
   const { mount } = state;
   const previewMode = state.isTrackingAvailable ? 'texture' : 'native';
@@ -95,12 +96,16 @@ export function reduceRecorderState(state: RecorderState, event: RecorderEvent):
       return phase.status === 'starting' ? { ...state, phase: { status: 'ready' } } : state;
     case 'cameraFailed':
       if (phase.status !== 'starting' && phase.status !== 'ready') return state;
+      // The texture may be the cause, and recording must not depend on it.
+      if (phase.status === 'starting' && state.isTrackingAvailable) {
+        return reconcileCamera({ ...state, isTrackingAvailable: false });
+      }
       return { ...state, mount: null, phase: { status: 'startFailed' } };
     case 'framesUnavailable':
       return reconcileCamera({ ...state, isTrackingAvailable: false });
     case 'restartRequested':
       if (phase.status !== 'startFailed' && phase.status !== 'ready') return state;
-      return reconcileCamera({ ...state, mount: null, isTrackingAvailable: true });
+      return reconcileCamera({ ...state, phase: { status: 'inactive' }, mount: null, isTrackingAvailable: true });
     case 'takeStarted':
       if (phase.status !== 'ready') return state;
       return { ...state, notice: null, phase: { status: 'recording', startedAtMs: event.startedAtMs, markCount: 0 } };

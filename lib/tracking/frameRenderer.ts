@@ -32,13 +32,17 @@ void main() {
   gl_Position = vec4((2.0 * position - 1.0) * vec2(1.0, verticalSign), 0.0, 1.0);
 }`;
 
-// Four bilinear samples average the 4 x 4 camera pixels under one tracker pixel.
+// For the read-back, four bilinear samples average the 4 x 4 camera pixels under one tracker pixel.
 const FRAGMENT_SHADER = `
 precision highp float;
 uniform sampler2D cameraTexture;
 uniform vec2 sampleOffset;
 varying vec2 textureCoordinate;
 void main() {
+  if (sampleOffset.x == 0.0) {
+    gl_FragColor = vec4(texture2D(cameraTexture, textureCoordinate).rgb, 1.0);
+    return;
+  }
   vec2 mirroredOffset = vec2(sampleOffset.x, -sampleOffset.y);
   vec3 sum = texture2D(cameraTexture, textureCoordinate + sampleOffset).rgb
     + texture2D(cameraTexture, textureCoordinate - sampleOffset).rgb

@@ -7,11 +7,13 @@ import { CELL_COUNT, COLUMN_COUNT, countBins, ROW_COUNT, type SearchWindow } fro
 const MIN_STRIP_HALF_WIDTH = 0.3;
 const STRIP_HALF_WIDTH_PER_WIDTH = 0.55;
 /** Distances from the strip, in cells, at which the background is sampled on each side. */
-const FLANK_OFFSETS = [1, 4, 9];
+const FLANK_OFFSETS = [2, 6, 11];
+/** A cell beside the strip with a higher likelihood is taken for an outstretched limb and not for background. */
+const MAX_FLANK_LIKELIHOOD = 0.5;
 /** The RGB distance from the background at which a cell has half of the full contrast. */
 const HALF_CONTRAST_DISTANCE = 70;
 
-/** The columns of a window that hold the skater, with the contrast of each cell. It knows nothing of the skater's colors. */
+/** The columns of a window that hold the skater, with the contrast of each cell. */
 export class ContrastStrip {
   /** Between 0 and 1: how clearly a cell differs from what lies beside the strip. Valid only inside the strip. */
   readonly contrasts = new Float32Array(CELL_COUNT);
@@ -21,8 +23,8 @@ export class ContrastStrip {
   endColumn = 0;
   private readonly stripCounts = new Int16Array(COLOR_BIN_COUNT);
 
-  /** `width` is the skater's width in cells. */
-  measure(window: SearchWindow, centerColumn: number, width: number): void {
+  /** `width` is the skater's width in cells. `likelihoods` is null until the skater's colors are known. */
+  measure(window: SearchWindow, centerColumn: number, width: number, likelihoods: Float32Array | null): void {
     const halfWidth = Math.max(window.heightInColumns * MIN_STRIP_HALF_WIDTH, width * STRIP_HALF_WIDTH_PER_WIDTH);
     this.centerColumn = centerColumn;
     this.halfWidth = clamp(halfWidth, 2, COLUMN_COUNT / 3);
@@ -38,15 +40,19 @@ export class ContrastStrip {
     for (let row = 0; row < ROW_COUNT; row++) {
       countBins(this.stripCounts, window.bins, row + 1, columns, 1);
       countBins(this.stripCounts, window.bins, row - 2, columns, -1);
-      this.measureRow(window, row, flankColumns);
+      const flankColors: number[] = [];
+      for (const column of flankColumns) {
+        const index = row * COLUMN_COUNT + column;
+        if (!likelihoods || likelihoods[index]! < MAX_FLANK_LIKELIHOOD) flankColors.push(window.colors[index]!);
+      }
+      this.measureRow(window, row, flankColors);
     }
   }
 
   /** A cell's contrast is the share of its color in the band that lies inside the strip, weighted by color distance. */
-  private measureRow({ colors, bins, bandCounts }: SearchWindow, row: number, flankColumns: number[]): void {
+  private measureRow({ colors, bins, bandCounts }: SearchWindow, row: number, flankColors: number[]): void {
     const { contrasts, stripCounts } = this;
     const rowIndex = row * COLUMN_COUNT;
-    const flankColors = flankColumns.map((column) => colors[rowIndex + column]!);
     const flankCount = flankColors.length;
     const endIndex = rowIndex + this.endColumn;
     const halfDistanceSquared = HALF_CONTRAST_DISTANCE * HALF_CONTRAST_DISTANCE;

@@ -32,6 +32,9 @@ const HEIGHT_PRIOR_EXPONENT = -0.15;
 /** How far from a figure's center a tap is free of penalty, and the further distance that halves the score. */
 const TAP_RADIUS = { x: 0.1, y: 0.3 };
 const TAP_FALLOFF = 0.2;
+/** A skater has ice below, unlike a spectator or an advertisement. */
+const MIN_ICE_BRIGHTNESS = 160;
+const DARK_GROUND_PENALTY = 0.7;
 
 /** A person fills every row of the figure, and ends above and below it. */
 function scoreFigure(figure: Figure, silhouette: Silhouette, window: SearchWindow, tap: Point): number {
@@ -44,7 +47,9 @@ function scoreFigure(figure: Figure, silhouette: Silhouette, window: SearchWindo
   const missX = Math.max(0, Math.abs(tap.x - figure.x) / figure.height - TAP_RADIUS.x) / TAP_FALLOFF;
   const missY = Math.max(0, Math.abs(tap.y - figure.y) / figure.height - TAP_RADIUS.y) / TAP_FALLOFF;
   const tapPrior = figure.height ** HEIGHT_PRIOR_EXPONENT / (1 + missX * missX + missY * missY);
-  return (evidence / rowCount) * shapePrior * tapPrior;
+  const groundBrightness = window.measureGroundBrightness(silhouette.centerColumn, silhouette.centerRow, rowCount);
+  const icePrior = 1 - DARK_GROUND_PENALTY * Math.max(0, 1 - groundBrightness / MIN_ICE_BRIGHTNESS);
+  return (evidence / rowCount) * shapePrior * tapPrior * icePrior;
 }
 
 /** Finds the person at or near `tap` by fitting a silhouette at each scale. It overwrites `window` and `strip`. */
@@ -63,7 +68,7 @@ export function findInitialFigure(
     let score = 0;
     for (let refinement = 0; refinement < REFINEMENT_COUNT; refinement++) {
       window.sample(frame, figure, figure.height, slope);
-      strip.measure(window, window.centerColumn, figure.width / window.cellWidth);
+      strip.measure(window, window.centerColumn, figure.width / window.cellWidth, null);
       const silhouette = measureSilhouette(window, strip, null);
       const growth = clamp(
         silhouette.rowCount / window.heightInRows,

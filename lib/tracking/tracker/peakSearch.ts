@@ -13,6 +13,9 @@ const VERTICAL_RADIUS = 0.62;
 const BODY_RADIUS = 0.22;
 const SURROUND_RADIUS = 0.52;
 const SURROUND_WEIGHT = 0.7;
+/** A second figure is at least this far from the first, with at least this fraction of its response. */
+const MIN_RIVAL_DISTANCE = 0.3;
+const MIN_RIVAL_RESPONSE = 0.6;
 
 /** Returns the mean likelihood of each column over the rows in which the skater is expected. */
 function projectColumns({ centerRow, heightInRows }: SearchWindow, likelihoods: Float32Array): Float32Array {
@@ -35,18 +38,12 @@ function projectColumns({ centerRow, heightInRows }: SearchWindow, likelihoods: 
   return profile;
 }
 
-/**
- * Finds the column that looks most like an upright figure of the skater's colors. A peak at `searchRadius` skater
- * heights from the window's center needs twice the response, which keeps the tracker from jumping to a neighbor.
- */
-export function findPeak(window: SearchWindow, likelihoods: Float32Array, searchRadius: number): Peak {
-  const { centerColumn, heightInColumns } = window;
-  const profile = projectColumns(window, likelihoods);
+/** Returns the center-surround response of each column. */
+function computeResponses(profile: Float32Array, heightInColumns: number): Peak[] {
   const bodyRadius = Math.max(2, heightInColumns * BODY_RADIUS);
   const surroundRadius = Math.ceil((bodyRadius * SURROUND_RADIUS) / BODY_RADIUS);
 
-  let peak: Peak = { column: centerColumn, response: 0 };
-  let bestScore = 0;
+  const responses: Peak[] = [];
   for (let column = 0; column < COLUMN_COUNT; column++) {
     let bodySum = 0;
     let bodyWeight = 0;
@@ -64,35 +61,59 @@ export function findPeak(window: SearchWindow, likelihoods: Float32Array, search
       }
     }
     const response = bodySum / bodyWeight - (SURROUND_WEIGHT * surroundSum) / (surroundCount || 1);
-    const distance = (column + 0.5 - centerColumn) / (heightInColumns * searchRadius);
-    const score = response / (1 + distance * distance);
-    if (score <= bestScore) continue;
-    bestScore = score;
-    peak = { column: column + 0.5, response };
+    responses.push({ column: column + 0.5, response });
   }
-  return peak;
+  return responses;
 }
 
 /**
- * Finds the block of `rowCount` cells in one column with the highest likelihood, among the columns that `isAllowed`
+ * Finds the column that looks most like an upright figure of the skater's colors. A peak at `searchRadius` skater
+ * heights from the window's center needs twice the response, which keeps the tracker from jumping to a neighbor.
+ * `rival` is the nearest other peak of similar strength.
+ */
+export function findPeaks(
+  window: SearchWindow,
+  likelihoods: Float32Array,
+  searchRadius: number,
+): { peak: Peak; rival?: Peak } {
+  const { centerColumn, heightInColumns } = window;
+  const responses = computeResponses(projectColumns(window, likelihoods), heightInColumns);
+  const getScore = ({ column, response }: Peak): number =>
+    response / (1 + ((column - centerColumn) / (heightInColumns * searchRadius)) ** 2);
+  const peak = responses.reduce((best, candidate) => (getScore(candidate) > getScore(best) ? candidate : best));
+
+  const getDistance = ({ column }: Peak): number => Math.abs(column - peak.column) / heightInColumns;
+  const rivals = responses.filter(
+    (candidate, index) =>
+      candidate.response > MIN_RIVAL_RESPONSE * peak.response &&
+      getDistance(candidate) > MIN_RIVAL_DISTANCE &&
+      candidate.response >= (responses[index - 1]?.response ?? 0) &&
+      candidate.response > (responses[index + 1]?.response ?? 0),
+  );
+  return { peak, rival: rivals.sort((first, second) => getDistance(first) - getDistance(second))[0] };
+}
+
+/**
+ * Finds the block of `rowCount` cells in one column with the highest likelihood, among those whose center `isAllowed`
  * accepts. Returns its center in cells, or null when no such cell has a color of the skater.
  */
 export function findBestBlock(
   likelihoods: Float32Array,
   rowCount: number,
-  isAllowed: (column: number) => boolean,
+  isAllowed: (column: number, row: number) => boolean,
 ): { column: number; row: number } | null {
   const blockRowCount = clamp(Math.round(rowCount), 1, ROW_COUNT);
   let best = null;
   let bestSum = 0;
   for (let column = 0; column < COLUMN_COUNT; column++) {
-    if (!isAllowed(column + 0.5)) continue;
     let sum = 0;
     for (let row = 0, index = column; row < ROW_COUNT; row++, index += COLUMN_COUNT) {
       sum += likelihoods[index]! - (row < blockRowCount ? 0 : likelihoods[index - blockRowCount * COLUMN_COUNT]!);
-      if (sum <= bestSum) continue;
+      if (sum <= bestSum || row + 1 < blockRowCount) continue;
+      const block = { column: column + 0.5, row: row + 1 - blockRowCount / 2 };
+      if (!isAllowed(block.column, block.row)) continue;
       bestSum = sum;
-      best = { column: column + 0.5, row: Math.max(row + 1, blockRowCount) - blockRowCount / 2 };
+      best = block;
     }
   }
   return best;

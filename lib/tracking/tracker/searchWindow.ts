@@ -12,6 +12,9 @@ export const BAND_CELL_COUNT = 3 * COLUMN_COUNT;
 /** How many cells the skater's height spans, across and down, unless the frame is too small or too coarse for that. */
 const COLUMNS_PER_HEIGHT = 24;
 const ROWS_PER_HEIGHT = 16;
+/** From the figure's center, in figure heights. */
+const GROUND_DISTANCE = 0.75;
+const GROUND_CELL_COUNT = 12;
 const MAX_EDGE_SLOPE = 0.6;
 /** Keeps the slope of a window without edges at zero. */
 const SLOPE_REGULARIZATION = 8000;
@@ -78,6 +81,16 @@ export class SearchWindow {
   getFramePoint(column: number, row: number): Point {
     const shear = this.slope * (column - this.centerColumn) * this.cellWidth;
     return { x: this.left + column * this.cellWidth, y: this.top + row * this.cellHeight + shear };
+  }
+
+  /** Returns the mean brightness, from 0 to 255, below a figure that is centered on the given cell and `rowCount` tall. */
+  measureGroundBrightness(column: number, row: number, rowCount: number): number {
+    const rowIndex = clamp(Math.floor(row + GROUND_DISTANCE * rowCount), 0, ROW_COUNT - 1) * COLUMN_COUNT;
+    const startIndex =
+      rowIndex + clamp(Math.floor(column - GROUND_CELL_COUNT / 2), 0, COLUMN_COUNT - GROUND_CELL_COUNT);
+    let sum = 0;
+    for (let offset = 0; offset < GROUND_CELL_COUNT; offset++) sum += (this.colors[startIndex + offset]! >> 8) & 255;
+    return sum / GROUND_CELL_COUNT;
   }
 
   /** Returns the slope of the nearly horizontal edges that the window's own slope has not removed. */

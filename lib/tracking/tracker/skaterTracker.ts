@@ -11,7 +11,8 @@ import type { TrackerFrame } from '@/lib/tracking/trackerFrame';
 import { AppearanceModel } from './appearanceModel';
 import { ContrastStrip } from './contrast';
 import { findInitialFigure, MIN_FIGURE_HEIGHT, MIN_FIGURE_WIDTH, type Figure } from './initialFigure';
-import { findBestBlock, findPeak, type Peak } from './peakSearch';
+import { Neighbor } from './neighbor';
+import { findBestBlock, findPeaks, type Peak } from './peakSearch';
 import { getRowRange, SearchWindow } from './searchWindow';
 import { measureSilhouette } from './silhouette';
 
@@ -36,6 +37,8 @@ const REDETECTION_CONFIDENCE = 0.55;
 /** For this many missed frames, as behind another skater, the box continues at constant velocity. */
 const MAX_COAST_FRAME_COUNT = 3;
 const MAX_SPEED = 0.3;
+/** A figure found again must stand on ground of at least this fraction of the usual brightness. */
+const MIN_GROUND_BRIGHTNESS = 0.8;
 
 /** A dark top against dark stands has no outline. The box is extended upward by at most this much to include it. */
 const MAX_HIDDEN_TOP = 0.35;
@@ -49,6 +52,7 @@ export class SkaterTracker {
   private readonly window = new SearchWindow();
   private readonly strip = new ContrastStrip();
   private readonly model = new AppearanceModel();
+  private readonly neighbor = new Neighbor();
   private readonly frameSize: Size;
   private readonly figure: Figure;
   private velocityX = 0;
@@ -56,7 +60,10 @@ export class SkaterTracker {
   private slope = 0;
   private hiddenTop = 0;
   private usualResponse: number;
+  private usualGroundBrightness = 0;
   private trackedFrameCount = 1;
+  /** Frames since the tap or the last loss, during which the distance to the skater may have changed. */
+  private sizedFrameCount = 1;
   private missedFrameCount = 0;
   private hasLeftFrame = false;
 
@@ -72,9 +79,9 @@ export class SkaterTracker {
 
     this.figure = findInitialFigure(frame, tap, this.slope, window, strip);
     window.sample(frame, this.figure, this.figure.height, this.slope);
-    strip.measure(window, window.centerColumn, this.figure.width / window.cellWidth);
+    strip.measure(window, window.centerColumn, this.figure.width / window.cellWidth, null);
     model.learn(window, strip, window.centerRow, 1);
-    this.usualResponse = this.search(frame, this.figure, SEARCH_RADIUS).response * 0.8;
+    this.usualResponse = this.search(frame, this.figure, SEARCH_RADIUS).peak.response * 0.8;
   }
 
   /** Returns the skater's box in the next frame, or null while the skater is lost. */
@@ -83,9 +90,11 @@ export class SkaterTracker {
     figure.x = clamp(figure.x + this.velocityX, 0, frame.width);
     figure.y = clamp(figure.y, 0, frame.height);
     const searchRadius = SEARCH_RADIUS * (1 + SEARCH_RADIUS_GROWTH * Math.min(this.missedFrameCount, 4));
-    const peak = this.search(frame, figure, searchRadius);
+    const { peak, rival } = this.search(frame, figure, searchRadius);
+    const isSwapped = this.neighbor.update(rival ? (rival.column - peak.column) / this.window.heightInColumns : null);
+    if (rival && isSwapped) this.velocityX = 0;
     const minConfidence = this.isLost() ? REDETECTION_CONFIDENCE : MISS_CONFIDENCE;
-    if (peak.response > minConfidence * this.usualResponse) this.follow(peak);
+    if (peak.response > minConfidence * this.usualResponse) this.follow(rival && isSwapped ? rival : peak);
     else this.handleMiss(frame);
     return this.getBox();
   }
@@ -104,10 +113,10 @@ export class SkaterTracker {
     return this.missedFrameCount > MAX_COAST_FRAME_COUNT;
   }
 
-  private search(frame: TrackerFrame, center: Point, searchRadius: number): Peak {
+  private search(frame: TrackerFrame, center: Point, searchRadius: number): ReturnType<typeof findPeaks> {
     this.window.sample(frame, center, this.figure.height, this.slope);
     this.model.evaluate(this.window);
-    return findPeak(this.window, this.model.likelihoods, searchRadius);
+    return findPeaks(this.window, this.model.likelihoods, searchRadius);
   }
 
   private updateSlope(rate: number): void {
@@ -116,7 +125,7 @@ export class SkaterTracker {
 
   private follow(peak: Peak): void {
     const { window, strip, model, figure } = this;
-    strip.measure(window, peak.column, figure.width / window.cellWidth);
+    strip.measure(window, peak.column, figure.width / window.cellWidth, model.likelihoods);
     const silhouette = measureSilhouette(window, strip, model.likelihoods);
     const column = (peak.column + silhouette.centerColumn) / 2;
     const row = interpolate(window.centerRow, silhouette.centerRow, VERTICAL_RATE);
@@ -124,11 +133,13 @@ export class SkaterTracker {
     if (this.missedFrameCount === 0) {
       this.velocityX = (this.velocityX + VELOCITY_RATE * (center.x - figure.x)) * VELOCITY_RETENTION;
     }
+    if (this.isLost()) this.sizedFrameCount = 1;
     this.missedFrameCount = 0;
 
     // Until a rate's own time constant is reached, each estimate is the mean of the frames so far.
     const initialRate = 1 / ++this.trackedFrameCount;
-    const growth = clamp(silhouette.rowCount / window.heightInRows, 0.6, 1.5) ** Math.max(HEIGHT_RATE, initialRate);
+    const growth =
+      clamp(silhouette.rowCount / window.heightInRows, 0.6, 1.5) ** Math.max(HEIGHT_RATE, 1 / ++this.sizedFrameCount);
     const height = clamp(figure.height * growth, MIN_FIGURE_HEIGHT, this.frameSize.height);
     const width = clamp(
       silhouette.columnCount * window.cellWidth,
@@ -144,6 +155,12 @@ export class SkaterTracker {
     const confidence = Math.min(1, peak.response / this.usualResponse);
     model.learn(window, strip, row, Math.max(COLOR_RATE, initialRate) * confidence);
     this.usualResponse = interpolate(this.usualResponse, peak.response, Math.max(RESPONSE_RATE, initialRate));
+    const groundBrightness = window.measureGroundBrightness(column, row, window.heightInRows);
+    this.usualGroundBrightness = interpolate(
+      this.usualGroundBrightness,
+      groundBrightness,
+      Math.max(RESPONSE_RATE, initialRate),
+    );
     this.updateSlope(SLOPE_RATE);
   }
 
@@ -163,14 +180,19 @@ export class SkaterTracker {
     window.sample(frame, figure, Infinity, 0);
     model.evaluate(window);
     const maxDistance = figure.height * (1 + MAX_SPEED * this.missedFrameCount);
-    const block = findBestBlock(model.likelihoods, (0.7 * figure.height) / window.cellHeight, (column) => {
-      const { x } = window.getFramePoint(column, 0);
+    const rowCount = figure.height / window.cellHeight;
+    const block = findBestBlock(model.likelihoods, 0.7 * rowCount, (column, row) => {
+      const { x, y } = window.getFramePoint(column, row);
       // A skater who left the frame comes back at a side, so a similar skater in the middle is someone else.
-      return Math.abs(x - figure.x) < maxDistance && (!this.hasLeftFrame || this.isNearSide(x, 1));
+      return (
+        Math.hypot(x - figure.x, y - figure.y) < maxDistance &&
+        (!this.hasLeftFrame || this.isNearSide(x, 1)) &&
+        window.measureGroundBrightness(column, row, rowCount) >= MIN_GROUND_BRIGHTNESS * this.usualGroundBrightness
+      );
     });
     if (!block) return;
 
-    const peak = this.search(frame, window.getFramePoint(block.column, block.row), SEARCH_RADIUS);
+    const { peak } = this.search(frame, window.getFramePoint(block.column, block.row), SEARCH_RADIUS);
     if (peak.response <= REDETECTION_CONFIDENCE * this.usualResponse) return;
     Object.assign(figure, window.getFramePoint(peak.column, window.centerRow));
     this.velocityX = 0;
