@@ -44,7 +44,7 @@ test('a wider date range adds an older short video', async () => {
   pressButton('All time');
   pressButton('Done');
 
-  expect(listTileNames()).toContain('Whole video');
+  expect(listTileNames()).toContain('Full video');
 });
 
 test.each([

@@ -14,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { outcomeSchema } from '@/domain/records/log';
-import { formatDateRange } from '@/domain/studio/dateRange';
+import { formatDateRange, formatShortDateRange } from '@/domain/studio/dateRange';
 import { MAX_CLIP_COUNT } from '@/domain/studio/limits';
 import type { StudioClip } from '@/domain/studio/studioClip';
 import { useClipSelection } from '@/hooks/studio/useClipSelection';
@@ -58,7 +58,7 @@ export function StudioClipsScreen({ navigation }: RootScreenProps<'StudioClips'>
       <ChipGroup>
         <Chip
           icon="calendar"
-          label={formatDateRange(dateRange)}
+          label={formatShortDateRange(dateRange)}
           accessibilityLabel={`Dates: ${formatDateRange(dateRange)}`}
           onPress={() => setIsChoosingDates(true)}
         />

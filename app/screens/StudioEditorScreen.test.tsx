@@ -162,7 +162,7 @@ test('offline, Export is disabled with a note', async () => {
   await act(async () => services.networkMonitor.setState({ isOnline: false }));
 
   expect(getButton('Export video')).toBeDisabled();
-  expect(screen.getByText(/Exporting needs a connection. Your draft is saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/Connect to export. Your draft is saved/)).toBeOnTheScreen();
 });
 
 test('says which clips are not uploaded', async () => {

@@ -95,7 +95,7 @@ test('Edit a copy opens the editor with the same clips', async () => {
 
   pressButton('Edit a copy');
 
-  expect(await screen.findByRole('checkbox', { name: /Whole video/ })).toBeChecked();
+  expect(await screen.findByRole('checkbox', { name: /Full video/ })).toBeChecked();
 });
 
 test('deletes the export after a confirmation', async () => {

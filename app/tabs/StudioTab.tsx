@@ -75,7 +75,7 @@ export function StudioTab(): ReactElement {
         }
         ListEmptyComponent={
           <AppText variant="secondary" color={colors.textMuted} style={styles.emptyText}>
-            Videos that you export appear here, and are kept for {EXPORT_LIFETIME_DAYS} days.
+            Your exports stay here for {EXPORT_LIFETIME_DAYS} days.
           </AppText>
         }
         renderItem={({ item }) => (

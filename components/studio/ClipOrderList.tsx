@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
 import { OverlayText } from '@/components/playback/OverlayText';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,6 +12,8 @@ import { formatSeconds } from '@/lib/playback/timeText';
 import { getPosterTimeMs } from '@/lib/studio/clipLibrary';
 import { moveItem } from '@/lib/studio/studioDraft';
 
+import { SkaterThumbnail } from './SkaterThumbnail';
+
 interface ClipOrderListProps {
   clips: readonly StudioClip[];
   onChange: (clips: readonly StudioClip[]) => void;
@@ -23,11 +24,11 @@ export function ClipOrderList({ clips, onChange }: ClipOrderListProps): ReactEle
     <ListGroup>
       {clips.map((clip, index) => (
         <View key={clip.id} style={styles.row}>
-          <MediaThumbnail media={clip.media} timeMs={getPosterTimeMs(clip)} style={styles.picture}>
+          <SkaterThumbnail aspectRatio={0.85} media={clip.media} timeMs={getPosterTimeMs(clip)} style={styles.picture}>
             <View style={styles.position}>
               <OverlayText color={colors.textInverse}>{index + 1}</OverlayText>
             </View>
-          </MediaThumbnail>
+          </SkaterThumbnail>
           <View style={styles.text}>
             <AppText variant="secondaryStrong" numberOfLines={2}>
               {clip.name}
@@ -65,7 +66,7 @@ export function ClipOrderList({ clips, onChange }: ClipOrderListProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm, paddingLeft: 10 },
-  picture: { width: 48, height: 56 },
+  picture: { width: 48, borderRadius: radii.thumbnail },
   position: {
     position: 'absolute',
     left: 0,

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getOutcomeStyle } from '@/components/elements/OutcomeChip';
-import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
 import { OverlayText } from '@/components/playback/OverlayText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,6 +12,8 @@ import type { StudioClip } from '@/domain/studio/studioClip';
 import { OUTCOME_LABELS } from '@/lib/playback/outcomes';
 import { formatTime } from '@/lib/playback/timeText';
 import { getPosterTimeMs } from '@/lib/studio/clipLibrary';
+
+import { SkaterThumbnail } from './SkaterThumbnail';
 
 export const TILE_GAP = spacing.sm;
 
@@ -27,7 +28,7 @@ export function ClipTile({ clip, position, onPress }: ClipTileProps): ReactEleme
   const outcome = clip.segment?.outcome;
   const outcomeStyle = outcome && getOutcomeStyle(outcome);
   const isUploaded = clip.media.uploadState === 'uploaded';
-  const name = clip.element?.name ?? (clip.segment ? 'Unlabelled' : 'Whole video');
+  const name = clip.element?.name ?? (clip.segment ? 'Unlabelled' : 'Full video');
   const durationText = formatTime(Math.max(1000, clip.endMs - clip.startMs), 0);
   const details = [name, formatDate(clip.date), outcome && OUTCOME_LABELS[outcome], !isUploaded && 'not backed up'];
 
@@ -40,7 +41,7 @@ export function ClipTile({ clip, position, onPress }: ClipTileProps): ReactEleme
       onPress={onPress}
       style={styles.tile}
     >
-      <MediaThumbnail media={clip.media} timeMs={getPosterTimeMs(clip)} style={styles.picture}>
+      <SkaterThumbnail aspectRatio={0.8} media={clip.media} timeMs={getPosterTimeMs(clip)} style={styles.picture}>
         <LinearGradient colors={[colors.transparent, colors.overlayPanel, colors.background]} style={styles.caption}>
           <View style={styles.nameRow}>
             {outcomeStyle && <Icon name={outcomeStyle.icon} size={14} color={outcomeStyle.color} />}
@@ -59,14 +60,14 @@ export function ClipTile({ clip, position, onPress }: ClipTileProps): ReactEleme
         <View style={[styles.badge, styles.positionBadge, position !== null && styles.selectedBadge]}>
           {position !== null && <OverlayText color={colors.textInverse}>{position}</OverlayText>}
         </View>
-      </MediaThumbnail>
+      </SkaterThumbnail>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { padding: TILE_GAP / 2 },
-  picture: { aspectRatio: 0.8, borderRadius: radii.row },
+  picture: { borderRadius: radii.row },
   caption: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: spacing.sm, paddingTop: spacing.lg },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },

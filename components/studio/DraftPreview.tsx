@@ -48,7 +48,7 @@ function PlayingClip({
   );
 }
 
-/** Plays the clips in order, framed as the export will frame them. */
+/** Plays the clips in order, in the shape of the export. */
 export function DraftPreview(props: DraftPreviewProps): ReactElement {
   const { clips, title, dateRange, format, isMuted, playingIndex, onPlayingIndexChange } = props;
   const playingClip = playingIndex === null ? undefined : clips[playingIndex];
@@ -56,7 +56,13 @@ export function DraftPreview(props: DraftPreviewProps): ReactElement {
   if (playingIndex === null || !playingClip) {
     return (
       <VideoFrame format={format} heightFraction={0.42}>
-        <TitlePoster title={title} dateRange={dateRange} media={clips[0]?.media} timeMs={clips[0]?.startMs} />
+        <TitlePoster
+          title={title}
+          format={format}
+          dateRange={dateRange}
+          media={clips[0]?.media}
+          timeMs={clips[0]?.startMs}
+        />
         <IconButton
           icon="play"
           variant="overlay"

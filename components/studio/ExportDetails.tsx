@@ -144,7 +144,7 @@ export function ExportDetails({ studioExport }: { studioExport: StudioExport }):
         {status === 'done' ? (
           <ExportPlayer outputKey={outputKey} />
         ) : (
-          <TitlePoster title={title} dateRange={studioExport} {...poster} />
+          <TitlePoster title={title} format={format} dateRange={studioExport} {...poster} />
         )}
       </VideoFrame>
       {renderStatus()}

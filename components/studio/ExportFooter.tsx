@@ -28,7 +28,7 @@ export function ExportFooter({
   const blocker = findExportBlocker(clips, useUploadStatus(clips.map((clip) => clip.media.id)));
   return (
     <>
-      {!isOnline && <OfflineNote message="Exporting needs a connection. Your draft is saved." />}
+      {!isOnline && <OfflineNote message="Connect to export. Your draft is saved." />}
       {isOnline && blocker && <Notice tone="warning" {...blocker} />}
       <ErrorText message={errorMessage} />
       <Button

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,6 +12,9 @@ import { useExportPoster } from '@/hooks/studio/useExportPoster';
 import { useExportStatus } from '@/hooks/studio/useExportStatus';
 
 import { describeExportStatus, ExportStatusChip } from './ExportStatusChip';
+import { SkaterThumbnail } from './SkaterThumbnail';
+
+const PICTURE_ASPECT_RATIO = 0.8;
 
 export function ExportRow({
   studioExport,
@@ -30,7 +32,7 @@ export function ExportRow({
       style={styles.row}
     >
       {media ? (
-        <MediaThumbnail media={media} timeMs={timeMs} style={styles.picture} />
+        <SkaterThumbnail aspectRatio={PICTURE_ASPECT_RATIO} media={media} timeMs={timeMs} style={styles.picture} />
       ) : (
         <View style={[styles.picture, styles.placeholder]}>
           <Icon name="film" color={colors.borderStrong} />
@@ -62,7 +64,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  picture: { width: 68, height: 84, borderRadius: radii.row },
+  picture: { width: 68, aspectRatio: PICTURE_ASPECT_RATIO, borderRadius: radii.row },
   placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceRaised },
   text: { flex: 1, gap: spacing.xs },
 });

@@ -106,7 +106,7 @@ export function MusicStartControl(props: MusicStartControlProps): ReactElement {
           This track can’t play on your phone right now. You can still export with it.
         </AppText>
       )}
-      {/* expo-video guarantees loading only for a player that has a view. */}
+      {/* Not every expo-video platform loads a player that has no view. */}
       <VideoView aria-hidden player={player} nativeControls={false} style={styles.hidden} />
     </Card>
   );

@@ -2,7 +2,6 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +12,8 @@ import { useStudioDraft } from '@/hooks/studio/useStudioDraft';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { showToast } from '@/hooks/useToast';
 import { getPosterTimeMs } from '@/lib/studio/clipLibrary';
+
+import { SkaterThumbnail } from './SkaterThumbnail';
 
 const GLOW_COLORS = [withOpacity(colors.accent, 0.22), withOpacity(colors.accent, 0)] as const;
 
@@ -34,7 +35,8 @@ export function NewVideoCard({ coverClips }: { coverClips: readonly StudioClip[]
       {coverClips.length > 0 && (
         <View style={styles.covers}>
           {coverClips.slice(0, COVER_STYLES.length).map((clip, index) => (
-            <MediaThumbnail
+            <SkaterThumbnail
+              aspectRatio={0.64}
               key={clip.id}
               media={clip.media}
               timeMs={getPosterTimeMs(clip)}
@@ -71,7 +73,6 @@ const styles = StyleSheet.create({
   cover: {
     position: 'absolute',
     width: 92,
-    height: 144,
     borderRadius: radii.button,
     borderWidth: 2,
     borderColor: colors.background,

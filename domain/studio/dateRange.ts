@@ -1,3 +1,5 @@
+import { differenceInYears } from 'date-fns/differenceInYears';
+
 import { formatDate } from '@/domain/calendarDates';
 
 /** Inclusive calendar dates, `YYYY-MM-DD`. */
@@ -23,4 +25,10 @@ export function formatDateRange({ dateFrom, dateTo }: DateRange): string {
   if (isSame('yyyy-MM')) return `${formatDate(dateFrom, 'MMM d')} – ${formatDate(dateTo, 'd, yyyy')}`;
   if (isSame('yyyy')) return `${formatDate(dateFrom, 'MMM d')} – ${formatDate(dateTo)}`;
   return `${formatDate(dateFrom)} – ${formatDate(dateTo)}`;
+}
+
+/** Formats a range for a narrow control: "Dec 12 – Jan 10", or "Mar 2025 – Jan 2027" from one year's length. */
+export function formatShortDateRange({ dateFrom, dateTo }: DateRange): string {
+  const pattern = differenceInYears(dateTo, dateFrom) > 0 ? 'MMM yyyy' : 'MMM d';
+  return [...new Set([dateFrom, dateTo])].map((date) => formatDate(date, pattern)).join(' – ');
 }

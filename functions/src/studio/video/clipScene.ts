@@ -5,36 +5,53 @@ import type { StudioFormat } from '@/domain/records/studio';
 import { getStudioCropOptions, OUTPUT_SIZES } from '@/domain/studio/videoLayout';
 import { createCropPath } from '@/domain/tracking/cropPath';
 import { buildInputArguments } from '@/functions/src/ffmpeg/inputArguments';
-import type { AudioStreamInfo, VideoStreamInfo } from '@/functions/src/ffmpeg/probeMedia';
-import { type FfmpegOptions, streamFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
+import { type AudioStreamInfo, probeMedia, type VideoStreamInfo } from '@/functions/src/ffmpeg/probeMedia';
+import { streamFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
 import { drawCaption, getCaptionPosition } from '@/functions/src/studio/artwork/caption';
 
 import { writeArtworkInput } from './artworkLayers';
 import { buildPictureGraph, buildSoundChain } from './clipFilterGraph';
 import { buildCropCommands } from './cropCommands';
-import { convertFramesToMs, DROP_METADATA_ARGUMENTS, VIDEO_ENCODER_ARGUMENTS } from './encoding';
+import { convertFramesToMs, convertMsToFrames, DROP_METADATA_ARGUMENTS, VIDEO_ENCODER_ARGUMENTS } from './encoding';
 import { buildFitFilters, buildFollowFilters } from './framingFilters';
-import type { HighlightClip, Scene } from './highlightVideo';
+import type { HighlightClip, RenderContext, Scene } from './highlightVideo';
 import { attributeFailureTo, createUnreadableSourceError } from './sourceErrors';
-
-export const TITLE_FILE_NAME = 'title.mp4';
+import { TITLE_FILE_NAME } from './stillScenes';
 
 /** A clip whose source has been probed. */
 export interface ClipScene extends Scene {
   clip: HighlightClip;
   video: VideoStreamInfo;
   audio: AudioStreamInfo | null;
-  /** Where the clip's sound is written; null when music replaces it. */
-  soundFileName: string | null;
+  soundFileName: string;
 }
 
 export interface ClipSceneOptions {
   format: StudioFormat;
+  /** Writes the clip's sound to `soundFileName`. */
+  keepsSound: boolean;
   /** The input arguments of each card that this clip touches. With a title, TITLE_FILE_NAME is written too. */
   titleInput: string[] | null;
   closingCardInput: string[] | null;
-  ffmpegOptions: FfmpegOptions & { workingDirectory: string };
+  context: RenderContext;
   onFramesEncoded: (frameCount: number) => void;
+}
+
+/** `fileStem` names the scene's files. The clip's end is clamped to that of its video. */
+export async function probeClipScene(clip: HighlightClip, fileStem: string, signal: AbortSignal): Promise<ClipScene> {
+  const { video, audio, durationMs } = await attributeFailureTo(clip, probeMedia(clip.source, { signal }));
+  if (!video) throw createUnreadableSourceError(clip, 'A clip has no video stream');
+  const endMs = Math.min(clip.endMs, video.durationMs ?? durationMs ?? Infinity);
+  const frameCount = convertMsToFrames(endMs - clip.startMs);
+  if (frameCount < 1) throw createUnreadableSourceError(clip, `A clip has no frames after startMs=${clip.startMs}`);
+  return {
+    clip: { ...clip, endMs },
+    video,
+    audio,
+    frameCount,
+    fileName: `${fileStem}.mp4`,
+    soundFileName: `${fileStem}.wav`,
+  };
 }
 
 async function prepareFramingFilters(scene: ClipScene, format: StudioFormat, directory: string): Promise<string> {
@@ -54,8 +71,8 @@ async function prepareFramingFilters(scene: ClipScene, format: StudioFormat, dir
 
 async function prepareArguments(scene: ClipScene, options: ClipSceneOptions): Promise<string[]> {
   const { clip, frameCount, fileName, soundFileName } = scene;
-  const { format, titleInput, closingCardInput } = options;
-  const directory = options.ffmpegOptions.workingDirectory;
+  const { format, keepsSound, titleInput, closingCardInput } = options;
+  const directory = options.context.workingDirectory;
   const caption = drawCaption(clip.caption);
 
   // One extra frame is read, because the frame rate conversion can drop the last one.
@@ -73,21 +90,21 @@ async function prepareArguments(scene: ClipScene, options: ClipSceneOptions): Pr
     titleInput: titleInput && addInput(titleInput),
     closingCardInput: closingCardInput && addInput(closingCardInput),
   });
-  if (soundFileName) chains.push(buildSoundChain(scene.audio?.streamIndex ?? null, frameCount));
+  if (keepsSound) chains.push(buildSoundChain(scene.audio?.streamIndex ?? null, frameCount));
 
   const videoOutputArguments = [...VIDEO_ENCODER_ARGUMENTS, ...DROP_METADATA_ARGUMENTS];
   return [
     ...['-progress', 'pipe:1', ...inputs.flat(), '-filter_complex', chains.join(';')],
     ...['-map', '[scene]', ...videoOutputArguments, fileName],
     ...(titleInput ? ['-map', '[titleStill]', ...videoOutputArguments, TITLE_FILE_NAME] : []),
-    ...(soundFileName ? ['-map', '[sound]', ...DROP_METADATA_ARGUMENTS, soundFileName] : []),
+    ...(keepsSound ? ['-map', '[sound]', ...DROP_METADATA_ARGUMENTS, soundFileName] : []),
   ];
 }
 
 /** Runs ffmpeg and returns the number of frames in its first output. */
 async function encodeFrames(ffmpegArguments: string[], options: ClipSceneOptions): Promise<number> {
   let encodedFrameCount = 0;
-  for await (const progressReport of streamFfmpeg(ffmpegArguments, options.ffmpegOptions)) {
+  for await (const progressReport of streamFfmpeg(ffmpegArguments, options.context)) {
     for (const [, frameCountText] of progressReport.toString().matchAll(/^frame=(\d+)\n/gm)) {
       encodedFrameCount = Number(frameCountText);
       options.onFramesEncoded(encodedFrameCount);

@@ -1,5 +1,6 @@
 import type { StudioFormat } from '@/domain/records/studio';
 import type { TrackingSample } from '@/domain/tracking/trackingPath';
+import type { FfmpegOptions } from '@/functions/src/ffmpeg/runFfmpeg';
 import type { CaptionContent } from '@/functions/src/studio/artwork/caption';
 import type { TitleCardContent } from '@/functions/src/studio/artwork/titleCard';
 
@@ -31,6 +32,9 @@ export interface HighlightVideo {
   /** Null keeps the sound of the clips. */
   music: HighlightMusic | null;
 }
+
+/** The options of every process of one render. Its intermediate files are in `workingDirectory`. */
+export type RenderContext = Required<FfmpegOptions>;
 
 /** An encoded part of the video, in the render's directory. */
 export interface Scene {
