@@ -39,7 +39,7 @@ function PlannedContentView({ program, onBack }: { program: Program; onBack: () 
 
   if (content.entries.length === 0) {
     return (
-      <Screen header={<ScreenHeader title="Planned content" subtitle={program.name} onBack={onBack} />}>
+      <Screen header={<ScreenHeader title="PPC sheet" subtitle={program.name} onBack={onBack} />}>
         <EmptyState
           icon="list"
           title="Nothing planned yet"
@@ -55,7 +55,7 @@ function PlannedContentView({ program, onBack }: { program: Program; onBack: () 
     <Button label="Share" shape="pill" isBusy={runningAction !== null} onPress={() => setIsSharing(true)} />
   );
   return (
-    <Screen header={<ScreenHeader title="Planned content" onBack={onBack} action={shareButton} />}>
+    <Screen header={<ScreenHeader title="PPC sheet" onBack={onBack} action={shareButton} />}>
       <SegmentedControl
         accessibilityLabel="Sheet layout"
         options={LAYOUT_OPTIONS}

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import type { PlannedContent } from '@/domain/ppc/sheet';
 import { isuCategorySchema, type Program } from '@/domain/records/programs';
 import { useSession } from '@/hooks/session/useSession';
@@ -30,9 +33,18 @@ export function CategoryAdvice({ program, content }: { program: Program; content
           />
         ))}
       </ChipGroup>
-      {content.advice.map(({ message }, index) => (
-        <Notice key={index} tone="neutral" icon="bulb" message={message} />
-      ))}
+      {content.advice.length > 0 && (
+        <Card>
+          {content.advice.map(({ message }, index) => (
+            <View key={index} style={styles.advice}>
+              <Icon name="bulb" size={18} color={colors.accent} />
+              <AppText variant="secondary" style={styles.message}>
+                {message}
+              </AppText>
+            </View>
+          ))}
+        </Card>
+      )}
       {program.category && content.advice.length + content.warnings.length === 0 && (
         <Notice tone="success" message="The element counts and repeats fit this category." />
       )}
@@ -44,3 +56,8 @@ export function CategoryAdvice({ program, content }: { program: Program; content
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  advice: { flexDirection: 'row', gap: spacing.sm },
+  message: { flex: 1 },
+});

@@ -38,7 +38,9 @@ export function ContentSheet({ title, subtitle, content, layout, ref }: ContentS
       <StatTileRow>
         <StatTile label="Jumps" value={String(content.jumpCount)} />
         <StatTile label="Spins" value={String(content.spinCount)} />
-        <StatTile label="Base value" value={formatPoints(content.totalBaseValue)} color={colors.accent} />
+        <View style={styles.wideTile}>
+          <StatTile label="Base value" value={formatPoints(content.totalBaseValue)} color={colors.accent} />
+        </View>
       </StatTileRow>
       {content.warnings.map(({ message }) => (
         <Notice key={message} tone="warning" title="Repeated jump" message={message} />
@@ -83,8 +85,15 @@ function EntryLine({ line, hasValue }: { line: SheetLine; hasValue: boolean }): 
 }
 
 const styles = StyleSheet.create({
-  sheet: { gap: spacing.sm, marginHorizontal: -spacing.lg, padding: spacing.lg, backgroundColor: colors.background },
+  sheet: {
+    gap: spacing.sm,
+    marginHorizontal: -spacing.lg,
+    marginVertical: -spacing.sm,
+    padding: spacing.lg,
+    backgroundColor: colors.background,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
   titles: { flex: 1, gap: 2 },
+  wideTile: { flex: 1, minWidth: 124, flexDirection: 'row' },
   season: { marginTop: spacing.xs },
 });

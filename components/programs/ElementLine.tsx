@@ -54,7 +54,7 @@ export function ElementLine({
           </AppText>
         )}
       </View>
-      {trailing}
+      <View>{trailing}</View>
     </>
   );
 

@@ -8,7 +8,7 @@ import { ListGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useBottomInset } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import type { Media } from '@/domain/records/log';
 import type { Program, Rehearsal } from '@/domain/records/programs';
 import { useLog } from '@/hooks/session/useLog';
@@ -81,7 +81,7 @@ export function RehearsalReview({
   return (
     <>
       {renderPlayer()}
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScrollView style={styles.list} contentContainerStyle={[styles.content, { paddingBottom }]}>
         {partner ? (
           <ChipGroup>
             {partners.map((candidate) => (
@@ -130,6 +130,7 @@ export function RehearsalReview({
 }
 
 const styles = StyleSheet.create({
-  player: { marginBottom: spacing.xs },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  player: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  list: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

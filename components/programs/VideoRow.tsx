@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/formatting';
@@ -16,7 +17,7 @@ import { formatTime } from '@/lib/playback/timeText';
 
 interface VideoRowProps {
   video: Media;
-  /** Shown under the text, and read after it as `statusLabel`. */
+  /** Replaces the segment count. Screen readers say `statusLabel` for it. */
   status?: ReactNode;
   statusLabel?: string;
   onPress: () => void;
@@ -27,11 +28,11 @@ export function VideoRow({ video, status, statusLabel, onPress }: VideoRowProps)
   const title = useLog((log) => getActivityTitle(log.activities.get(video.activityId) ?? { title: '' }));
   const segmentCount = useLog((log) => selectSegmentsOfMedia(log, video.id).length);
   const details = [dateText, formatTime(video.durationMs ?? 0, 0)];
-  if (segmentCount > 0 && !status) details.push(formatCount(segmentCount, 'segment'));
+  const segmentText = segmentCount > 0 ? formatCount(segmentCount, 'segment') : null;
 
   return (
     <Touchable
-      accessibilityLabel={[title, ...details, statusLabel].filter(Boolean).join(', ')}
+      accessibilityLabel={[title, ...details, statusLabel ?? segmentText].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >
@@ -43,7 +44,7 @@ export function VideoRow({ video, status, statusLabel, onPress }: VideoRowProps)
         <AppText variant="secondary" color={colors.textMuted} isTabular>
           {details.join(' · ')}
         </AppText>
-        {status}
+        {status ?? (segmentText && <StatusChip label={segmentText} icon="cut" />)}
       </View>
       <Icon name="chevron-forward" size={18} color={colors.textMuted} />
     </Touchable>
