@@ -22,7 +22,7 @@ export function AutoSegmentProgress({ startedAtMs, videoDurationMs }: AutoSegmen
         <View style={styles.text}>
           <AppText variant="bodyStrong">Finding jumps and spins…</AppText>
           <AppText variant="secondary" color={colors.textMuted}>
-            This takes under a minute. You can leave this screen.
+            You can leave this screen meanwhile.
           </AppText>
         </View>
       </View>

@@ -50,7 +50,7 @@ export function SkaterPicker({ media, initialPositionMs, onConfirm }: SkaterPick
   return (
     <>
       <AppText color={colors.textSecondary}>Pick an early moment where they’re in full view, then tap them.</AppText>
-      <View testID="skaterPickerBounds" onLayout={onLayout} style={styles.bounds}>
+      <View onLayout={onLayout} style={styles.bounds}>
         <ClipView clip={clip} style={[styles.frame, frameSize]}>
           {isReady && (
             <GestureDetector gesture={tapGesture}>

@@ -48,7 +48,7 @@ async function observeChunks(
         userMessage: "Couldn't see a skater there. Pick a moment where they're in full view, and tap them again.",
       });
     }
-    return result.observations.filter(({ timeMs }) => timeMs >= ownStartMs && timeMs < readRange.endMs);
+    return result.observations.filter(({ timeMs }) => timeMs >= ownStartMs);
   }
 
   const observationLists = await Promise.all(

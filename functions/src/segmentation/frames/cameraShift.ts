@@ -12,6 +12,8 @@ const MAX_SHIFT_FRACTIONS = { x: 0.15, y: 0.07 };
 /** Limits the weight of one strong edge, such as that of a score graphic or a passing skater. */
 const MAX_GRADIENT = 6;
 const MIN_CORRELATION = 0.3;
+/** A picture with a lower mean squared gradient is blank but for a person, whose movement is not the camera's. */
+const MIN_TEXTURE = 0.5;
 
 /** For each axis, the luma gradient along that axis in STRIP_COUNT parallel strips. */
 export type BackgroundProfiles = Record<Axis, Float32Array[]>;
@@ -76,7 +78,8 @@ function findBestShift(previous: Float32Array[], current: Float32Array[], maxShi
   );
   const peak = Math.max(...correlations);
   const energy = Math.sqrt(correlateStrips(previous, previous, 0) * correlateStrips(current, current, 0));
-  if (peak <= MIN_CORRELATION * energy) return 0;
+  const texture = energy / (STRIP_COUNT * current[0]!.length);
+  if (texture < MIN_TEXTURE || peak < MIN_CORRELATION * energy) return 0;
 
   // The vertex of the parabola through the peak and its neighbors gives subpixel precision.
   const peakIndex = correlations.indexOf(peak);

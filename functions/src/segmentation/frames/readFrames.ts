@@ -7,6 +7,8 @@ import { streamFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
 /** The shortest flight of interest, 0.3 s, then has three frames. */
 const FRAME_RATE = 10;
 const FRAME_INTERVAL_MS = 1000 / FRAME_RATE;
+/** From this source frame rate on, the reference frames alone are dense enough, so the others are not decoded. */
+const HIGH_FRAME_RATE = 48;
 /** A skater across the rink is about 80 px tall at 1080p, so a smaller frame would lose the limbs. */
 const MAX_FRAME_SIDE = 1920;
 
@@ -39,6 +41,7 @@ export async function* readFrames(
   const ffmpegArguments = [
     // The worker threads already occupy every core. Skipping the deblocking filter saves a quarter of the decoding.
     ...['-threads', '1', '-filter_threads', '1', '-skip_loop_filter', 'all'],
+    ...((video.stream.frameRate ?? 0) >= HIGH_FRAME_RATE ? ['-skip_frame', 'noref'] : []),
     ...buildInputArguments(video.location, { startMs, durationMs: endMs - startMs }),
     ...['-map', `0:${video.stream.streamIndex}`],
     // `round=up` selects the last source frame at or before each output time, whatever the source's frame rate.
@@ -56,7 +59,9 @@ export async function* readFrames(
       chunkOffset += copiedByteCount;
       filledByteCount += copiedByteCount;
       if (filledByteCount < frameByteCount) continue;
-      yield { timeMs: Math.round(startMs + frameIndex * FRAME_INTERVAL_MS), width, height, planes };
+      const timeMs = startMs + frameIndex * FRAME_INTERVAL_MS;
+      if (timeMs >= endMs) return;
+      yield { timeMs, width, height, planes };
       planes = Buffer.allocUnsafe(frameByteCount);
       filledByteCount = 0;
       frameIndex += 1;

@@ -10,8 +10,9 @@ import { interpolateField, type MotionSample } from './motionSeries';
  */
 const MIN_TORSO_RISE = 0.11;
 const MIN_FOOT_RISE = 0.065;
-/** A rise that is missing on one side of the apex is a step in the series, such as a cut. */
-const MIN_ONE_SIDED_FRACTION = 0.45;
+const MIN_COMBINED_RISE = 0.26;
+/** A torso rise that is missing on one side of the apex is a step in the series, such as a cut. */
+const MIN_ONE_SIDED_RISE = 0.06;
 /** A waltz jump has half a turn. Rising from a knee bend onto the toes has none. */
 const MIN_TURN_COUNT = 0.35;
 /** A flight this high needs no rotation: it is a split jump, or its rotation is too fast for the frame rate. */
@@ -49,8 +50,8 @@ function computeMeanRise({ before, after }: Rise): number {
   return (before + after) / 2;
 }
 
-function reachesHeight(rise: Rise, minRise: number): boolean {
-  return computeMeanRise(rise) >= minRise && Math.min(rise.before, rise.after) >= MIN_ONE_SIDED_FRACTION * minRise;
+function computeSmallerRise({ before, after }: Rise): number {
+  return Math.min(before, after);
 }
 
 /** A fast rotation aliases into changes of both signs, but so does a swap of left and right, so those count half. */
@@ -83,11 +84,16 @@ function measureApex(series: readonly MotionSample[], index: number): Apex {
 }
 
 function isFlight({ torsoRise, footRise, legExtension, turnCount }: Apex): boolean {
-  const [minTorsoRise, minFootRise] =
-    turnCount >= MIN_TURN_COUNT ? [MIN_TORSO_RISE, MIN_FOOT_RISE] : [HIGH_RISE, HIGH_RISE];
-  return (
-    legExtension >= MIN_LEG_EXTENSION && reachesHeight(torsoRise, minTorsoRise) && reachesHeight(footRise, minFootRise)
-  );
+  const [torsoHeight, footHeight] = [computeMeanRise(torsoRise), computeMeanRise(footRise)];
+  // The feet climb the picture as the skater recedes, which hides their rise on one side. More height makes up for it.
+  const areFeetLifted =
+    computeSmallerRise(footRise) >= MIN_FOOT_RISE ||
+    (footHeight >= MIN_FOOT_RISE && torsoHeight + footHeight >= MIN_COMBINED_RISE);
+  const isHighEnough =
+    turnCount >= MIN_TURN_COUNT
+      ? torsoHeight >= MIN_TORSO_RISE && areFeetLifted
+      : torsoHeight >= HIGH_RISE && footHeight >= HIGH_RISE;
+  return isHighEnough && computeSmallerRise(torsoRise) >= MIN_ONE_SIDED_RISE && legExtension >= MIN_LEG_EXTENSION;
 }
 
 /** Returns the time nearest to the apex, in `direction`, at which the foot is back near the ice. */
@@ -107,7 +113,7 @@ export function findFlights(series: readonly MotionSample[]): TimeRange[] {
   const candidates = series
     .map((_, index) => measureApex(series, index))
     .filter(isFlight)
-    .sort((first, second) => computeMeanRise(second.torsoRise) - computeMeanRise(first.torsoRise));
+    .sort((first, second) => computeSmallerRise(second.torsoRise) - computeSmallerRise(first.torsoRise));
 
   const apexes: Apex[] = [];
   for (const candidate of candidates) {

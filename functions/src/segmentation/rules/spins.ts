@@ -2,7 +2,6 @@ import type { TimeRange } from '@/domain/segments';
 import { computeMean } from '@/functions/src/segmentation/statistics';
 import {
   computeDurationMs,
-  computeOverlapMs,
   findRangesWhere,
   mergeRanges,
   padRange,
@@ -12,6 +11,7 @@ import {
 import { computeMotionRates, type MotionRates } from './motionRates';
 import type { MotionSample } from './motionSeries';
 
+// Speeds are in body heights per second, and turn rates in turns per second.
 const WINDOW_RADIUS_MS = 800;
 /** A spin stays on its spot. The allowance covers a camera operator who moves, and still excludes twizzles. */
 const MAX_TRAVEL_SPEED = 1.2;
@@ -23,6 +23,8 @@ const MIN_NET_TURN_FRACTION = 0.8;
 const MIN_BLURRED_TURN_RATE = 1;
 const MIN_BLURRED_LIMB_SPEED = 0.65;
 const MIN_BLURRED_DURATION_MS = 1800;
+const MIN_SWEEPING_LIMB_SPEED = 0.55;
+const MIN_SWEEPING_DURATION_MS = 4000;
 /** A change of foot or position, or a stretch in which the model fails, interrupts the evidence for this long. */
 const MAX_INTERRUPTION_MS = 2000;
 const MAX_SAMPLE_GAP_MS = 700;
@@ -48,10 +50,15 @@ function isTurningBlurred(rates: MotionRates): boolean {
   );
 }
 
+/** The model sees no rotation, as in a layback, but the limbs sweep around a skater who stays on the spot. */
+function isSweepingOnSpot(rates: MotionRates): boolean {
+  return rates.travelSpeed <= MAX_SUSTAINING_TRAVEL_SPEED && rates.limbSpeed >= MIN_SWEEPING_LIMB_SPEED;
+}
+
 /** Too weak to prove a spin, but enough to prolong one. */
 function isSustainingSpin(rates: MotionRates): boolean {
   const isTurningOnSpot = rates.travelSpeed <= MAX_SUSTAINING_TRAVEL_SPEED && rates.medianTurnRate >= MIN_TURN_RATE;
-  return isTurningOnSpot || isTurningSteadily(rates) || isTurningBlurred(rates);
+  return isTurningOnSpot || isSweepingOnSpot(rates) || isTurningSteadily(rates) || isTurningBlurred(rates);
 }
 
 function removeJumpTurns(series: readonly MotionSample[], flights: readonly TimeRange[]): MotionSample[] {
@@ -61,22 +68,28 @@ function removeJumpTurns(series: readonly MotionSample[], flights: readonly Time
   return series.map((sample) => (jumpSamples.has(sample) ? { ...sample, turnChange: 0 } : sample));
 }
 
+/** `rates` are those of one stretch that sustains a spin throughout. */
+function isSpin(rates: readonly MotionRates[]): boolean {
+  const countTurns = (range: TimeRange): number =>
+    (computeMean(selectInRange(rates, range).map(({ netTurnRate }) => netTurnRate)) * computeDurationMs(range)) / 1000;
+  const steadyRanges = findRangesWhere(rates, isTurningSteadily, MAX_SAMPLE_GAP_MS);
+  const blurredDurationsMs = findRangesWhere(rates, isTurningBlurred, MAX_SAMPLE_GAP_MS).map(computeDurationMs);
+  const sweepingDurationsMs = findRangesWhere(rates, isSweepingOnSpot, MAX_SAMPLE_GAP_MS).map(computeDurationMs);
+  // Stroking straight toward the camera also looks like sweeping, so some rotation has to be seen as well.
+  const hasRotation = steadyRanges.length > 0 || blurredDurationsMs.length > 0;
+  return (
+    steadyRanges.some((range) => countTurns(range) >= MIN_TURN_COUNT) ||
+    Math.max(...blurredDurationsMs) >= MIN_BLURRED_DURATION_MS ||
+    (hasRotation && Math.max(...sweepingDurationsMs) >= MIN_SWEEPING_DURATION_MS)
+  );
+}
+
 /** Returns the spins in `seriesList`, each from its first turn to its last. */
 export function findSpins(seriesList: readonly MotionSample[][], flights: readonly TimeRange[]): TimeRange[] {
   const rates = seriesList.flatMap((series) => computeMotionRates(removeJumpTurns(series, flights), WINDOW_RADIUS_MS));
-  const countTurns = (range: TimeRange): number =>
-    (computeMean(selectInRange(rates, range).map(({ netTurnRate }) => netTurnRate)) * computeDurationMs(range)) / 1000;
-
-  const provenRanges = [
-    ...findRangesWhere(rates, isTurningSteadily, MAX_SAMPLE_GAP_MS).filter(
-      (range) => countTurns(range) >= MIN_TURN_COUNT,
-    ),
-    ...findRangesWhere(rates, isTurningBlurred, MAX_SAMPLE_GAP_MS).filter(
-      (range) => computeDurationMs(range) >= MIN_BLURRED_DURATION_MS,
-    ),
-  ];
-  const spins = findRangesWhere(rates, isSustainingSpin, MAX_SAMPLE_GAP_MS).filter((range) =>
-    provenRanges.some((provenRange) => computeOverlapMs(range, provenRange) > 0),
+  const candidates = findRangesWhere(rates, isSustainingSpin, MAX_SAMPLE_GAP_MS);
+  return mergeRanges(
+    candidates.filter((range) => isSpin(selectInRange(rates, range))),
+    MAX_INTERRUPTION_MS,
   );
-  return mergeRanges(spins, MAX_INTERRUPTION_MS);
 }

@@ -1,0 +1,103 @@
+import {
+  createScriptedModels,
+  DRAWN_FRAME_SIZE,
+  type DrawnPerson,
+  drawPeople,
+  estimateDrawnPerson,
+  type PeopleScript,
+} from '@/dev/testing/drawnPeople';
+import { normalizeBox } from '@/domain/tracking/geometry';
+import type { TrackingSample } from '@/domain/tracking/trackingPath';
+import type { VideoFrame } from '@/functions/src/segmentation/frames/readFrames';
+import { computePoseBox, type FrameObservation } from '@/functions/src/segmentation/pose';
+
+import { observeFrames } from './observeFrames';
+import { SkaterFollower } from './skaterFollower';
+import { startTrack, type Track } from './track';
+
+const FRAME_TIMES_MS = Array.from({ length: 30 }, (_, index) => index * 100);
+
+function createMovingPerson(timeMs: number, startX: number, height: number, luma = 30): DrawnPerson {
+  return { x: startX + 0.03 * timeMs, y: 150, height, luma };
+}
+
+const getNearSkater = (timeMs: number): DrawnPerson => createMovingPerson(timeMs, 200, 110);
+const getFarSkater = (timeMs: number): DrawnPerson => createMovingPerson(timeMs, 40, 50, 140);
+const getBothSkaters: PeopleScript = (timeMs) => [getNearSkater(timeMs), getFarSkater(timeMs)];
+
+async function observe(
+  script: PeopleScript,
+  { guidePath = [], tappedTrack = null }: { guidePath?: TrackingSample[]; tappedTrack?: Track | null } = {},
+): Promise<FrameObservation[]> {
+  async function* generateFrames(): AsyncGenerator<VideoFrame> {
+    for (const timeMs of FRAME_TIMES_MS) yield drawPeople(timeMs, script(timeMs));
+  }
+  const models = createScriptedModels(script);
+  return observeFrames(models, new SkaterFollower(models, guidePath, tappedTrack), generateFrames());
+}
+
+/** Expects a pose in at least every other frame from `fromMs` on, and each of them on the given person. */
+function expectToFollow(
+  observations: FrameObservation[],
+  getPerson: (timeMs: number) => DrawnPerson,
+  fromMs = 100,
+): void {
+  const laterObservations = observations.filter(({ timeMs }) => timeMs >= fromMs);
+  const offsets = laterObservations.flatMap(({ timeMs, pose }) => (pose ? [pose.nose.x - getPerson(timeMs).x] : []));
+  expect(offsets.length).toBeGreaterThanOrEqual(Math.floor(laterObservations.length / 2));
+  expect(new Set(offsets)).toEqual(new Set([0]));
+}
+
+test('follows the most prominent skater', async () => {
+  expectToFollow(await observe(getBothSkaters), getNearSkater);
+});
+
+test('finds a skater who is too small for the detector to see in the whole frame', async () => {
+  const getSkater = (timeMs: number): DrawnPerson => createMovingPerson(timeMs, 200, 40);
+
+  expectToFollow(await observe((timeMs) => [getSkater(timeMs)]), getSkater);
+});
+
+test('prefers a moving skater to a taller person who stands still', async () => {
+  const coach = { x: 130, y: 150, height: 200, luma: 60 };
+
+  expectToFollow(await observe((timeMs) => [coach, getNearSkater(timeMs)]), getNearSkater);
+});
+
+test('follows the tracking path instead of the most prominent skater', async () => {
+  const guidePath = FRAME_TIMES_MS.map((timeMs) => ({
+    timeMs,
+    box: normalizeBox(computePoseBox(estimateDrawnPerson(getFarSkater(timeMs)).pose), DRAWN_FRAME_SIZE),
+  }));
+
+  expectToFollow(await observe(getBothSkaters, { guidePath }), getFarSkater);
+});
+
+test('follows a tapped skater before and after the tap', async () => {
+  const tappedTrack = startTrack(drawPeople(1500, getBothSkaters(1500)), estimateDrawnPerson(getFarSkater(1500)));
+
+  expectToFollow(await observe(getBothSkaters, { tappedTrack }), getFarSkater);
+});
+
+test('finds the skater again after a cut', async () => {
+  const getSkater = (timeMs: number): DrawnPerson => createMovingPerson(timeMs, timeMs < 1000 ? 60 : 300, 100);
+
+  expectToFollow(await observe((timeMs) => [getSkater(timeMs)]), getSkater, 1600);
+});
+
+test('observes nobody in an empty rink', async () => {
+  expect((await observe(() => [])).map(({ pose }) => pose)).toEqual(FRAME_TIMES_MS.map(() => null));
+});
+
+test('estimates every other frame while the skater glides', async () => {
+  const observations = await observe((timeMs) => [getNearSkater(timeMs)]);
+
+  expect(observations.filter(({ pose }) => pose)).toHaveLength(FRAME_TIMES_MS.length / 2);
+});
+
+test('estimates every frame while the skater rises', async () => {
+  const getRise = (timeMs: number): number => 0.1 * Math.min(400, Math.max(0, timeMs - 1100));
+  const observations = await observe((timeMs) => [{ ...getNearSkater(timeMs), y: 150 - getRise(timeMs) }]);
+
+  expect(observations.filter(({ timeMs, pose }) => timeMs >= 1100 && timeMs <= 1500 && pose)).toHaveLength(5);
+});
