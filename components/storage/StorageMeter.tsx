@@ -12,12 +12,16 @@ import { useLog } from '@/hooks/session/useLog';
 
 const NEARLY_FULL_FRACTION = 0.9;
 
+export function getMeterColor(usedFraction: number): string {
+  return usedFraction >= NEARLY_FULL_FRACTION ? colors.warning : colors.accent;
+}
+
 export function StorageMeter({ onPress }: { onPress?: () => void }): ReactNode {
   const account = useLog((log) => log.account);
   if (!account) return null;
 
   const fraction = account.usedBytes / account.quotaBytes;
-  const color = fraction >= NEARLY_FULL_FRACTION ? colors.warning : colors.accent;
+  const color = getMeterColor(fraction);
   const usageText = `${formatBytes(account.usedBytes)} / ${formatBytes(account.quotaBytes)}`;
   const meter = (
     <Card style={styles.card}>
