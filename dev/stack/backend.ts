@@ -6,7 +6,7 @@ import { buildFunctions, watchFunctions } from '@/functions/build';
 import functionsPackage from '@/functions/package.json';
 
 import { DEV_PROJECT_DIRECTORY } from './directories';
-import { startFirebaseEmulators } from './firebaseEmulators';
+import { type RunningEmulators, startFirebaseEmulators } from './firebaseEmulators';
 import type { MailMessage } from './mailInbox';
 import { startMailSink } from './mailSink';
 import { NO_METADATA_ENVIRONMENT } from './environment';
@@ -49,7 +49,7 @@ async function createFunctionsDirectory(addresses: StackAddresses, objectDirecto
 }
 
 /** Starts the SMTP sink, the object storage and the Firebase emulators. */
-export async function startBackend(services: ServiceGroup, options: BackendOptions): Promise<void> {
+export async function startBackend(services: ServiceGroup, options: BackendOptions): Promise<RunningEmulators> {
   const { addresses, dataDirectory, mode, onOutputLine, onMail } = options;
   const objectDirectory = path.join(dataDirectory, 'objectStorage');
 
@@ -69,5 +69,5 @@ export async function startBackend(services: ServiceGroup, options: BackendOptio
   else await buildFunctions(buildOptions);
 
   const exportDirectory = mode === 'development' ? path.join(dataDirectory, 'emulators') : undefined;
-  await startFirebaseEmulators(services, { addresses, functionsDirectory, exportDirectory, onOutputLine });
+  return startFirebaseEmulators(services, { addresses, functionsDirectory, exportDirectory, onOutputLine });
 }

@@ -1,4 +1,4 @@
-import { getServiceUrl, STACK_URL_VARIABLE, type StackAddresses } from './stackAddresses';
+import { getServiceUrl, type StackAddresses } from './stackAddresses';
 
 /** Stops the Google and AWS SDKs from requesting credentials from a cloud metadata address. */
 export const NO_METADATA_ENVIRONMENT = {
@@ -18,7 +18,7 @@ export const OFFLINE_ENVIRONMENT = {
 /** Directs the Firebase Admin SDK and the test helpers to the stack, in this process and in its later children. */
 export function configureProcessForStack(addresses: StackAddresses): void {
   Object.assign(process.env, NO_METADATA_ENVIRONMENT, {
-    [STACK_URL_VARIABLE]: getServiceUrl(addresses, 'app'),
+    RINKREEL_STACK_URL: getServiceUrl(addresses, 'app'),
     GCLOUD_PROJECT: addresses.projectId,
     FIRESTORE_EMULATOR_HOST: `${addresses.host}:${addresses.ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${addresses.host}:${addresses.ports.auth}`,

@@ -25,6 +25,10 @@ export interface EmulatorOptions {
   onOutputLine(line: string): void;
 }
 
+export interface RunningEmulators {
+  exitCode: Promise<number>;
+}
+
 function createFirebaseConfig({ host, ports }: StackAddresses): object {
   return {
     firestore: { rules: path.join(REPOSITORY_DIRECTORY, 'firestore.rules') },
@@ -67,7 +71,10 @@ function waitUntilReady(
 }
 
 /** Starts the Auth, Firestore and Functions emulators, and resolves when they accept requests. */
-export async function startFirebaseEmulators(services: ServiceGroup, options: EmulatorOptions): Promise<void> {
+export async function startFirebaseEmulators(
+  services: ServiceGroup,
+  options: EmulatorOptions,
+): Promise<RunningEmulators> {
   const { addresses, functionsDirectory, exportDirectory, onOutputLine } = options;
   await writeFile(path.join(functionsDirectory, 'firebase.json'), JSON.stringify(createFirebaseConfig(addresses)));
 
@@ -102,4 +109,5 @@ export async function startFirebaseEmulators(services: ServiceGroup, options: Em
   );
   if (!child.stdout) throw new Error('The Firebase CLI has no standard output');
   await waitUntilReady(child.stdout, exitCode, onOutputLine);
+  return { exitCode };
 }

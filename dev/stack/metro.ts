@@ -20,7 +20,7 @@ export async function servePreviewBuild(
   { host, ports }: StackAddresses,
   outputDirectory: string,
 ): Promise<void> {
-  const expoArguments = ['export', DEV_PROJECT_DIRECTORY, '--platform', 'web', '--output-dir', outputDirectory];
+  const expoArguments = ['export', '--platform', 'web', '--output-dir', outputDirectory, DEV_PROJECT_DIRECTORY];
   const exitCode = await startProcess(services, 'expo', expoArguments, { stdio: ['ignore', 'ignore', 'inherit'] })
     .exitCode;
   if (exitCode !== 0) throw new Error(`"expo export" of the browser preview exited with code ${exitCode}`);

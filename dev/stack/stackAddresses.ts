@@ -1,7 +1,5 @@
 export const STACK_PROJECT_ID = 'demo-rinkreel';
 export const LOOPBACK_HOST = '127.0.0.1';
-/** The environment variable in which `npm test` gives the stack's URL to the tests. */
-export const STACK_URL_VARIABLE = 'RINKREEL_STACK_URL';
 
 /**
  * A stack listens on consecutive ports, starting at the port that serves the app. One URL therefore locates every
@@ -43,8 +41,8 @@ export function deriveStackAddresses(stackUrl: string): StackAddresses {
 
 /** Returns the addresses of the stack that `npm test` started or was given. */
 export function getStackAddresses(): StackAddresses {
-  const stackUrl = process.env[STACK_URL_VARIABLE];
-  if (!stackUrl) throw new Error(`${STACK_URL_VARIABLE} is not set. Run this test with "npm test".`);
+  const stackUrl = process.env.RINKREEL_STACK_URL;
+  if (!stackUrl) throw new Error('RINKREEL_STACK_URL is not set. Run this test with "npm test".');
   return deriveStackAddresses(stackUrl);
 }
 

@@ -78,7 +78,7 @@ async function startDevelopment(services: ServiceGroup): Promise<number> {
   await assertFreePorts(addresses);
 
   console.log('Starting the emulators...');
-  await startBackend(services, {
+  const emulators = await startBackend(services, {
     addresses,
     dataDirectory: path.resolve(options.data ?? DEV_DATA_DIRECTORY),
     mode: 'development',
@@ -90,7 +90,7 @@ async function startDevelopment(services: ServiceGroup): Promise<number> {
   await seedDemoAccount(options.media);
 
   printAddresses(addresses);
-  return runMetro(services, addresses);
+  return Promise.race([runMetro(services, addresses), emulators.exitCode]);
 }
 
 runWithServices(startDevelopment);
