@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActivityEditorSheet } from '@/components/activity/ActivityEditorSheet';
 import { MediaOptions } from '@/components/activity/MediaOptions';
-import { MediaStrip } from '@/components/activity/MediaStrip';
+import { MEDIA_STRIP_HEIGHT, MediaStrip } from '@/components/activity/MediaStrip';
 import { MissingRecordScreen } from '@/components/activity/MissingRecordScreen';
 import { PhotoPreview } from '@/components/activity/PhotoPreview';
 import { VideoReview } from '@/components/activity/VideoReview';
@@ -32,7 +32,7 @@ export function ActivityDetailsScreen({ navigation, route }: RootScreenProps<'Ac
   const [openSheet, setOpenSheet] = useState<'editor' | 'addMedia' | null>(null);
   const bottomInset = useBottomInset();
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollToPlayer = useCallback(() => scrollViewRef.current?.scrollTo({ y: 0 }), []);
+  const scrollToPlayer = useCallback(() => scrollViewRef.current?.scrollTo({ y: MEDIA_STRIP_HEIGHT + spacing.sm }), []);
 
   if (!activity) return <MissingRecordScreen noun="session" />;
 

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { ElementPickerSheet } from '@/components/elements/ElementPickerSheet';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
-import { CATEGORY_STYLES } from '@/constants/categoryStyles';
 import type { SkatingElement } from '@/domain/elements/element';
 import type { DetectedKind } from '@/domain/records/log';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
@@ -33,10 +32,9 @@ export function ElementChips({
   const resolveElement = useElementResolver();
   const recentElements = useRecentElements(skaterId);
   // The order is fixed at mount, because labelling changes the recent elements and would move the tapped chip.
-  const [recentIds] = useState(() => recentElements.map((element) => element.id));
+  const [initialIds] = useState(() => [...new Set([selectedElementId, ...recentElements.map(({ id }) => id)])]);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const elementIds =
-    !selectedElementId || recentIds.includes(selectedElementId) ? recentIds : [selectedElementId, ...recentIds];
+  const elementIds = initialIds.includes(selectedElementId) ? initialIds : [selectedElementId, ...initialIds];
 
   return (
     <>
@@ -49,8 +47,6 @@ export function ElementChips({
               key={element.id}
               label={getChipLabel(element)}
               accessibilityLabel={`Label as ${element.name}`}
-              icon={CATEGORY_STYLES[element.category].icon}
-              iconColor={CATEGORY_STYLES[element.category].color}
               isSelected={element.id === selectedElementId}
               onPress={() => onSelect(element)}
             />

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { ErrorText } from '@/components/ui/ErrorText';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { UploadStatusChip } from '@/components/uploads/UploadStatusChip';
 import { colors } from '@/constants/theme';
 import { formatBytes } from '@/domain/formatting';
 import type { Media } from '@/domain/records/log';
-import { useLocalCopy, type LocalCopy } from '@/hooks/session/useLocalCopy';
+import { useKeepOnPhoneAction } from '@/hooks/session/useKeepOnPhoneAction';
+import { useLocalCopy } from '@/hooks/session/useLocalCopy';
 import { useSession } from '@/hooks/session/useSession';
 import { useUploadStatus } from '@/hooks/session/useUploadStatus';
 import { useMediaExport } from '@/hooks/sharing/useMediaExport';
@@ -25,27 +25,22 @@ interface MediaOptionsProps {
   canDelete: boolean;
 }
 
-function describeLocalCopy({ isOnPhone, isKept, downloadFraction }: LocalCopy, bytes: number): string {
-  if (downloadFraction !== null) return `Downloading ${Math.floor(100 * downloadFraction)}%`;
-  if (isKept) return `${formatBytes(bytes)} · always available offline`;
-  return isOnPhone
-    ? `${formatBytes(bytes)} · once uploaded, leaves the phone after 7 days unopened`
-    : `${formatBytes(bytes)} · in the cloud only`;
-}
-
 export function MediaOptions({ media, canDelete }: MediaOptionsProps): ReactElement {
-  const { log, mediaFiles, deleteRecord, retryUpload } = useSession();
+  const { log, deleteRecord, retryUpload } = useSession();
   const uploadStatus = useUploadStatus(media.id);
-  const localCopy = useLocalCopy(media.id);
+  const { downloadFraction } = useLocalCopy(media.id);
   const { saveToPhotos, share, runningAction } = useMediaExport(media);
-  const keeping = useAsyncAction((isKept: boolean) => mediaFiles.setKeptOnPhone(media.id, isKept));
+  const keepAction = useKeepOnPhoneAction(media.id);
   const deleting = useAsyncAction(() => deleteRecord('media', media.id));
   const [deletionWarning, setDeletionWarning] = useState<string | null>(null);
   const spinner = <ActivityIndicator color={colors.accent} />;
 
   return (
     <>
-      <SectionHeader title={`This ${media.kind}`} trailing={<UploadStatusChip status={uploadStatus} />} />
+      <SectionHeader
+        title={`This ${media.kind} · ${formatBytes(media.bytes)}`}
+        trailing={<UploadStatusChip status={uploadStatus} />}
+      />
       {uploadStatus.state === 'failed' && (
         <Notice tone="error" message={uploadStatus.message}>
           <Button label="Retry upload" variant="secondary" shape="pill" onPress={() => retryUpload(media.id)} />
@@ -59,13 +54,9 @@ export function MediaOptions({ media, canDelete }: MediaOptionsProps): ReactElem
           onPress={saveToPhotos}
         />
         <ListRow title="Share" icon="share-outline" trailing={runningAction === 'share' && spinner} onPress={share} />
-        <SwitchRow
-          title="Keep on phone"
-          subtitle={describeLocalCopy(localCopy, media.bytes)}
-          icon="phone-portrait"
-          value={localCopy.isKept || (keeping.isRunning && !localCopy.isOnPhone)}
-          isDisabled={keeping.isRunning}
-          onChange={keeping.run}
+        <ListRow
+          {...keepAction}
+          trailing={downloadFraction !== null && <AppText isTabular>{Math.floor(100 * downloadFraction)}%</AppText>}
         />
         {canDelete && (
           <ListRow
@@ -77,7 +68,6 @@ export function MediaOptions({ media, canDelete }: MediaOptionsProps): ReactElem
           />
         )}
       </ListGroup>
-      <ErrorText message={keeping.errorMessage} />
       <ConfirmDialog
         isVisible={canDelete && deletionWarning !== null}
         title={`Delete this ${media.kind}?`}

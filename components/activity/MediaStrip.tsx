@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
@@ -12,7 +12,7 @@ import { useLog } from '@/hooks/session/useLog';
 import { selectSegmentsOfMedia } from '@/lib/log/selectors';
 import { formatTime } from '@/lib/playback/timeText';
 
-const TILE_HEIGHT = 52;
+export const MEDIA_STRIP_HEIGHT = 52;
 
 interface MediaStripProps {
   mediaList: readonly Media[];
@@ -22,11 +22,22 @@ interface MediaStripProps {
 }
 
 export function MediaStrip({ mediaList, selectedMediaId, onSelect, onAdd }: MediaStripProps): ReactElement {
+  const listRef = useRef<FlashListRef<Media>>(null);
+  const [isListLoaded, setIsListLoaded] = useState(false);
+  const selectedIndex = mediaList.findIndex((media) => media.id === selectedMediaId);
+
+  // Centering the selected tile also brings the next one within reach.
+  useEffect(() => {
+    if (isListLoaded) void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: true });
+  }, [isListLoaded, selectedIndex]);
+
   return (
     <View style={styles.strip}>
       <View style={styles.list}>
         <FlashList
+          ref={listRef}
           horizontal
+          onLoad={() => setIsListLoaded(true)}
           data={mediaList}
           extraData={selectedMediaId}
           keyExtractor={(media) => media.id}
@@ -81,10 +92,10 @@ function MediaTile({ media, label, isSelected, onPress }: MediaTileProps): React
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: spacing.sm },
-  list: { flex: 1, height: TILE_HEIGHT },
+  list: { flex: 1, height: MEDIA_STRIP_HEIGHT },
   tile: {
     width: 76,
-    height: TILE_HEIGHT,
+    height: MEDIA_STRIP_HEIGHT,
     marginRight: spacing.xs,
     padding: 2,
     borderRadius: radii.row,
@@ -107,7 +118,7 @@ const styles = StyleSheet.create({
   },
   duration: { fontSize: 11 },
   add: {
-    width: TILE_HEIGHT,
+    width: MEDIA_STRIP_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.row,

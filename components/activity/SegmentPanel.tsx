@@ -84,11 +84,6 @@ export function SegmentPanel({
           onChange={(outcome) => updateSegment(segment, { outcome })}
         />
       )}
-      {segment.comment !== '' && (
-        <AppText color={colors.textSecondary} style={styles.comment}>
-          {segment.comment}
-        </AppText>
-      )}
       <View style={styles.tools}>
         <Tool
           icon="log-in-outline"
@@ -111,6 +106,11 @@ export function SegmentPanel({
         />
         <Tool icon="trash-outline" caption="Remove" label="Remove segment" color={colors.danger} onPress={onDelete} />
       </View>
+      {segment.comment !== '' && (
+        <AppText color={colors.textSecondary} style={styles.comment}>
+          {segment.comment}
+        </AppText>
+      )}
       {isEditing && (
         <SegmentEditorSheet segment={segment} durationMs={durationMs} onClose={() => setIsEditing(false)} />
       )}
@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, overflow: 'hidden', paddingTop: spacing.md, paddingBottom: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1, gap: 2 },
-  comment: { marginTop: spacing.sm },
+  comment: { marginBottom: spacing.sm },
   tools: { flexDirection: 'row', marginHorizontal: -spacing.md, marginTop: spacing.xs },
   tool: { flex: 1, minHeight: sizes.touchTarget + 4, alignItems: 'center', justifyContent: 'center', gap: 2 },
   caption: { fontSize: 11 },

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ClipView } from '@/components/playback/ClipView';
 import { PositionLabel } from '@/components/playback/PositionLabel';
 import { StepCapsule } from '@/components/playback/StepCapsule';
+import { AutoSegmentPanel } from '@/components/segmentation/AutoSegmentPanel';
 import type { TimelineRange } from '@/components/timeline/RangeLanes';
 import { SegmentTimeline } from '@/components/timeline/SegmentTimeline';
 import { AppText } from '@/components/ui/AppText';
@@ -83,6 +84,7 @@ export function VideoReview({ media, skaterId, onShowPlayer }: VideoReviewProps)
 
   function addSegmentAtPlayhead(): void {
     controller.pause();
+    onShowPlayer();
     addSegment(
       buildManualSegment(media.id, createRangeAround(controller.getPositionMs(), timing.durationMs)),
       setSelectedId,
@@ -161,6 +163,11 @@ export function VideoReview({ media, skaterId, onShowPlayer }: VideoReviewProps)
         }
       />
       {renderLabelling()}
+      <AutoSegmentPanel
+        mediaId={media.id}
+        getPositionMs={controller.getPositionMs}
+        onSegmentsFound={reviewSegmentById}
+      />
       <SectionHeader title={formatCount(segments.length, 'segment')} />
       {segments.length === 0 ? (
         <AppText variant="secondary" color={colors.textMuted}>

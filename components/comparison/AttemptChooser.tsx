@@ -15,6 +15,7 @@ import { useElementResolver } from '@/hooks/elements/useElementResolver';
 import { useLog } from '@/hooks/session/useLog';
 import { listOtherAttempts } from '@/lib/playback/otherAttempts';
 import { getSegmentTitle } from '@/lib/playback/segmentText';
+import { formatTime } from '@/lib/playback/timeText';
 
 const FILTER_OPTIONS = [
   { value: true, label: 'Same element' },
@@ -69,7 +70,9 @@ export function AttemptChooser({ firstSegment, onSelect, onBack }: AttemptChoose
             <View style={styles.row}>
               <SegmentRow
                 segment={segment}
-                subtitle={[formatDate(date), otherSkaterName].filter(Boolean).join(' · ')}
+                subtitle={[formatDate(date), formatTime(segment.startMs, 0), otherSkaterName]
+                  .filter(Boolean)
+                  .join(' · ')}
                 onPress={onSelect}
               />
             </View>

@@ -16,7 +16,7 @@ import {
   computeCropTransform,
   fitSize,
   getAspectRatio,
-  MIN_FOLLOW_ASPECT_RATIO,
+  getFollowAspectRatio,
   NO_TRANSFORM,
 } from '@/lib/playback/viewport';
 
@@ -67,8 +67,8 @@ export function ClipView({ clip, isFollowingSkater = false, zoom, style, childre
       {status !== 'ready' && posterUri !== null && (
         <Image aria-hidden source={{ uri: posterUri }} contentFit="contain" style={StyleSheet.absoluteFill} />
       )}
-      {renderCover()}
       {children}
+      {renderCover()}
     </View>
   );
 }
@@ -78,7 +78,7 @@ function VideoLayer({ clip, isFollowingSkater }: { clip: Clip; isFollowingSkater
   const [bounds, onLayout] = useLayoutSize();
   const frameAspectRatio = getAspectRatio(media);
   const isMeasured = bounds.width > 0 && bounds.height > 0;
-  const followAspectRatio = isMeasured ? Math.max(getAspectRatio(bounds), MIN_FOLLOW_ASPECT_RATIO) : frameAspectRatio;
+  const followAspectRatio = isMeasured ? getFollowAspectRatio(bounds) : frameAspectRatio;
   const cropPath = useCropPath(media, followAspectRatio, isFollowingSkater && isMeasured);
   const viewportAspectRatio = cropPath ? followAspectRatio : frameAspectRatio;
   const viewport = useMemo(() => fitSize(viewportAspectRatio, bounds), [viewportAspectRatio, bounds]);

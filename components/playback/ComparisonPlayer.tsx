@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
@@ -10,7 +10,7 @@ import { useLayoutSize } from '@/hooks/playback/useLayoutSize';
 import { computeSharedRange, type ComparedClip } from '@/lib/playback/comparison';
 import { followLeader } from '@/lib/playback/followLeader';
 import { getClipTiming } from '@/lib/playback/frames';
-import { getAspectRatio, isRowLayoutLarger } from '@/lib/playback/viewport';
+import { computePairLayout, getAspectRatio, PAIR_GAP } from '@/lib/playback/viewport';
 
 import { ClipView } from './ClipView';
 import { OverlayButton } from './OverlayButton';
@@ -77,21 +77,28 @@ function PlayerPair({
     if (initialPositionMs !== undefined) leader.controller.seekTo(initialPositionMs + (isFirstLeading ? 0 : offsetMs));
   });
   useEffect(() => seekToInitialPosition(), []);
-  useEffect(
-    () => followLeader(leader.controller, follower.controller, followerOffsetMs),
-    [leader.controller, follower.controller, followerOffsetMs],
-  );
+
+  const previousOffsetMs = useRef(offsetMs);
+  useEffect(() => {
+    // A new offset moves the second video and leaves the first, whichever of them is the clock.
+    const changeMs = offsetMs - previousOffsetMs.current;
+    previousOffsetMs.current = offsetMs;
+    if (!isFirstLeading && changeMs !== 0) leader.controller.seekTo(leader.controller.getPositionMs() + changeMs);
+    return followLeader(leader.controller, follower.controller, followerOffsetMs);
+  }, [leader.controller, follower.controller, followerOffsetMs, isFirstLeading, offsetMs]);
 
   const canFollow = first.media.trackingPathRevision !== null || second.media.trackingPathRevision !== null;
   const [isFollowingSkater, setIsFollowingSkater] = useState(canFollow);
   const [stageSize, onStageLayout] = useLayoutSize();
-  const getShownAspectRatio = (media: Media): number =>
-    isFollowingSkater && media.trackingPathRevision !== null ? 0 : getAspectRatio(media);
-  const widestAspectRatio = Math.max(getShownAspectRatio(first.media), getShownAspectRatio(second.media));
-  const isRow = widestAspectRatio === 0 || isRowLayoutLarger(widestAspectRatio, stageSize);
+  const layout = computePairLayout(
+    [first, second].map(({ media }) =>
+      isFollowingSkater && media.trackingPathRevision !== null ? null : getAspectRatio(media),
+    ),
+    stageSize,
+  );
 
-  const renderSide = (clip: Clip, label: string): ReactElement => (
-    <ClipView clip={clip} isFollowingSkater={isFollowingSkater} style={styles.side}>
+  const renderSide = (clip: Clip, label: string, sideIndex: number): ReactElement => (
+    <ClipView clip={clip} isFollowingSkater={isFollowingSkater} style={[styles.side, layout.sizes[sideIndex]]}>
       <View pointerEvents="none" style={styles.label}>
         <OverlayText>{label}</OverlayText>
       </View>
@@ -100,9 +107,9 @@ function PlayerPair({
 
   return (
     <View style={[controlsPlacement === 'beside' && styles.besideLayout, style]}>
-      <View onLayout={onStageLayout} style={[styles.stage, isRow && styles.row]}>
-        {renderSide(firstClip, first.label)}
-        {renderSide(secondClip, second.label)}
+      <View onLayout={onStageLayout} style={[styles.stage, layout.isRow && styles.row]}>
+        {renderSide(firstClip, first.label, 0)}
+        {renderSide(secondClip, second.label, 1)}
       </View>
       <View style={[styles.controls, controlsPlacement === 'beside' && styles.besideControls]}>
         {range ? (
@@ -132,9 +139,9 @@ function PlayerPair({
 
 const styles = StyleSheet.create({
   besideLayout: { flexDirection: 'row', gap: spacing.md },
-  stage: { flex: 1, gap: spacing.xs },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: PAIR_GAP, overflow: 'hidden' },
   row: { flexDirection: 'row' },
-  side: { flex: 1, borderRadius: radii.row, backgroundColor: colors.surface },
+  side: { borderRadius: radii.row, backgroundColor: colors.surface },
   label: {
     position: 'absolute',
     top: spacing.sm,

@@ -53,7 +53,7 @@ function describeAirTime(airTime: AirTime | null, segment: Segment | undefined):
   if (plausibility !== 'plausible') {
     return { headline: `${timeText} in the air?`, detail: DOUBTS[plausibility], color: colors.warning };
   }
-  const uncertaintyText = `±${formatSeconds(uncertaintyMs, 3)} and ±${Math.ceil(heightUncertaintyCm)} cm (one frame)`;
+  const uncertaintyText = `±${formatSeconds(uncertaintyMs, 3)} and ±${Math.max(1, Math.round(heightUncertaintyCm))} cm (one frame)`;
   return {
     headline: `${timeText} · about ${Math.round(heightCm)} cm`,
     detail: segment?.isAirTimeEstimated ? 'Estimated automatically. Mark both frames to measure it.' : uncertaintyText,

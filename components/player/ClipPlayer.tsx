@@ -27,6 +27,8 @@ import { ExportMenuButton } from './ExportMenuButton';
 import { PLAYER_HEADER_HEIGHT, PlayerHeader } from './PlayerHeader';
 import { PlayerTools } from './PlayerTools';
 
+const LANDSCAPE_COLUMN_WIDTH = 292;
+
 interface ClipPlayerProps {
   media: Media;
   /** Limits playback to this segment. Without it, the tools act on the segment under the playhead. */
@@ -92,11 +94,16 @@ export function ClipPlayer({ media, openedSegment }: ClipPlayerProps): ReactElem
       }
     />
   );
-  // Upright, the video sits between the controls, which would otherwise cover the skater's feet.
-  const portraitMargins = {
-    marginTop: safeAreaPadding.paddingTop + PLAYER_HEADER_HEIGHT,
-    marginBottom: safeAreaPadding.paddingBottom + bottomSize.height + spacing.sm,
-  };
+  // Upright and while measuring, the video sits clear of the controls, which would otherwise cover the skater's feet.
+  const videoMargins = isLandscape
+    ? isMeasuring && {
+        marginRight: safeAreaPadding.paddingRight + LANDSCAPE_COLUMN_WIDTH + spacing.sm,
+        marginBottom: safeAreaPadding.paddingBottom + PLAYER_HEADER_HEIGHT - spacing.sm,
+      }
+    : {
+        marginTop: safeAreaPadding.paddingTop + PLAYER_HEADER_HEIGHT,
+        marginBottom: safeAreaPadding.paddingBottom + bottomSize.height + spacing.sm,
+      };
 
   return (
     <View style={styles.screen}>
@@ -105,7 +112,7 @@ export function ClipPlayer({ media, openedSegment }: ClipPlayerProps): ReactElem
         clip={clip}
         isFollowingSkater={isFollowingSkater}
         zoom={{ onTap: toggleControls }}
-        style={[styles.fill, !isLandscape && portraitMargins]}
+        style={[styles.fill, videoMargins]}
       />
       {areControlsVisible && (
         <View pointerEvents="box-none" onTouchStart={postponeHiding} style={[styles.controls, safeAreaPadding]}>
@@ -154,7 +161,7 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
   portraitPosition: { alignItems: 'center', marginBottom: -spacing.sm },
   landscapeBottom: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  landscapeColumn: { width: 292 },
+  landscapeColumn: { width: LANDSCAPE_COLUMN_WIDTH },
   landscapePosition: { alignItems: 'flex-start' },
   scrubberPill: {
     paddingHorizontal: spacing.md,

@@ -59,6 +59,7 @@ export function SequenceSheet({
                 source={image}
                 contentFit="fill"
                 cachePolicy="none"
+                loading="eager"
                 onDisplay={() => onCellDisplayed?.(index)}
                 style={{
                   left: -crop.x * imageWidth,

@@ -27,7 +27,7 @@ export function useSegmentActions(): SegmentActions {
     deleteSegment(segment, onRestored) {
       const action = { label: 'Undo', onPress: () => addSegment(segment, onRestored) };
       deleteRecord('segments', segment.id).then(
-        () => showToast({ message: 'Segment deleted', action }),
+        () => showToast({ message: 'Segment removed', action }),
         showErrorToast,
       );
     },

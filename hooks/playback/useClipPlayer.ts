@@ -1,5 +1,5 @@
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 
 import type { Media } from '@/domain/records/log';
@@ -49,6 +49,17 @@ export function useClipPlayer(media: Media, options: ClipOptions = {}): Clip {
   useLayoutEffect(() => controller.configure(settings));
   // A layout effect detaches before useVideoPlayer's effect releases the player, which throws on any later use.
   useLayoutEffect(() => controller.attach(player), [controller, player]);
+
+  // A signed URL can expire while its video is open, so the first error of a stream requests a new one.
+  const hasReloaded = useRef(false);
+  useEffect(() => {
+    if (source.state !== 'ready' || source.isLocal) return;
+    return controller.store.subscribe(({ status }) => {
+      if (status !== 'error' || hasReloaded.current) return;
+      hasReloaded.current = true;
+      source.reload();
+    });
+  }, [controller, source]);
 
   useEffect(() => {
     const removeBlurListener = navigation.addListener('blur', controller.pause);

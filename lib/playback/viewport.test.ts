@@ -1,4 +1,4 @@
-import { computeCropTransform, isRowLayoutLarger, NO_TRANSFORM, transformAround } from './viewport';
+import { computeCropTransform, computePairLayout, NO_TRANSFORM, transformAround } from './viewport';
 
 test('moves the top left quarter of the video over the whole viewport', () => {
   const size = { width: 320, height: 180 };
@@ -13,8 +13,9 @@ test('moves the top left quarter of the video over the whole viewport', () => {
 test.each([
   [9 / 16, true],
   [16 / 9, false],
+  [null, true],
 ])('on an upright phone, prefers a row for the aspect ratio %s: %s', (aspectRatio, expected) => {
-  expect(isRowLayoutLarger(aspectRatio, { width: 390, height: 480 })).toBe(expected);
+  expect(computePairLayout([aspectRatio, aspectRatio], { width: 390, height: 480 }).isRow).toBe(expected);
 });
 
 test('keeps the point under the fingers still while zooming', () => {

@@ -1,10 +1,15 @@
 import { clamp, type NormalizedBox, type Point, type Size } from '@/domain/tracking/geometry';
 
 /** The narrowest view of a followed skater that still holds outstretched arms. */
-export const MIN_FOLLOW_ASPECT_RATIO = 9 / 16;
+const MIN_FOLLOW_ASPECT_RATIO = 9 / 16;
 
 export function getAspectRatio({ width, height }: Size): number {
   return width / height;
+}
+
+/** Returns the shape of the crop that follows a skater in a view of `bounds`. */
+export function getFollowAspectRatio(bounds: Size): number {
+  return Math.max(getAspectRatio(bounds), MIN_FOLLOW_ASPECT_RATIO);
 }
 
 /** Returns the largest size with `aspectRatio` inside `bounds`. */
@@ -52,9 +57,19 @@ export function computeCropTransform(crop: NormalizedBox, layerSize: Size, viewp
   };
 }
 
-/** Returns whether two pictures of `aspectRatio` are larger in a row than in a column inside `bounds`. */
-export function isRowLayoutLarger(aspectRatio: number, bounds: Size): boolean {
-  const rowSize = fitSize(aspectRatio, { width: bounds.width / 2, height: bounds.height });
-  const columnSize = fitSize(aspectRatio, { width: bounds.width, height: bounds.height / 2 });
-  return rowSize.width >= columnSize.width;
+export const PAIR_GAP = 4;
+
+/**
+ * Arranges two pictures in `bounds`, in a row unless a column makes the smaller one larger. A null aspect ratio stands
+ * for a picture that follows the skater, which takes the shape of its half and is best upright.
+ */
+export function computePairLayout(aspectRatios: (number | null)[], bounds: Size): { isRow: boolean; sizes: Size[] } {
+  const rowCell = { width: Math.max(1, (bounds.width - PAIR_GAP) / 2), height: Math.max(1, bounds.height) };
+  const columnCell = { width: Math.max(1, bounds.width), height: Math.max(1, (bounds.height - PAIR_GAP) / 2) };
+  const getSmallestHeight = (cell: Size): number =>
+    Math.min(...aspectRatios.map((aspectRatio) => fitSize(aspectRatio ?? MIN_FOLLOW_ASPECT_RATIO, cell).height));
+
+  const isRow = getSmallestHeight(rowCell) >= getSmallestHeight(columnCell);
+  const cell = isRow ? rowCell : columnCell;
+  return { isRow, sizes: aspectRatios.map((aspectRatio) => fitSize(aspectRatio ?? getFollowAspectRatio(cell), cell)) };
 }
