@@ -12,6 +12,11 @@ const FLANK_OFFSETS = [2, 6, 11];
 const MAX_FLANK_LIKELIHOOD = 0.5;
 /** The RGB distance from the background at which a cell has half of the full contrast. */
 const HALF_CONTRAST_DISTANCE = 70;
+/** Below the hips, a brighter cell than this is probably a light's reflection on the ice, and has a low weight. */
+const GLARE_BRIGHTNESS = 150;
+const GLARE_WEIGHT = 0.1;
+/** From the figure's center, as a fraction of its height. */
+const HIP_OFFSET = 0.1;
 
 /** The columns of a window that hold the skater, with the contrast of each cell. */
 export class ContrastStrip {
@@ -50,10 +55,15 @@ export class ContrastStrip {
   }
 
   /** A cell's contrast is the share of its color in the band that lies inside the strip, weighted by color distance. */
-  private measureRow({ colors, bins, bandCounts }: SearchWindow, row: number, flankColors: number[]): void {
+  private measureRow(
+    { colors, bins, bandCounts, centerRow, heightInRows }: SearchWindow,
+    row: number,
+    flankColors: number[],
+  ): void {
     const { contrasts, stripCounts } = this;
     const rowIndex = row * COLUMN_COUNT;
     const flankCount = flankColors.length;
+    const glareBrightness = row + 0.5 > centerRow + HIP_OFFSET * heightInRows ? GLARE_BRIGHTNESS : Infinity;
     const endIndex = rowIndex + this.endColumn;
     const halfDistanceSquared = HALF_CONTRAST_DISTANCE * HALF_CONTRAST_DISTANCE;
     for (let index = rowIndex + this.startColumn; index < endIndex; index++) {
@@ -72,7 +82,8 @@ export class ContrastStrip {
         if (squared < nearestSquared) nearestSquared = squared;
       }
       const exclusivity = stripCounts[bins[index]!]! / bandCounts[index]!;
-      contrasts[index] = (exclusivity * nearestSquared) / (nearestSquared + halfDistanceSquared);
+      const weight = (red + green + blue) / 3 > glareBrightness ? GLARE_WEIGHT : 1;
+      contrasts[index] = (weight * exclusivity * nearestSquared) / (nearestSquared + halfDistanceSquared);
     }
   }
 }

@@ -1,12 +1,22 @@
 import { clamp } from '@/domain/tracking/geometry';
 
 import { COLUMN_COUNT, getRowRange, ROW_COUNT, type SearchWindow } from './searchWindow';
+import { NO_SHAPE_MATCH, type ShapeMatch, type ShapeTemplate } from './shapeTemplate';
 
-export interface Peak {
+export interface Peak extends ShapeMatch {
   column: number;
   /** The mean likelihood over the figure, less that of its surroundings. */
   response: number;
 }
+
+export interface Peaks {
+  peak: Peak;
+  /** The nearest other peak with a similar response. */
+  rival?: Peak;
+}
+
+/** A typical response, so that colors and shape count about equally. */
+const SHAPE_WEIGHT = 0.3;
 
 /** As fractions of the skater's height. */
 const VERTICAL_RADIUS = 0.62;
@@ -38,8 +48,9 @@ function projectColumns({ centerRow, heightInRows }: SearchWindow, likelihoods: 
   return profile;
 }
 
-/** Returns the center-surround response of each column. */
-function computeResponses(profile: Float32Array, heightInColumns: number): Peak[] {
+/** Returns the center-surround response and the shape match of each column. */
+function computeResponses(profile: Float32Array, window: SearchWindow, shape: ShapeTemplate | null): Peak[] {
+  const { heightInColumns } = window;
   const bodyRadius = Math.max(2, heightInColumns * BODY_RADIUS);
   const surroundRadius = Math.ceil((bodyRadius * SURROUND_RADIUS) / BODY_RADIUS);
 
@@ -61,25 +72,26 @@ function computeResponses(profile: Float32Array, heightInColumns: number): Peak[
       }
     }
     const response = bodySum / bodyWeight - (SURROUND_WEIGHT * surroundSum) / (surroundCount || 1);
-    responses.push({ column: column + 0.5, response });
+    const { correlation, rowShift } = shape?.match(window, column + 0.5) ?? NO_SHAPE_MATCH;
+    responses.push({ column: column + 0.5, response, correlation, rowShift });
   }
   return responses;
 }
 
 /**
- * Finds the column that looks most like an upright figure of the skater's colors. A peak at `searchRadius` skater
- * heights from the window's center needs twice the response, which keeps the tracker from jumping to a neighbor.
- * `rival` is the nearest other peak of similar strength.
+ * Finds the column that looks most like an upright figure of the skater's colors and shape. A peak at `searchRadius` skater
+ * heights from the window's center needs twice the score, which keeps the tracker from jumping to a neighbor.
  */
 export function findPeaks(
   window: SearchWindow,
   likelihoods: Float32Array,
+  shape: ShapeTemplate | null,
   searchRadius: number,
-): { peak: Peak; rival?: Peak } {
+): Peaks {
   const { centerColumn, heightInColumns } = window;
-  const responses = computeResponses(projectColumns(window, likelihoods), heightInColumns);
-  const getScore = ({ column, response }: Peak): number =>
-    response / (1 + ((column - centerColumn) / (heightInColumns * searchRadius)) ** 2);
+  const responses = computeResponses(projectColumns(window, likelihoods), window, shape);
+  const getScore = ({ column, response, correlation }: Peak): number =>
+    (response + SHAPE_WEIGHT * correlation) / (1 + ((column - centerColumn) / (heightInColumns * searchRadius)) ** 2);
   const peak = responses.reduce((best, candidate) => (getScore(candidate) > getScore(best) ? candidate : best));
 
   const getDistance = ({ column }: Peak): number => Math.abs(column - peak.column) / heightInColumns;

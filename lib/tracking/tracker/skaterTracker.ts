@@ -12,9 +12,10 @@ import { AppearanceModel } from './appearanceModel';
 import { ContrastStrip } from './contrast';
 import { findInitialFigure, MIN_FIGURE_HEIGHT, MIN_FIGURE_WIDTH, type Figure } from './initialFigure';
 import { Neighbor } from './neighbor';
-import { findBestBlock, findPeaks, type Peak } from './peakSearch';
+import { findBestBlock, findPeaks, type Peak, type Peaks } from './peakSearch';
 import { getRowRange, SearchWindow } from './searchWindow';
-import { measureSilhouette } from './silhouette';
+import { ShapeTemplate } from './shapeTemplate';
+import { measureSilhouette, type Silhouette } from './silhouette';
 
 // Rates are per frame at TRACKER_FRAME_RATE, and distances are in skater heights.
 const SEARCH_RADIUS = 0.45;
@@ -23,17 +24,27 @@ const VELOCITY_RATE = 0.5;
 const VELOCITY_RETENTION = 0.9;
 const VERTICAL_RATE = 0.5;
 const HEIGHT_RATE = 0.1;
+const MAX_HEIGHT_RATIO = 1.6;
 const WIDTH_RATE = 0.3;
 const MAX_FIGURE_WIDTH = 0.9;
 const COLOR_RATE = 0.06;
+const SHAPE_RATE = 0.15;
 const RESPONSE_RATE = 0.05;
 const SLOPE_RATE = 0.5;
 const SLOPE_RETENTION = 0.98;
+const SLOPE_ITERATION_COUNT = 4;
 const MAX_SLOPE = 0.4;
 
 /** Responses relative to the usual one: below the first the skater is missed, and above the second found again. */
 const MISS_CONFIDENCE = 0.25;
-const REDETECTION_CONFIDENCE = 0.55;
+const REDETECTION_CONFIDENCE = 0.65;
+/** With this correlation the shape alone keeps the skater, as when the lighting changes color. */
+const MIN_SHAPE_CORRELATION = 0.45;
+/** Below this response the silhouette is unreliable, and the shape takes over from it. */
+const CLEAR_RESPONSE = 0.25;
+/** Keeps a model of the background, as after a tap on empty ice, from passing as a skater. */
+const MIN_USUAL_RESPONSE = 0.08;
+const MIN_LEARNING_CONFIDENCE = 0.3;
 /** For this many missed frames, as behind another skater, the box continues at constant velocity. */
 const MAX_COAST_FRAME_COUNT = 3;
 const MAX_SPEED = 0.3;
@@ -43,15 +54,23 @@ const MIN_GROUND_BRIGHTNESS = 0.8;
 /** A dark top against dark stands has no outline. The box is extended upward by at most this much to include it. */
 const MAX_HIDDEN_TOP = 0.35;
 const HIDDEN_TOP_RATE = 0.2;
+const FULL_TOP_COLOR_SHARE = 0.67;
+
+/** Returns the rate of a running mean that is a plain mean until `frameCount` reaches its time constant. */
+function getRate(steadyRate: number, frameCount: number): number {
+  return Math.max(steadyRate, 1 / frameCount);
+}
 
 /**
  * Follows one skater from a tap. Each frame it finds the column where the skater's colors stand out from their bands of
- * the rink, fits a silhouette there for the size, and updates the colors from the cells that contrast with their sides.
+ * the rink and the edges match the last frames. It fits a silhouette there for the size, and learns the colors from the
+ * cells that contrast with their sides.
  */
 export class SkaterTracker {
   private readonly window = new SearchWindow();
   private readonly strip = new ContrastStrip();
   private readonly model = new AppearanceModel();
+  private readonly shape = new ShapeTemplate();
   private readonly neighbor = new Neighbor();
   private readonly frameSize: Size;
   private readonly figure: Figure;
@@ -72,7 +91,7 @@ export class SkaterTracker {
     const { window, strip, model } = this;
     this.frameSize = { width: frame.width, height: frame.height };
     const tap = { x: clamp(point.x, 0, 1) * frame.width, y: clamp(point.y, 0, 1) * frame.height };
-    for (let iteration = 0; iteration < 4; iteration++) {
+    for (let iteration = 0; iteration < SLOPE_ITERATION_COUNT; iteration++) {
       window.sample(frame, tap, Math.min(frame.width, frame.height) * 0.3, this.slope);
       this.updateSlope(1);
     }
@@ -81,7 +100,9 @@ export class SkaterTracker {
     window.sample(frame, this.figure, this.figure.height, this.slope);
     strip.measure(window, window.centerColumn, this.figure.width / window.cellWidth, null);
     model.learn(window, strip, window.centerRow, 1);
-    this.usualResponse = this.search(frame, this.figure, SEARCH_RADIUS).peak.response * 0.8;
+    this.shape.prepare(window);
+    this.shape.learn(window.centerColumn, window.centerRow, 1);
+    this.usualResponse = Math.max(MIN_USUAL_RESPONSE, this.search(frame, this.figure, SEARCH_RADIUS).peak.response);
   }
 
   /** Returns the skater's box in the next frame, or null while the skater is lost. */
@@ -89,12 +110,14 @@ export class SkaterTracker {
     const { figure } = this;
     figure.x = clamp(figure.x + this.velocityX, 0, frame.width);
     figure.y = clamp(figure.y, 0, frame.height);
-    const searchRadius = SEARCH_RADIUS * (1 + SEARCH_RADIUS_GROWTH * Math.min(this.missedFrameCount, 4));
+    const searchRadius =
+      SEARCH_RADIUS * (1 + SEARCH_RADIUS_GROWTH * Math.min(this.missedFrameCount, MAX_COAST_FRAME_COUNT + 1));
     const { peak, rival } = this.search(frame, figure, searchRadius);
     const isSwapped = this.neighbor.update(rival ? (rival.column - peak.column) / this.window.heightInColumns : null);
     if (rival && isSwapped) this.velocityX = 0;
     const minConfidence = this.isLost() ? REDETECTION_CONFIDENCE : MISS_CONFIDENCE;
-    if (peak.response > minConfidence * this.usualResponse) this.follow(rival && isSwapped ? rival : peak);
+    const isFound = peak.response > minConfidence * this.usualResponse || peak.correlation > MIN_SHAPE_CORRELATION;
+    if (isFound) this.follow(rival && isSwapped ? rival : peak);
     else this.handleMiss(frame);
     return this.getBox();
   }
@@ -113,10 +136,11 @@ export class SkaterTracker {
     return this.missedFrameCount > MAX_COAST_FRAME_COUNT;
   }
 
-  private search(frame: TrackerFrame, center: Point, searchRadius: number): ReturnType<typeof findPeaks> {
+  private search(frame: TrackerFrame, center: Point, searchRadius: number): Peaks {
     this.window.sample(frame, center, this.figure.height, this.slope);
     this.model.evaluate(this.window);
-    return findPeaks(this.window, this.model.likelihoods, searchRadius);
+    this.shape.prepare(this.window);
+    return findPeaks(this.window, this.model.likelihoods, this.isLost() ? null : this.shape, searchRadius);
   }
 
   private updateSlope(rate: number): void {
@@ -127,41 +151,56 @@ export class SkaterTracker {
     const { window, strip, model, figure } = this;
     strip.measure(window, peak.column, figure.width / window.cellWidth, model.likelihoods);
     const silhouette = measureSilhouette(window, strip, model.likelihoods);
-    const column = (peak.column + silhouette.centerColumn) / 2;
-    const row = interpolate(window.centerRow, silhouette.centerRow, VERTICAL_RATE);
+    const silhouetteWeight = clamp(peak.response / CLEAR_RESPONSE, 0, 1) ** 2;
+    const column = interpolate(peak.column, silhouette.centerColumn, silhouetteWeight / 2);
+    const shapeRow = window.centerRow + peak.rowShift * (1 - silhouetteWeight);
+    const row = interpolate(shapeRow, silhouette.centerRow, silhouetteWeight * VERTICAL_RATE);
+
     const center = window.getFramePoint(column, row);
     if (this.missedFrameCount === 0) {
       this.velocityX = (this.velocityX + VELOCITY_RATE * (center.x - figure.x)) * VELOCITY_RETENTION;
     }
-    if (this.isLost()) this.sizedFrameCount = 1;
+    Object.assign(figure, center);
+    this.sizedFrameCount = this.isLost() ? 2 : this.sizedFrameCount + 1;
+    this.trackedFrameCount++;
     this.missedFrameCount = 0;
 
-    // Until a rate's own time constant is reached, each estimate is the mean of the frames so far.
-    const initialRate = 1 / ++this.trackedFrameCount;
-    const growth =
-      clamp(silhouette.rowCount / window.heightInRows, 0.6, 1.5) ** Math.max(HEIGHT_RATE, 1 / ++this.sizedFrameCount);
-    const height = clamp(figure.height * growth, MIN_FIGURE_HEIGHT, this.frameSize.height);
-    const width = clamp(
-      silhouette.columnCount * window.cellWidth,
-      height * MIN_FIGURE_WIDTH,
-      height * MAX_FIGURE_WIDTH,
-    );
-    Object.assign(figure, center, { width: interpolate(figure.width, width, WIDTH_RATE), height });
+    this.updateSize(silhouette, silhouetteWeight);
+    this.updateAppearance(column, row, peak.response);
+    this.updateSlope(SLOPE_RATE);
+  }
 
-    const rowsAbove = getRowRange(row - 0.65 * window.heightInRows, 0.3 * window.heightInRows);
-    const hiddenTop = MAX_HIDDEN_TOP * Math.min(1, 1.5 * model.measureTopColorShare(window, column, rowsAbove));
+  private updateSize(silhouette: Silhouette, silhouetteWeight: number): void {
+    const { window, figure } = this;
+    const heightRatio = clamp(silhouette.rowCount / window.heightInRows, 1 / MAX_HEIGHT_RATIO, MAX_HEIGHT_RATIO);
+    const growth = heightRatio ** (silhouetteWeight * getRate(HEIGHT_RATE, this.sizedFrameCount));
+    figure.height = clamp(figure.height * growth, MIN_FIGURE_HEIGHT, this.frameSize.height);
+    const widthRatio = clamp(
+      (silhouette.columnCount * window.cellWidth) / figure.height,
+      MIN_FIGURE_WIDTH,
+      MAX_FIGURE_WIDTH,
+    );
+    figure.width = interpolate(figure.width, widthRatio * figure.height, WIDTH_RATE);
+  }
+
+  private updateAppearance(column: number, row: number, response: number): void {
+    const { window, model, trackedFrameCount } = this;
+    const rowsAbove = getRowRange(
+      row - (window.heightInRows * (1 + MAX_HIDDEN_TOP)) / 2,
+      window.heightInRows * MAX_HIDDEN_TOP,
+    );
+    const hiddenTop =
+      MAX_HIDDEN_TOP * Math.min(1, model.measureTopColorShare(window, column, rowsAbove) / FULL_TOP_COLOR_SHARE);
     this.hiddenTop = interpolate(this.hiddenTop, hiddenTop, HIDDEN_TOP_RATE);
 
-    const confidence = Math.min(1, peak.response / this.usualResponse);
-    model.learn(window, strip, row, Math.max(COLOR_RATE, initialRate) * confidence);
-    this.usualResponse = interpolate(this.usualResponse, peak.response, Math.max(RESPONSE_RATE, initialRate));
+    const confidence = clamp(response / this.usualResponse, MIN_LEARNING_CONFIDENCE, 1);
+    model.learn(window, this.strip, row, confidence * getRate(COLOR_RATE, trackedFrameCount));
+    this.shape.learn(column, row, getRate(SHAPE_RATE, trackedFrameCount));
+
+    const rate = getRate(RESPONSE_RATE, trackedFrameCount);
     const groundBrightness = window.measureGroundBrightness(column, row, window.heightInRows);
-    this.usualGroundBrightness = interpolate(
-      this.usualGroundBrightness,
-      groundBrightness,
-      Math.max(RESPONSE_RATE, initialRate),
-    );
-    this.updateSlope(SLOPE_RATE);
+    this.usualResponse = Math.max(MIN_USUAL_RESPONSE, interpolate(this.usualResponse, response, rate));
+    this.usualGroundBrightness = interpolate(this.usualGroundBrightness, groundBrightness, rate);
   }
 
   private isNearSide(x: number, distance: number): boolean {
