@@ -23,7 +23,7 @@ function LocationChip({ mediaId }: { mediaId: string }): ReactElement {
     const label = `Downloading ${Math.floor(100 * downloadFraction)}%`;
     return <StatusChip label={label} icon="cloud-download" color={colors.accent} />;
   }
-  if (isKept) return <StatusChip label="Kept on phone" icon="pin" color={colors.success} />;
+  if (isKept) return <StatusChip label="Kept on phone" icon="arrow-down-circle" color={colors.success} />;
   return isOnPhone ? (
     <StatusChip label="Phone and cloud" icon="phone-portrait" />
   ) : (
@@ -48,7 +48,7 @@ export function StoredClipRow({ media, onPress }: { media: Media; onPress: () =>
       <MediaThumbnail media={media} style={styles.thumbnail} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
           <AppText variant="secondaryStrong" color={colors.textSecondary} isTabular>

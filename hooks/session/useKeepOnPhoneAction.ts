@@ -7,7 +7,7 @@ import { useSession } from './useSession';
 interface KeepOnPhoneAction {
   title: string;
   subtitle: string;
-  icon: 'pin' | 'pin-outline';
+  icon: 'arrow-down-circle' | 'cloud-outline';
   isDisabled: boolean;
   onPress(): void;
 }
@@ -22,12 +22,12 @@ export function useKeepOnPhoneAction(mediaId: string): KeepOnPhoneAction {
 
   if (isKept) {
     const subtitle = 'It stays in the cloud';
-    return { title: 'Stop keeping on phone', subtitle, icon: 'pin-outline', isDisabled: false, onPress };
+    return { title: 'Stop keeping on phone', subtitle, icon: 'cloud-outline', isDisabled: false, onPress };
   }
   return {
     title: 'Keep on phone',
     subtitle: needsConnection ? 'Offline' : 'Plays at rinks without signal',
-    icon: 'pin',
+    icon: 'arrow-down-circle',
     isDisabled: needsConnection || downloadFraction !== null,
     onPress,
   };

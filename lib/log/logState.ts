@@ -17,7 +17,7 @@ export const LOG_COLLECTION_NAMES = [
 
 export type LogCollectionName = (typeof LOG_COLLECTION_NAMES)[number];
 
-/** Records by id. A map, and each record in it, keeps its identity until its content changes. */
+/** Records by id. A map keeps its identity until its content changes. */
 export type LogCollections = { readonly [Name in LogCollectionName]: ReadonlyMap<string, RecordOf<Name>> };
 
 /** What screens read: the server snapshot with the outbox applied, without deleted records and their descendants. */

@@ -32,3 +32,13 @@ test('returns the same array while only other groups change', () => {
 
   expect(after).toBe(before);
 });
+
+test('moves a record to its new group', () => {
+  const activity = buildActivity();
+  selectActivitiesOfSkater({ activities: indexById(activity) }, TEST_SKATER_ID);
+
+  const activities = indexById({ ...activity, skaterId: 'other-skater' });
+
+  expect(selectActivitiesOfSkater({ activities }, TEST_SKATER_ID)).toEqual([]);
+  expect(selectActivitiesOfSkater({ activities }, 'other-skater')).toHaveLength(1);
+});

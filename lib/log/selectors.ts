@@ -2,13 +2,9 @@ import type { Activity, Media, Segment, SkaterProfile } from '@/domain/records/l
 import type { Program, ProgramItem, Rehearsal } from '@/domain/records/programs';
 import type { MusicFile, StudioExport } from '@/domain/records/studio';
 
-import { hasSameItems } from './equality';
+import { createGroupSelector } from './groupSelector';
 import type { LogCollections } from './logState';
 
-type Comparator<Item> = (first: Item, second: Item) => number;
-type GroupSelector<Item> = (records: ReadonlyMap<string, Item>, groupKey: string | null) => readonly Item[];
-
-const NO_RECORDS: readonly never[] = [];
 const SINGLE_GROUP_KEY = 'all';
 
 function compareText(first: string, second: string): number {
@@ -21,35 +17,6 @@ function compareOldestFirst<Item extends { id: string; createdAt: string }>(firs
 
 function compareNewestFirst<Item extends { id: string; createdAt: string }>(first: Item, second: Item): number {
   return compareOldestFirst(second, first);
-}
-
-/** Memoizes an index of one collection. A group is sorted on first use, and keeps its identity until it changes. */
-function createGroupSelector<Item>(getKey: (item: Item) => string, compare: Comparator<Item>): GroupSelector<Item> {
-  let indexedRecords: ReadonlyMap<string, Item> | undefined;
-  let groups = new Map<string, { items: Item[]; sortedItems?: readonly Item[] }>();
-
-  function rebuildGroups(records: ReadonlyMap<string, Item>): void {
-    const previousGroups = groups;
-    groups = new Map();
-    records.forEach((record) => {
-      const group = groups.get(getKey(record));
-      if (group) group.items.push(record);
-      else groups.set(getKey(record), { items: [record] });
-    });
-    groups.forEach((group, key) => {
-      const previousGroup = previousGroups.get(key);
-      if (previousGroup && hasSameItems(previousGroup.items, group.items)) groups.set(key, previousGroup);
-    });
-    indexedRecords = records;
-  }
-
-  return (records, groupKey) => {
-    if (records !== indexedRecords) rebuildGroups(records);
-    const group = groupKey === null ? undefined : groups.get(groupKey);
-    if (!group) return NO_RECORDS;
-    group.sortedItems ??= [...group.items].sort(compare);
-    return group.sortedItems;
-  };
 }
 
 const selectSkaterGroup = createGroupSelector<SkaterProfile>(() => SINGLE_GROUP_KEY, compareOldestFirst);

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { isSameJson } from '@/lib/log/equality';
+import { LayeredMap } from '@/lib/log/layeredMap';
 
 import type { AccountStorage } from './accountStorage';
 
 /** A chunk takes new records up to this JSON length, which bounds the bytes that one edit rewrites. */
-export const MAX_CHUNK_LENGTH = 8_000;
+export const MAX_CHUNK_LENGTH = 12_000;
 
 const CURSOR_NAME = 'cursor';
 
@@ -18,13 +19,13 @@ interface Identified {
  * every write of one key leaves a valid copy. Callers must not run two mutations concurrently.
  */
 export class ChunkedCollection<Item extends Identified> {
-  /** Replaced, never mutated, on a change. */
-  records: ReadonlyMap<string, Item> = new Map();
+  records = new LayeredMap<Item>();
   /** The server time of the newest change received; null until the first complete download. */
   cursorMs: number | null = null;
 
   private readonly chunks = new Map<number, Item[]>();
-  private readonly chunkIndexById = new Map<string, number>();
+  /** Built at the first change, so that a launch does not wait for it. */
+  private chunkIndexById: Map<string, number> | undefined;
   private lastChunkIndex = 0;
 
   constructor(
@@ -35,7 +36,7 @@ export class ChunkedCollection<Item extends Identified> {
 
   /** Returns the number of unreadable values. They are removed and the cursor is reset, so a pull restores them. */
   async load(): Promise<number> {
-    const valueSchema = z.union([z.number(), z.array(this.schema)]);
+    const valueSchema = z.union([z.number(), z.custom<Item[]>((value) => this.isChunk(value))]);
     const { valuesByName, unreadableNames } = await this.storage.readSection(this.section, valueSchema);
     const records = new Map<string, Item>();
     valuesByName.forEach((value, name) => {
@@ -46,7 +47,7 @@ export class ChunkedCollection<Item extends Identified> {
       this.setChunk(Number(name), value);
       for (const record of value) records.set(record.id, record);
     });
-    this.records = records;
+    this.records = new LayeredMap(records);
 
     if (unreadableNames.length > 0) {
       this.cursorMs = 0;
@@ -73,7 +74,7 @@ export class ChunkedCollection<Item extends Identified> {
   async remove(ids: readonly string[]): Promise<void> {
     const changedChunks = new Map<number, Item[]>();
     for (const id of ids) {
-      const chunkIndex = this.chunkIndexById.get(id);
+      const chunkIndex = this.findChunkIndex(id);
       if (chunkIndex === undefined) continue;
       const remainingRecords = this.getChunk(chunkIndex, changedChunks).filter((record) => record.id !== id);
       changedChunks.set(chunkIndex, remainingRecords);
@@ -81,13 +82,27 @@ export class ChunkedCollection<Item extends Identified> {
     await this.writeChunks(changedChunks);
   }
 
+  /** Every record was validated before it was stored. Validating all of them again would dominate the launch. */
+  private isChunk(value: unknown): boolean {
+    if (!Array.isArray(value)) return false;
+    return this.schema.safeParse(value[0]).success && value.every((record) => typeof record?.id === 'string');
+  }
+
+  private findChunkIndex(id: string): number | undefined {
+    if (!this.records.has(id)) return undefined;
+    if (!this.chunkIndexById) {
+      const chunkIndexById = new Map<string, number>();
+      this.chunks.forEach((chunk, chunkIndex) => chunk.forEach((record) => chunkIndexById.set(record.id, chunkIndex)));
+      this.chunkIndexById = chunkIndexById;
+    }
+    return this.chunkIndexById.get(id);
+  }
+
   private getChunk(chunkIndex: number, changedChunks?: Map<number, Item[]>): Item[] {
     return changedChunks?.get(chunkIndex) ?? this.chunks.get(chunkIndex) ?? [];
   }
 
   private setChunk(chunkIndex: number, chunk: Item[]): void {
-    for (const record of this.getChunk(chunkIndex)) this.chunkIndexById.delete(record.id);
-    for (const record of chunk) this.chunkIndexById.set(record.id, chunkIndex);
     this.chunks.set(chunkIndex, chunk);
     this.lastChunkIndex = Math.max(this.lastChunkIndex, chunkIndex);
   }
@@ -99,7 +114,7 @@ export class ChunkedCollection<Item extends Identified> {
     let openChunkLength = JSON.stringify(this.getChunk(openChunkIndex)).length;
 
     for (const record of records) {
-      let chunkIndex = this.chunkIndexById.get(record.id);
+      let chunkIndex = this.findChunkIndex(record.id);
       if (chunkIndex === undefined) {
         const recordLength = JSON.stringify(record).length + ','.length;
         if (openChunkLength + recordLength > MAX_CHUNK_LENGTH) {
@@ -119,20 +134,22 @@ export class ChunkedCollection<Item extends Identified> {
 
   /** `records` reflects exactly the chunks that were written, also after a failure. */
   private async writeChunks(changedChunks: Map<number, Item[]>): Promise<void> {
-    if (changedChunks.size === 0) return;
-    const records = new Map(this.records);
+    const changes = new Map<string, Item | undefined>();
     try {
       for (const [chunkIndex, chunk] of changedChunks) {
         if (chunk.length > 0) await this.storage.write(this.section, String(chunkIndex), chunk);
         else await this.storage.remove(this.section, [String(chunkIndex)]);
 
-        const remainingIds = new Set(chunk.map(({ id }) => id));
-        for (const { id } of this.getChunk(chunkIndex)) if (!remainingIds.has(id)) records.delete(id);
-        for (const record of chunk) records.set(record.id, record);
+        const previousChunk = this.getChunk(chunkIndex);
+        for (const { id } of previousChunk.filter((record) => !chunk.includes(record))) changes.set(id, undefined);
+        for (const record of chunk.filter((candidate) => !previousChunk.includes(candidate))) {
+          changes.set(record.id, record);
+          this.chunkIndexById?.set(record.id, chunkIndex);
+        }
         this.setChunk(chunkIndex, chunk);
       }
     } finally {
-      this.records = records;
+      this.records = this.records.withChanges(changes);
     }
   }
 }

@@ -6,54 +6,72 @@ import { PULLED_COLLECTION_NAMES, type Replica } from './replica';
 /** Server timestamps are not in commit order, so every pull starts this long before its cursor. */
 export const PULL_OVERLAP_MS = 60_000;
 
+type ErrorHandler = (error: unknown) => void;
+
 function getPullStartMs(replica: Replica, name: PulledCollectionName): number {
   return Math.max(0, (replica.getCursorMs(name) ?? 0) - PULL_OVERLAP_MS);
 }
 
-export async function pullCollections(
+export async function pullCollection(
   replica: Replica,
   remoteLog: RemoteLog,
-  names: readonly PulledCollectionName[],
+  name: PulledCollectionName,
 ): Promise<void> {
-  await Promise.all(
-    names.map(async (name) => replica.applyChanges(name, await remoteLog.pull(name, getPullStartMs(replica, name)))),
-  );
+  await replica.applyChanges(name, await remoteLog.pull(name, getPullStartMs(replica, name)));
+}
+
+function watchAccount(replica: Replica, remoteLog: RemoteLog, onError: ErrorHandler): () => void {
+  return remoteLog.watchAccount({
+    onNext(document) {
+      if (document === null) onError(new AppError('accountDeleted', 'The Account document does not exist'));
+      else replica.applyAccount(document).catch(onError);
+    },
+    onError,
+  });
+}
+
+function watchCollection(
+  replica: Replica,
+  remoteLog: RemoteLog,
+  name: PulledCollectionName,
+  onError: ErrorHandler,
+): () => void {
+  let earlierWrites = Promise.resolve();
+  return remoteLog.watch(name, getPullStartMs(replica, name), {
+    onNext({ documents, cursorMs }) {
+      // The cursor is stored separately: after one failed write, no later batch may move it past the lost documents.
+      const write = replica.applyChanges(name, { documents, cursorMs: null });
+      earlierWrites = Promise.all([earlierWrites, write]).then(() =>
+        replica.applyChanges(name, { documents: [], cursorMs }),
+      );
+      earlierWrites.catch(onError);
+    },
+    onError,
+  });
 }
 
 /**
  * Keeps `replica` current until `signal` aborts. Rejects, after unsubscribing, when a subscription or a write fails.
  * The first result of each subscription is that collection's pull, so a launch queries each collection once.
  */
-export function watchChanges(replica: Replica, remoteLog: RemoteLog, signal: AbortSignal): Promise<void> {
+export async function watchChanges(replica: Replica, remoteLog: RemoteLog, signal: AbortSignal): Promise<void> {
   const unsubscribeFunctions: (() => void)[] = [];
+  let isWatching = true;
 
-  return new Promise<void>((resolve, reject) => {
-    if (signal.aborted) return resolve();
-    signal.addEventListener('abort', () => resolve());
+  async function startCollection(name: PulledCollectionName, onError: ErrorHandler): Promise<void> {
+    // A subscription keeps its results in memory, so the first download uses a pull.
+    if (replica.getCursorMs(name) === null) await pullCollection(replica, remoteLog, name);
+    if (isWatching) unsubscribeFunctions.push(watchCollection(replica, remoteLog, name, onError));
+  }
 
-    unsubscribeFunctions.push(
-      remoteLog.watchAccount({
-        onNext(document) {
-          if (document === null) reject(new AppError('accountDeleted', 'The Account document does not exist'));
-          else replica.applyAccount(document).catch(reject);
-        },
-        onError: reject,
-      }),
-    );
-    for (const name of PULLED_COLLECTION_NAMES) {
-      // After a failed write, a later batch must not move the cursor past the documents that were not stored.
-      let earlierWrites = Promise.resolve();
-      const unsubscribe = remoteLog.watch(name, getPullStartMs(replica, name), {
-        onNext({ documents, cursorMs }) {
-          const write = replica.applyChanges(name, { documents, cursorMs: null });
-          earlierWrites = Promise.all([earlierWrites, write]).then(() =>
-            replica.applyChanges(name, { documents: [], cursorMs }),
-          );
-          earlierWrites.catch(reject);
-        },
-        onError: reject,
-      });
-      unsubscribeFunctions.push(unsubscribe);
-    }
-  }).finally(() => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()));
+  try {
+    await new Promise<void>((resolve, reject) => {
+      signal.addEventListener('abort', () => resolve());
+      unsubscribeFunctions.push(watchAccount(replica, remoteLog, reject));
+      for (const name of PULLED_COLLECTION_NAMES) startCollection(name, reject).catch(reject);
+    });
+  } finally {
+    isWatching = false;
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }
 }

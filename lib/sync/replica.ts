@@ -12,14 +12,13 @@ import {
   type LogRecord,
   type LogState,
 } from '@/lib/log/logState';
-import { applyEdits, createVisibleRecordSelector } from '@/lib/log/visibleRecords';
+import { computeEditedRecords, createVisibleRecordSelector } from '@/lib/log/visibleRecords';
 
 import type { AccountStorage } from './accountStorage';
 import { ChunkedCollection } from './chunkedCollection';
 import { Outbox } from './outbox';
 import type { PulledCollectionName, RemoteChanges } from './remoteLog';
 
-/** Tombstones come first, so that a deleted record is never shown. */
 export const PULLED_COLLECTION_NAMES: readonly PulledCollectionName[] = ['tombstones', ...LOG_COLLECTION_NAMES];
 
 /** Counts of the values that failed validation since the session opened. */
@@ -89,7 +88,8 @@ export class Replica {
   /** Returns the records with the outbox applied, including those that a tombstone or a missing parent hides. */
   listRecordsIncludingHidden<Name extends LogCollectionName>(name: Name): RecordOf<Name>[] {
     const edits = this.outbox.entries.map(({ edit }) => edit).filter(({ collection }) => collection === name);
-    return [...applyEdits(this.collections[name].records, edits).values()] as RecordOf<Name>[];
+    const { records } = this.collections[name];
+    return [...records.withChanges(computeEditedRecords(records, edits)).values()] as RecordOf<Name>[];
   }
 
   applyAccount(document: unknown): Promise<void> {

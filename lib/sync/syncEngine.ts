@@ -6,7 +6,7 @@ import { createRetryingWorker, type RetryingWorker } from '@/lib/async/retryingW
 import type { SessionContext } from '@/lib/session/sessionContext';
 
 import { listSendableEntries, type OutboxEntry } from './outbox';
-import { pullCollections, watchChanges } from './pullChanges';
+import { pullCollection, watchChanges } from './pullChanges';
 import type { PulledCollectionName } from './remoteLog';
 import { PULLED_COLLECTION_NAMES } from './replica';
 import { sendOutboxEntry } from './sendOutboxEntry';
@@ -67,7 +67,7 @@ export class SyncEngine {
   async pull(names: readonly PulledCollectionName[] = PULLED_COLLECTION_NAMES): Promise<void> {
     if (!this.isOnline()) throw new AppError('offline', 'Cannot pull while offline');
     this.sender.runNow();
-    await pullCollections(this.context.replica, this.context.remoteLog, names);
+    await Promise.all(names.map((name) => pullCollection(this.context.replica, this.context.remoteLog, name)));
   }
 
   /** Resolves once no edit of `recordIds` is queued. Rejects when one cannot be sent now. */
@@ -128,9 +128,6 @@ export class SyncEngine {
     await replica.purgeDeletedRecords();
     if (!this.isOnline() || signal.aborted) return;
 
-    // A subscription keeps its results in memory, so the first download uses a pull.
-    const missingNames = PULLED_COLLECTION_NAMES.filter((name) => replica.getCursorMs(name) === null);
-    await pullCollections(replica, remoteLog, missingNames);
     if (replica.outbox.entries.length === 0) this.status.setState({ errorCode: null });
     await watchChanges(replica, remoteLog, signal);
   }

@@ -104,7 +104,7 @@ export interface SyncedDeviceOptions {
 /** Stores the cloud's current log on the device, as an earlier launch would have. */
 export async function downloadLog(accountId: string, services: SessionServices): Promise<void> {
   const session = await openAccountSession(accountId, services);
-  await new Promise<void>((resolve) => session.log.subscribe((log) => log.isDownloaded && log.account && resolve()));
+  await session.pull();
   await session.close();
 }
 
