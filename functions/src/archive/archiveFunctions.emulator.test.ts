@@ -123,6 +123,22 @@ describe('the task', () => {
     expect(await listDocumentIds(account.id, 'archives')).toEqual([archiveId]);
   });
 
+  test('reports its progress while it writes', async () => {
+    await uploadObject(account, (await putPendingVideo(account)).key, FILE_CONTENTS.video);
+    const objectStorage = await openStackObjectStorage();
+    let statusBeforeCommit: unknown;
+    jest.spyOn(objectStorage, 'putObject').mockImplementation(async (_path, body) => {
+      await body.toArray();
+      statusBeforeCommit = await account.call(getArchiveStatusContract, {});
+    });
+    let elapsedMs = performance.now();
+    const clock = jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 10_000));
+
+    await buildArchive(objectStorage, account.id, archiveId).finally(() => clock.mockRestore());
+
+    expect(statusBeforeCommit).toEqual({ state: 'running', progressFraction: 1 });
+  });
+
   test('builds once when it is dispatched twice', async () => {
     const objectStorage = await openStackObjectStorage();
     const putObject = jest.spyOn(objectStorage, 'putObject');

@@ -15,11 +15,11 @@ async function writeArchive(objectStorage: ObjectStorage, accountId: string, arc
   const files = await listArchiveFiles(accountId);
   const expectedBytes = files.reduce((sum, file) => sum + file.bytes, 1);
   const outputKey = buildObjectKey('archive', archiveId);
-  let reportedAtMs = Date.now();
+  let reportedAtMs = performance.now();
 
   async function reportProgress(writtenBytes: number): Promise<void> {
-    if (Date.now() - reportedAtMs < PROGRESS_INTERVAL_MS) return;
-    reportedAtMs = Date.now();
+    if (performance.now() - reportedAtMs < PROGRESS_INTERVAL_MS) return;
+    reportedAtMs = performance.now();
     const progressFraction = Math.min(1, writtenBytes / expectedBytes);
     const isRunning = await advanceArchive(accountId, archiveId, 'running', { progressFraction });
     if (!isRunning) throw new AppError('notFound', `archive ${archiveId} was deleted`);

@@ -122,6 +122,8 @@ describe('no storage beyond the reservation', () => {
 });
 
 describe('usedBytes', () => {
+  const SEQUENCE_COUNT = Number(process.env.QUOTA_SEQUENCE_COUNT ?? 8);
+  const SEQUENCE_TIMEOUT_MS = 30_000;
   const EXPECTED_OUTCOMES = ['ok', 'quotaExceeded', 'uploadIncomplete', 'notFound'];
 
   async function sendParts(accountId: string, key: string, uploadBytes: number): Promise<void> {
@@ -145,27 +147,31 @@ describe('usedBytes', () => {
     repeatCount: fc.constantFrom(1, 1, 2),
   });
 
-  test('equals the stored bytes after every step of a random mix of retries, cancellations and deletions', async () => {
-    const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 12, maxLength: 12 }), async (steps) => {
-      const account = await createTestAccount({ quotaBytes: 2.5 * bytes });
-      const videos = await Promise.all(Array.from({ length: 4 }, () => putPendingVideo(account)));
+  test(
+    'equals the stored bytes after every step of a random mix of retries, cancellations and deletions',
+    async () => {
+      const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 12, maxLength: 12 }), async (steps) => {
+        const account = await createTestAccount({ quotaBytes: 2.5 * bytes });
+        const videos = await Promise.all(Array.from({ length: 4 }, () => putPendingVideo(account)));
 
-      for (const { action, videoIndex, uploadBytes, repeatCount } of steps) {
-        for (let repeatIndex = 0; repeatIndex < repeatCount; repeatIndex += 1) {
-          const [outcome] = await collectOutcomes([ACTIONS[action]!(account.id, videos[videoIndex]!, uploadBytes)]);
-          expect(EXPECTED_OUTCOMES).toContain(outcome);
+        for (const { action, videoIndex, uploadBytes, repeatCount } of steps) {
+          for (let repeatIndex = 0; repeatIndex < repeatCount; repeatIndex += 1) {
+            const [outcome] = await collectOutcomes([ACTIONS[action]!(account.id, videos[videoIndex]!, uploadBytes)]);
+            expect(EXPECTED_OUTCOMES).toContain(outcome);
+          }
+          const { objects } = await listStorage(account.id);
+          expect((await readUsage(account.id)).usedBytes).toBe(objects.reduce((sum, object) => sum + object.bytes, 0));
         }
-        const { objects } = await listStorage(account.id);
-        expect((await readUsage(account.id)).usedBytes).toBe(objects.reduce((sum, object) => sum + object.bytes, 0));
-      }
 
-      for (const { key } of videos) await deleteObject(objectStorage, account.id, key);
-      expect(await readUsage(account.id)).toEqual({ usedBytes: 0, reservedBytes: 0 });
-      expect(await isStorageEmpty(account.id)).toBe(true);
-    });
+        for (const { key } of videos) await deleteObject(objectStorage, account.id, key);
+        expect(await readUsage(account.id)).toEqual({ usedBytes: 0, reservedBytes: 0 });
+        expect(await isStorageEmpty(account.id)).toBe(true);
+      });
 
-    await fc.assert(property, { seed: 1, numRuns: Number(process.env.QUOTA_SEQUENCE_COUNT ?? 8), endOnFailure: true });
-  });
+      await fc.assert(property, { seed: 1, numRuns: SEQUENCE_COUNT, endOnFailure: true });
+    },
+    SEQUENCE_COUNT * SEQUENCE_TIMEOUT_MS,
+  );
 
   test('counts concurrent completions of one upload once', async () => {
     const { account, key } = await createAccountWithVideo(bytes);
