@@ -163,11 +163,7 @@ export function VideoReview({ media, skaterId, onShowPlayer }: VideoReviewProps)
         }
       />
       {renderLabelling()}
-      <AutoSegmentPanel
-        mediaId={media.id}
-        getPositionMs={controller.getPositionMs}
-        onSegmentsFound={reviewSegmentById}
-      />
+      <AutoSegmentPanel mediaId={media.id} controller={controller} onSegmentsFound={reviewSegmentById} />
       <SectionHeader title={formatCount(segments.length, 'segment')} />
       {segments.length === 0 ? (
         <AppText variant="secondary" color={colors.textMuted}>
