@@ -29,6 +29,16 @@ export async function generateMedia(path: string, sources: string[], outputArgum
   return path;
 }
 
+/** Encodes one second of the SDR `color`, converted to 10-bit HLG as a phone records it. */
+export function generateHlgVideo(path: string, color: string): Promise<string> {
+  const conversion = 'zscale=tin=bt709:pin=bt709:min=bt470bg:t=arib-std-b67:p=bt2020:m=bt2020nc';
+  return generateMedia(
+    path,
+    [`color=${color}:size=128x72:duration=1,format=yuv420p,${conversion},format=yuv420p10le`],
+    ['-color_primaries', 'bt2020', '-color_trc', 'arib-std-b67', '-colorspace', 'bt2020nc'],
+  );
+}
+
 /** Copies a video with a matrix that displays it turned 90° counterclockwise. ffmpeg 6 renamed the option. */
 export async function copyWithRotation(sourcePath: string, path: string): Promise<string> {
   await runFfmpeg(['-display_rotation', '90', '-i', sourcePath, '-c', 'copy', path]).catch((error: unknown) => {

@@ -65,6 +65,8 @@ export function buildFollowFilters(video: VideoStreamInfo, output: Size, command
     'crop@coarse=x=0:y=0',
     `scale@zoom=${output.width}:${output.height}${buildScaleColorOptions(video)}`,
     `crop@fine=${output.width}:${output.height}:0:0:exact=1`,
+    // At an odd offset, `crop` misaligns subsampled chroma of more than 8 bits. This makes it receive full chroma.
+    ...(video.isHdr ? ['format=yuv444p10le'] : []),
     buildColorFilters(video),
   ].join(',');
 }
