@@ -12,6 +12,7 @@ import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useLog } from '@/hooks/session/useLog';
 import { useUploadStatus } from '@/hooks/session/useUploadStatus';
 import { selectSegmentsOfMedia } from '@/lib/log/selectors';
+import type { ClipController } from '@/lib/playback/clipController';
 import type { AutoSegmentRun } from '@/lib/segmentation/autoSegmentRuns';
 import { describeResult, describeUploadWait } from '@/lib/segmentation/autoSegmentText';
 
@@ -21,8 +22,8 @@ import { SkaterPicker } from './SkaterPicker';
 
 interface AutoSegmentPanelProps {
   mediaId: string;
-  /** The frame at which the skater picker opens. */
-  getPositionMs: () => number;
+  /** The screen's player. The skater picker pauses it and opens at its position. */
+  controller: ClipController;
   /** Starts the review of the new segments. */
   onSegmentsFound: (firstSegmentId: string) => void;
 }
@@ -50,7 +51,7 @@ function RunOutcome({ run, segments }: { run: AutoSegmentRun; segments: readonly
 }
 
 /** Starts auto-segment for one video, and shows its progress and its outcome. */
-export function AutoSegmentPanel({ mediaId, getPositionMs, onSegmentsFound }: AutoSegmentPanelProps): ReactNode {
+export function AutoSegmentPanel({ mediaId, controller, onSegmentsFound }: AutoSegmentPanelProps): ReactNode {
   const media = useLog((log) => log.media.get(mediaId));
   const segments = useLog((log) => selectSegmentsOfMedia(log, mediaId));
   const unavailableNote = useUnavailableNote(mediaId, media);
@@ -61,6 +62,11 @@ export function AutoSegmentPanel({ mediaId, getPositionMs, onSegmentsFound }: Au
   const isAvailable = unavailableNote === null;
   const hasRun = run !== undefined || segments.some(({ source }) => source === 'auto');
   const hasFoundSkater = run?.state === 'finished' ? run.detectedCount > 0 : run === undefined;
+
+  function openPicker(): void {
+    controller.pause();
+    setPickerPositionMs(controller.getPositionMs());
+  }
 
   return (
     <View style={styles.panel}>
@@ -86,7 +92,7 @@ export function AutoSegmentPanel({ mediaId, getPositionMs, onSegmentsFound }: Au
                 variant="secondary"
                 shape="pill"
                 isDisabled={!isAvailable}
-                onPress={() => setPickerPositionMs(getPositionMs())}
+                onPress={openPicker}
                 style={styles.action}
               />
             )}

@@ -79,6 +79,25 @@ test('follows a tapped skater before and after the tap', async () => {
   expectToFollow(await observe(getBothSkaters, { tappedTrack }), getFarSkater);
 });
 
+test('follows nobody else while the tapped skater is out of the picture', async () => {
+  const tappedTrack = startTrack(drawPeople(0, getBothSkaters(0)), estimateDrawnPerson(getFarSkater(0)));
+  const script: PeopleScript = (timeMs) => (timeMs < 1000 ? getBothSkaters(timeMs) : [getNearSkater(timeMs)]);
+
+  const observations = await observe(script, { tappedTrack });
+
+  expect(observations.findLast(({ pose }) => pose)?.timeMs).toBe(900);
+});
+
+test('does not take a much nearer skater in the same colors for a tapped one who was just lost', async () => {
+  const getLookalike = (timeMs: number): DrawnPerson => ({ ...getNearSkater(timeMs), luma: getFarSkater(timeMs).luma });
+  const tappedTrack = startTrack(drawPeople(0, getBothSkaters(0)), estimateDrawnPerson(getFarSkater(0)));
+  const script: PeopleScript = (timeMs) => [getLookalike(timeMs), ...(timeMs < 1000 ? [getFarSkater(timeMs)] : [])];
+
+  const observations = await observe(script, { tappedTrack });
+
+  expect(observations.findLast(({ pose }) => pose)?.timeMs).toBe(900);
+});
+
 test('finds the skater again after a cut', async () => {
   const getSkater = (timeMs: number): DrawnPerson => createMovingPerson(timeMs, timeMs < 1000 ? 60 : 300, 100);
 

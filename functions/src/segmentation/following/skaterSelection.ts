@@ -11,9 +11,13 @@ import { createProminenceFunction } from './prominence';
 
 /** A rival replaces the followed person only when its score is this many times higher. */
 const SWITCH_SCORE_FACTOR = 1.5;
+/** Clothing looks different from behind, so it takes more to leave a track that may continue from the tap. */
+const TAPPED_SWITCH_SCORE_FACTOR = 2.5;
 const MAX_VERIFIED_PROPOSAL_COUNT = 2;
 /** The followed person is taken to be the tapped one, without a search for rivals, from this similarity on. */
 const MIN_CONFIRMING_SIMILARITY = 0.45;
+/** Below this similarity a person is not the tapped one, even when nobody else is in the picture. */
+const MIN_TAPPED_SIMILARITY = 0.08;
 /** Clothing outweighs prominence when the user has tapped someone. */
 const TAPPED_PROMINENCE_EXPONENT = 0.25;
 
@@ -34,22 +38,20 @@ export async function selectSkater(
   tappedAppearance: Appearance | null,
 ): Promise<PoseEstimate | null> {
   const computeProminence = createProminenceFunction(motionImage);
-  const computeScore = ({ pose }: PoseEstimate): number => {
-    const prominence = computeProminence(computePoseBox(pose));
-    if (!tappedAppearance) return prominence;
-    return (
-      computeSimilarity(tappedAppearance, measureAppearance(frame, pose)) * prominence ** TAPPED_PROMINENCE_EXPONENT
-    );
-  };
+  const computeResemblance = ({ pose }: PoseEstimate): number =>
+    tappedAppearance ? computeSimilarity(tappedAppearance, measureAppearance(frame, pose)) : 1;
+  const computeScore = (person: PoseEstimate): number =>
+    computeResemblance(person) *
+    computeProminence(computePoseBox(person.pose)) ** (tappedAppearance ? TAPPED_PROMINENCE_EXPONENT : 1);
 
-  if (currentPerson && tappedAppearance) {
-    const similarity = computeSimilarity(tappedAppearance, measureAppearance(frame, currentPerson.pose));
-    if (similarity >= MIN_CONFIRMING_SIMILARITY) return currentPerson;
+  if (currentPerson && tappedAppearance && computeResemblance(currentPerson) >= MIN_CONFIRMING_SIMILARITY) {
+    return currentPerson;
   }
 
   const people = currentPerson ? [currentPerson] : await findPeopleInFrame(models, frame);
+  const switchFactor = tappedAppearance ? TAPPED_SWITCH_SCORE_FACTOR : SWITCH_SCORE_FACTOR;
   const computeRank = (person: PoseEstimate): number =>
-    computeScore(person) * (person === currentPerson ? SWITCH_SCORE_FACTOR : 1);
+    computeScore(person) * (person === currentPerson ? switchFactor : 1);
   // Verifying a proposal costs two inferences, so one that could not win is skipped.
   const canWin = (box: Box): boolean =>
     people.every((person) => !isSamePerson(computePoseBox(person.pose), box)) &&
@@ -63,5 +65,8 @@ export async function selectSkater(
     verifiedCount += 1;
     if (verifiedCount === MAX_VERIFIED_PROPOSAL_COUNT) break;
   }
-  return people.sort((first, second) => computeRank(second) - computeRank(first))[0] ?? null;
+  const candidates = people.filter(
+    (person) => person === currentPerson || computeResemblance(person) >= MIN_TAPPED_SIMILARITY,
+  );
+  return candidates.sort((first, second) => computeRank(second) - computeRank(first))[0] ?? null;
 }

@@ -40,10 +40,14 @@ function predictRegion({ region, velocityX, timeMs }: Track, targetTimeMs: numbe
   return { ...region, center };
 }
 
+export function hasSimilarSize(first: CropRegion, second: CropRegion): boolean {
+  return Math.max(first.side / second.side, second.side / first.side) <= MAX_SIDE_RATIO;
+}
+
 function isContinuation({ presence, region }: PoseEstimate, predictedRegion: CropRegion): boolean {
   return (
     presence >= MIN_TRACKED_PRESENCE &&
-    Math.max(region.side / predictedRegion.side, predictedRegion.side / region.side) <= MAX_SIDE_RATIO &&
+    hasSimilarSize(region, predictedRegion) &&
     computeDistance(region.center, predictedRegion.center) <= MAX_CENTER_OFFSET * predictedRegion.side
   );
 }
