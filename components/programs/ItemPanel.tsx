@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { colors, spacing } from '@/constants/theme';
 import { hasLevels } from '@/domain/ppc/elementCode';
 import { getIsuContent } from '@/domain/ppc/isuContent';
-import { elementLevelSchema, type ProgramItem } from '@/domain/records/programs';
+import { ELEMENT_LEVELS, type ProgramItem } from '@/domain/records/programs';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
 import type { Clip } from '@/hooks/playback/useClipPlayer';
 import { useSession } from '@/hooks/session/useSession';
@@ -70,10 +70,10 @@ export function ItemPanel({ item, items, skaterId, clip, onClose }: ItemPanelPro
             />
             {parsedElement && hasLevels(parsedElement) && (
               <ChipGroup>
-                {elementLevelSchema.options.map((level) => (
+                {ELEMENT_LEVELS.map((level) => (
                   <Chip
                     key={level}
-                    label={level === 'B' ? 'Base level' : `Level ${level}`}
+                    label={level === 'B' ? 'Base' : `Level ${level}`}
                     isSelected={level === item.level}
                     onPress={() => updateItem({ level: level === item.level ? null : level })}
                   />

@@ -55,7 +55,7 @@ export function OffsetEditor({ rehearsal, video, reference, onClose }: OffsetEdi
       header={
         <ScreenHeader
           title="Set the offset"
-          subtitle="Shift until both are in step"
+          subtitle="Get both in step"
           onBack={requestClose}
           action={
             <Button

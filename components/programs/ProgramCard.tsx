@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,9 +30,7 @@ export function ProgramCard({ program, onPress }: { program: Program; onPress: (
       onPress={() => onPress()}
     >
       <Card style={styles.card}>
-        <MediaThumbnail media={{ id: program.referenceMediaId, kind: 'video' }} style={styles.picture}>
-          <LinearGradient colors={[colors.transparent, colors.sheet]} style={styles.fade} />
-        </MediaThumbnail>
+        <MediaThumbnail media={{ id: program.referenceMediaId, kind: 'video' }} style={styles.picture} />
         <View style={styles.body}>
           <View style={styles.heading}>
             <View style={styles.titles}>
@@ -63,10 +60,9 @@ export function ProgramCard({ program, onPress }: { program: Program; onPress: (
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, overflow: 'hidden', padding: 0, backgroundColor: colors.sheet },
+  card: { gap: 0, overflow: 'hidden', padding: 0 },
   picture: { aspectRatio: 16 / 9, maxHeight: 260, width: '100%', borderRadius: 0 },
-  fade: { position: 'absolute', right: 0, bottom: -1, left: 0, height: 64 },
-  body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  body: { gap: spacing.md, padding: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   titles: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -18,8 +18,8 @@ export type ProgramType = z.infer<typeof programTypeSchema>;
 export const isuCategorySchema = z.enum(['juniorWomen', 'juniorMen', 'seniorWomen', 'seniorMen']);
 export type IsuCategory = z.infer<typeof isuCategorySchema>;
 
-export const elementLevelSchema = z.enum(['B', '1', '2', '3', '4']);
-export type ElementLevel = z.infer<typeof elementLevelSchema>;
+export const ELEMENT_LEVELS = ['B', '1', '2', '3', '4'] as const;
+export type ElementLevel = (typeof ELEMENT_LEVELS)[number];
 
 /** Only the server creates a Program, because their number depends on the plan. */
 export const programSchema = baseRecordSchema.extend({
@@ -48,7 +48,7 @@ export const programItemSchema = baseRecordSchema.extend({
   musicEndMs: timeMsSchema,
   planned: z.boolean(),
   /** The planned level of a spin or step sequence. */
-  level: elementLevelSchema.nullable(),
+  level: z.enum(ELEMENT_LEVELS).nullable(),
 });
 export type ProgramItem = z.infer<typeof programItemSchema>;
 

@@ -42,7 +42,10 @@ async function arrangeRehearsal(
 export const scenes: Scenes = {
   async filled(capture) {
     const phone = await openPhone({ account: await getSharedDemoAccount(), screen: { name: 'Programs' } });
-    await phone.waitForText('Winter Waltz');
+    await phone
+      .getByRole('button', /^Winter Waltz/)
+      .locator('img')
+      .waitFor();
     await capture(phone, 'list');
     await phone.tapButton('New program');
     await capture(phone, 'limit');

@@ -14,7 +14,7 @@ const CELLS_PER_WINDOW = (WINDOW_DURATION_MS / CELL_DURATION_MS) * CELLS_PER_ROW
 const LOOP_SIMILARITY = 0.55;
 const MIN_WINDOW_WEIGHT = 0.1;
 /** Two repeats of a loop score differently by up to this fraction, because the reference's noise differs. */
-const LOOP_SCORE_SPREAD = 0.07;
+const LOOP_SCORE_SPREAD = 0.06;
 
 /** Returns how far the correlation of `candidate` lies above that of unrelated audio, in standard deviations. */
 export function computeMatchZScore({ score, cellScores }: ScoredCandidate): number {
