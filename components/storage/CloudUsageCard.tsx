@@ -10,6 +10,7 @@ import { computeAvailableBytes } from '@/domain/quota';
 import { useLog } from '@/hooks/session/useLog';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
+import { getMeterColor } from './StorageMeter';
 import { UsageCard } from './UsageCard';
 
 export function CloudUsageCard(): ReactNode {
@@ -17,6 +18,7 @@ export function CloudUsageCard(): ReactNode {
   const account = useLog((log) => log.account);
   if (!account) return null;
 
+  const fraction = account.usedBytes / account.quotaBytes;
   return (
     <UsageCard
       icon="cloud"
@@ -24,7 +26,7 @@ export function CloudUsageCard(): ReactNode {
       usedBytes={account.usedBytes}
       caption={`of ${formatBytes(account.quotaBytes)}`}
     >
-      <ProgressBar fraction={account.usedBytes / account.quotaBytes} accessibilityLabel="Cloud storage used" />
+      <ProgressBar fraction={fraction} color={getMeterColor(fraction)} accessibilityLabel="Cloud storage used" />
       <AppText variant="secondary" color={colors.textSecondary}>
         {formatBytes(computeAvailableBytes(account))} left for videos, photos and Studio music.
       </AppText>

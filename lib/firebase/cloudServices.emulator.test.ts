@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
 
 import { initializeEmulatedFirebase } from '@/dev/connectToEmulators';
 import { getStackAddresses } from '@/dev/stack/stackAddresses';
@@ -11,6 +12,7 @@ import { buildActivity, buildSegment, buildSkater, TEST_ACTIVITY_ID, TEST_SKATER
 import { createMemoryDeviceServices } from '@/dev/testing/memory/memoryDevice';
 import type { FileTransport } from '@/dev/testing/memory/memoryFileStore';
 import { buildRecording, openTrackedSession } from '@/dev/testing/memory/testSession';
+import { startTcpProxy, type TcpProxy } from '@/dev/testing/tcpProxy';
 import { waitUntil } from '@/dev/testing/waitUntil';
 import { deleteAccountContract, grantFeedbackBonusContract } from '@/domain/api/account';
 import { FREE_QUOTA_BYTES, UPLOAD_PART_BYTES } from '@/domain/limits';
@@ -23,7 +25,20 @@ import { getUploadStatus } from '@/lib/uploads/uploadStatus';
 
 import { createCloudServices } from './cloudServices';
 
-afterAll(() => Promise.all(getApps().map(deleteApp)));
+const stackAddresses = getStackAddresses();
+let firestoreProxy: TcpProxy;
+
+beforeAll(async () => {
+  // The SDK logs every dropped connection and refused write, which these tests cause on purpose.
+  setLogLevel('silent');
+  firestoreProxy = await startTcpProxy(stackAddresses.host, stackAddresses.ports.firestore);
+});
+
+// In Node, the SDK can leave a stream to the emulator open after `deleteApp`. Stopping the proxy closes it.
+afterAll(async () => {
+  await Promise.all(getApps().map(deleteApp));
+  firestoreProxy.stop();
+});
 
 async function putBody(url: string, body: Uint8Array): Promise<number> {
   const response = await fetch(url, { method: 'PUT', body: new Uint8Array(body) });
@@ -35,7 +50,8 @@ async function putBody(url: string, body: Uint8Array): Promise<number> {
 async function openPhone(account: TestAccount) {
   const put = jest.fn<Promise<number>, Parameters<FileTransport['put']>>(putBody);
   const device = createMemoryDeviceServices({ get: downloadUrl, put });
-  const handles = initializeEmulatedFirebase(getStackAddresses(), inMemoryPersistence, randomUUID());
+  const addresses = { ...stackAddresses, ports: { ...stackAddresses.ports, firestore: firestoreProxy.port } };
+  const handles = initializeEmulatedFirebase(addresses, inMemoryPersistence, randomUUID());
   await signInWithCustomToken(handles.auth, account.customToken);
   const services = { ...device, ...createCloudServices(handles, device.fileStore) };
   const session = await openTrackedSession(account.id, services);
@@ -93,6 +109,16 @@ test('offline edits of different fields on two phones both survive', async () =>
     title: 'Axel day',
     notes: 'Good ice',
   });
+});
+
+test('an edit is delivered after a connection drop that the network monitor does not report', async () => {
+  const account = await createAccountWithActivity();
+  const [first, second] = await Promise.all([openPhone(account), openPhone(account)]);
+
+  await first.session.updateRecord('activities', TEST_ACTIVITY_ID, { title: 'Axel day' });
+  firestoreProxy.dropConnections();
+
+  expect(await waitUntil(() => getActivity(second.session)?.title)).toBe('Axel day');
 });
 
 test('a replayed create does not overwrite a later edit', async () => {
