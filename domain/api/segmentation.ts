@@ -13,7 +13,7 @@ const MAX_DURATION_MS = MAX_DURATION_MINUTES * 60_000 + 999;
 const MAX_PIXEL_COUNT = 4096 * 2160;
 
 /** A tap on a paused frame. `x` and `y` are fractions of the displayed frame's width and height. */
-export const skaterTapSchema = z.object({
+const skaterTapSchema = z.object({
   timeMs: timeMsSchema,
   x: z.number().min(0).max(1),
   y: z.number().min(0).max(1),

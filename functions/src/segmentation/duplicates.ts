@@ -1,7 +1,7 @@
 import type { Segment } from '@/domain/records/log';
+import { computeDurationMs, computeOverlapMs } from '@/domain/timeRanges';
 
 import type { DetectedSegment } from './rules/detectSegments';
-import { computeDurationMs, computeOverlapMs } from './timeRange';
 
 /** As a fraction of the shorter segment, so that a segment which the user has trimmed still matches. */
 const MIN_OVERLAP_FRACTION = 0.6;

@@ -25,7 +25,6 @@ export function createSegmentationFunctions({ objectStorage }: FunctionDependenc
       cpu: MAX_WORKER_COUNT,
       memory: '8GiB',
       concurrency: 1,
-      maxInstances: 10,
       timeoutSeconds: AUTO_SEGMENT_TIMEOUT_MS / 1000,
       rateLimit: {
         maxCount: 40,

@@ -1,7 +1,7 @@
+import { computeMean } from '@/domain/statistics';
 import { cropFrame } from '@/functions/src/segmentation/frames/cropFrame';
 import type { VideoFrame } from '@/functions/src/segmentation/frames/readFrames';
 import { computeBodyHeight, computeMeanPosition, type JointName, type Pose } from '@/functions/src/segmentation/pose';
-import { computeMean } from '@/functions/src/segmentation/statistics';
 
 /** The mean red, green and blue of each body part. */
 export type Appearance = number[];

@@ -9,7 +9,7 @@ import {
   type Move,
 } from '@/dev/testing/generatedLandmarks';
 import { findRangeViolation } from '@/domain/segments';
-import { computeSum } from '@/functions/src/segmentation/statistics';
+import { computeSum } from '@/domain/statistics';
 
 import { type DetectedSegment, detectSegments } from './detectSegments';
 

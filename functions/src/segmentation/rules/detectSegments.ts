@@ -1,7 +1,7 @@
 import type { DetectedKind } from '@/domain/records/log';
 import { findRangeViolation, type TimeRange } from '@/domain/segments';
+import { clampRange, computeOverlapMs, mergeRanges, padRange } from '@/domain/timeRanges';
 import type { FrameObservation } from '@/functions/src/segmentation/pose';
-import { clampRange, computeOverlapMs, mergeRanges, padRange } from '@/functions/src/segmentation/timeRange';
 
 import { findFlights } from './jumps';
 import { buildMotionSeries } from './motionSeries';

@@ -1,6 +1,6 @@
 import type { TimeRange } from '@/domain/segments';
-import { computeMean, computeMedian, computeSum } from '@/functions/src/segmentation/statistics';
-import { selectAround } from '@/functions/src/segmentation/timeRange';
+import { computeMean, computeMedian, computeSum } from '@/domain/statistics';
+import { selectAround } from '@/domain/timeRanges';
 
 import { interpolateField, type MotionSample } from './motionSeries';
 

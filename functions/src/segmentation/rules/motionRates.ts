@@ -1,5 +1,5 @@
-import { computeMedian, computeSum } from '@/functions/src/segmentation/statistics';
-import { selectAround } from '@/functions/src/segmentation/timeRange';
+import { computeMedian, computeSum } from '@/domain/statistics';
+import { selectAround } from '@/domain/timeRanges';
 
 import type { MotionSample } from './motionSeries';
 

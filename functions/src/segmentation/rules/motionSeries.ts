@@ -1,3 +1,5 @@
+import { computeMean, computeMedian, computeSum } from '@/domain/statistics';
+import { selectAround } from '@/domain/timeRanges';
 import { interpolate, type Point } from '@/domain/tracking/geometry';
 import { computeDistance } from '@/functions/src/segmentation/geometry';
 import {
@@ -7,8 +9,6 @@ import {
   type JointName,
   type Pose,
 } from '@/functions/src/segmentation/pose';
-import { computeMean, computeMedian, computeSum } from '@/functions/src/segmentation/statistics';
-import { selectAround } from '@/functions/src/segmentation/timeRange';
 
 /** A series ends at a longer gap, or at a step that no skater can make: a cut, or a change of person. */
 const MAX_GAP_MS = 900;

@@ -1,5 +1,5 @@
 import type { TimeRange } from '@/domain/segments';
-import { computeDurationMs, findRangesWhere } from '@/functions/src/segmentation/timeRange';
+import { computeDurationMs, findRangesWhere } from '@/domain/timeRanges';
 
 import { computeMotionRates, type MotionRates } from './motionRates';
 import type { MotionSample } from './motionSeries';

@@ -1,12 +1,6 @@
 import type { TimeRange } from '@/domain/segments';
-import { computeMean } from '@/functions/src/segmentation/statistics';
-import {
-  computeDurationMs,
-  findRangesWhere,
-  mergeRanges,
-  padRange,
-  selectInRange,
-} from '@/functions/src/segmentation/timeRange';
+import { computeMean } from '@/domain/statistics';
+import { computeDurationMs, findRangesWhere, mergeRanges, padRange, selectInRange } from '@/domain/timeRanges';
 
 import { computeMotionRates, type MotionRates } from './motionRates';
 import type { MotionSample } from './motionSeries';

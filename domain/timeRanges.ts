@@ -1,5 +1,5 @@
-import type { TimeRange } from '@/domain/segments';
-import { clamp } from '@/domain/tracking/geometry';
+import type { TimeRange } from './segments';
+import { clamp } from './tracking/geometry';
 
 export function computeDurationMs(range: TimeRange): number {
   return range.endMs - range.startMs;
