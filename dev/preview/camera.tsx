@@ -12,7 +12,8 @@ import { getTextureTransform, isLandscape, type Orientation } from '@/lib/tracki
 import { isSwitchOn } from './previewSwitches';
 
 const SENSOR_SIZE = { longSide: 960, shortSide: 540 };
-const FRAME_RATE = 30;
+/** The browser encodes in software. */
+const FRAME_RATE = 15;
 /** Keeps the canvases in main memory, which is several times faster where the GPU is emulated. */
 const CONTEXT_OPTIONS = { willReadFrequently: true, alpha: false };
 const SENSOR_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };

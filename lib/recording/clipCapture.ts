@@ -6,7 +6,7 @@ import { MAX_CLIP_DURATION_MS } from './recordingProfiles';
 
 /** iOS ignores a stop that precedes the first frame, and Android then discards the file. */
 export const MIN_CLIP_DURATION_MS = 1000;
-export const STOP_TIMEOUT_MS = 10_000;
+export const STOP_TIMEOUT_MS = 20_000;
 /** The camera's own limit applies only if the rollover timer does not fire. */
 const NATIVE_LIMIT_MS = MAX_CLIP_DURATION_MS + 5000;
 

@@ -29,12 +29,14 @@ const UPRIGHT_WIDTH = 0.3;
 const WIDTH_PENALTY = 0.8;
 /** A large figure has more points that a tap could hit, so each of them is less likely. */
 const HEIGHT_PRIOR_EXPONENT = -0.15;
-/** How far from a figure's center a tap is free of penalty, and the further distance that halves the score. */
-const TAP_RADIUS = { x: 0.1, y: 0.3 };
+/**
+ * How far from a figure's center a tap is free of penalty, and the further distance that halves the score. A tap on a
+ * dark top against dark stands lies above the visible figure.
+ */
+const TAP_RADIUS = { beside: 0.1, above: 0.6, below: 0.3 };
 const TAP_FALLOFF = 0.2;
 /** A skater has ice below, unlike a spectator or an advertisement. */
 const MIN_ICE_BRIGHTNESS = 160;
-const DARK_GROUND_PENALTY = 0.7;
 
 /** A person fills every row of the figure, and ends above and below it. */
 function scoreFigure(figure: Figure, silhouette: Silhouette, window: SearchWindow, tap: Point): number {
@@ -44,11 +46,13 @@ function scoreFigure(figure: Figure, silhouette: Silhouette, window: SearchWindo
     return sum + Math.min(width, LIMB_WIDTH) * (distance < 0.5 ? 1 : distance < 0.8 ? -1 : 0);
   }, 0);
   const shapePrior = 1 - WIDTH_PENALTY * Math.max(0, figure.width / figure.height - UPRIGHT_WIDTH);
-  const missX = Math.max(0, Math.abs(tap.x - figure.x) / figure.height - TAP_RADIUS.x) / TAP_FALLOFF;
-  const missY = Math.max(0, Math.abs(tap.y - figure.y) / figure.height - TAP_RADIUS.y) / TAP_FALLOFF;
+  const missX = Math.max(0, Math.abs(tap.x - figure.x) / figure.height - TAP_RADIUS.beside) / TAP_FALLOFF;
+  const missY =
+    Math.max(0, Math.abs(tap.y - figure.y) / figure.height - (tap.y < figure.y ? TAP_RADIUS.above : TAP_RADIUS.below)) /
+    TAP_FALLOFF;
   const tapPrior = figure.height ** HEIGHT_PRIOR_EXPONENT / (1 + missX * missX + missY * missY);
   const groundBrightness = window.measureGroundBrightness(silhouette.centerColumn, silhouette.centerRow, rowCount);
-  const icePrior = 1 - DARK_GROUND_PENALTY * Math.max(0, 1 - groundBrightness / MIN_ICE_BRIGHTNESS);
+  const icePrior = Math.min(1, groundBrightness / MIN_ICE_BRIGHTNESS);
   return (evidence / rowCount) * shapePrior * tapPrior * icePrior;
 }
 

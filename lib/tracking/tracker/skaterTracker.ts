@@ -42,6 +42,7 @@ const REDETECTION_CONFIDENCE = 0.65;
 const MIN_SHAPE_CORRELATION = 0.45;
 /** Below this response the silhouette is unreliable, and the shape takes over from it. */
 const CLEAR_RESPONSE = 0.25;
+const MIN_SILHOUETTE_WEIGHT = 0.3;
 /** Keeps a model of the background, as after a tap on empty ice, from passing as a skater. */
 const MIN_USUAL_RESPONSE = 0.08;
 const MIN_LEARNING_CONFIDENCE = 0.3;
@@ -52,7 +53,7 @@ const MAX_SPEED = 0.3;
 const MIN_GROUND_BRIGHTNESS = 0.8;
 
 /** A dark top against dark stands has no outline. The box is extended upward by at most this much to include it. */
-const MAX_HIDDEN_TOP = 0.35;
+const MAX_HIDDEN_TOP = 0.55;
 const HIDDEN_TOP_RATE = 0.2;
 const FULL_TOP_COLOR_SHARE = 0.67;
 
@@ -151,7 +152,7 @@ export class SkaterTracker {
     const { window, strip, model, figure } = this;
     strip.measure(window, peak.column, figure.width / window.cellWidth, model.likelihoods);
     const silhouette = measureSilhouette(window, strip, model.likelihoods);
-    const silhouetteWeight = clamp(peak.response / CLEAR_RESPONSE, 0, 1) ** 2;
+    const silhouetteWeight = Math.max(MIN_SILHOUETTE_WEIGHT, clamp(peak.response / CLEAR_RESPONSE, 0, 1) ** 2);
     const column = interpolate(peak.column, silhouette.centerColumn, silhouetteWeight / 2);
     const shapeRow = window.centerRow + peak.rowShift * (1 - silhouetteWeight);
     const row = interpolate(shapeRow, silhouette.centerRow, silhouetteWeight * VERTICAL_RATE);
