@@ -11,6 +11,8 @@ const FRAME_INTERVAL_MS = 1000 / FRAME_RATE;
 const HIGH_FRAME_RATE = 48;
 /** A skater across the rink is about 80 px tall at 1080p, so a smaller frame would lose the limbs. */
 const MAX_FRAME_SIDE = 1920;
+/** ffmpeg runs for as long as the consumer works, which takes minutes on few cores. `signal` carries the deadline. */
+const PROCESS_TIMEOUT_MS = 1_800_000;
 
 export interface VideoSource {
   /** A local path or a signed URL. */
@@ -53,7 +55,7 @@ export async function* readFrames(
   let planes = Buffer.allocUnsafe(frameByteCount);
   let filledByteCount = 0;
   let frameIndex = 0;
-  for await (const chunk of streamFfmpeg(ffmpegArguments, { signal })) {
+  for await (const chunk of streamFfmpeg(ffmpegArguments, { signal, timeoutMs: PROCESS_TIMEOUT_MS })) {
     for (let chunkOffset = 0; chunkOffset < chunk.length;) {
       const copiedByteCount = chunk.copy(planes, filledByteCount, chunkOffset);
       chunkOffset += copiedByteCount;
