@@ -224,6 +224,16 @@ describe('segments', () => {
     await expectSegments(services, [{ startMs: 1000, endMs: 3000 }]);
   });
 
+  test('moves the zoomed timeline and the playhead to a later part of the video', async () => {
+    await renderDetails();
+
+    await pressButton('Zoom in');
+    await pressButton('Show later');
+
+    expect(screen.getByText('0:08 – 0:18')).toBeOnTheScreen();
+    expect(screen.getByText('0:13.00')).toBeOnTheScreen();
+  });
+
   test('saves the range when a handle is dragged', async () => {
     const services = await renderSelectedSegment();
     // The timeline zooms to 10 s around the segment, so 50 points are 1 s.

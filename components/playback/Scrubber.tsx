@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   },
   bubble: {
     position: 'absolute',
-    bottom: sizes.touchTarget,
+    bottom: sizes.touchTarget + spacing.xxl + spacing.sm,
     width: BUBBLE_WIDTH,
     alignItems: 'center',
     paddingVertical: spacing.xs,

@@ -38,12 +38,12 @@ function describeAirTime(airTime: AirTime | null, segment: Segment | undefined):
     return hasTakeoff
       ? {
           headline: 'Mark the landing',
-          detail: 'Step to the frame where the blade touches the ice.',
+          detail: 'Step to where the blade touches down.',
           color: colors.text,
         }
       : {
           headline: 'Mark the take-off',
-          detail: 'Step to the frame where the blade leaves the ice.',
+          detail: 'Step to where the blade leaves the ice.',
           color: colors.text,
         };
   }

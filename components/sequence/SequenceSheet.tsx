@@ -43,8 +43,8 @@ export function SequenceSheet({
 }: SequenceSheetProps): ReactElement {
   const { height, gap, footerHeight, cellBoxes } = computeSheetLayout(cells.length, cellAspectRatio, width);
   const textProps = { allowFontScaling: false, numberOfLines: 1, variant: 'secondaryStrong' } as const;
-  const titleStyle = { fontSize: 0.036 * width };
-  const detailStyle = { fontSize: 0.025 * width };
+  const titleStyle = { fontSize: 0.036 * width, lineHeight: 0.05 * width };
+  const detailStyle = { fontSize: 0.025 * width, lineHeight: 0.035 * width };
 
   return (
     <View ref={ref} collapsable={false} style={[styles.sheet, { width, height }]}>
@@ -70,7 +70,7 @@ export function SequenceSheet({
               />
             )}
             <View style={[styles.time, { paddingHorizontal: 1.5 * gap, paddingVertical: gap / 2 }]}>
-              <AppText {...textProps} isTabular style={detailStyle}>
+              <AppText {...textProps} style={detailStyle}>
                 {formatSeconds(elapsedMs)}
               </AppText>
             </View>

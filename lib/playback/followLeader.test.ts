@@ -41,7 +41,21 @@ test('plays the follower at the speed of the leader', () => {
   expect([follower.player.isPlaying, follower.player.playbackRate]).toEqual([true, 0.5]);
 });
 
-test('seeks a follower that has fallen behind', () => {
+test.each([
+  [3100, 1.3],
+  [3380, 1],
+  [3600, 0.7],
+])('plays a follower at %s ms, where 3400 ms is expected, at %s times the speed', (followerTimeMs, expectedSpeed) => {
+  const { leader, follower } = createPair();
+  leader.controller.play();
+  follower.player.advanceTo(followerTimeMs);
+
+  leader.player.advanceTo(2400);
+
+  expect(follower.player).toMatchObject({ playbackRate: expectedSpeed, currentTime: followerTimeMs / 1000 });
+});
+
+test('seeks a follower that is a second behind', () => {
   const { leader, follower } = createPair();
   leader.controller.play();
 

@@ -1,7 +1,10 @@
 import type { ClipController, ClipState } from './clipController';
 
-/** A running follower is seeked only beyond this drift, because each seek interrupts its playback. */
-const MAX_DRIFT_MS = 150;
+/** The two players report their positions at different moments, so a smaller difference is noise. */
+const DRIFT_TOLERANCE_MS = 60;
+/** A seek stalls the follower and so causes new drift. Below this drift, a change of speed corrects it instead. */
+const MIN_SEEK_DRIFT_MS = 1000;
+const SPEED_CORRECTION_FRACTION = 0.3;
 
 /**
  * Keeps `follower` at `leader`'s position plus `offsetMs`, with the same speed and play state, until the returned
@@ -9,19 +12,19 @@ const MAX_DRIFT_MS = 150;
  */
 export function followLeader(leader: ClipController, follower: ClipController, offsetMs: number): () => void {
   function synchronize(state: ClipState, previousState: ClipState): void {
-    const followerState = follower.store.getState();
     const targetMs = state.positionMs + offsetMs;
-    if (followerState.speed !== state.speed) follower.setSpeed(state.speed);
+    if (!state.isPlaying) return follower.pauseAt(targetMs);
 
-    if (!state.isPlaying) {
-      follower.pauseAt(targetMs);
-      return;
-    }
-    const hasLooped = state.positionMs < previousState.positionMs - MAX_DRIFT_MS;
-    const hasDrifted = !followerState.isBuffering && Math.abs(followerState.positionMs - targetMs) > MAX_DRIFT_MS;
-    if (hasLooped || hasDrifted) follower.seekTo(targetMs);
-    // A follower that stopped at the end of its own clip waits there for the loop.
-    if (!followerState.isPlaying && (hasLooped || !previousState.isPlaying)) follower.play();
+    const hasJumpedBack = state.positionMs < previousState.positionMs - DRIFT_TOLERANCE_MS;
+    const isRestarting = hasJumpedBack || !previousState.isPlaying;
+    const getLagMs = (): number => targetMs - follower.getPositionMs();
+    if (isRestarting || Math.abs(getLagMs()) >= MIN_SEEK_DRIFT_MS) follower.seekTo(targetMs);
+
+    const correction = Math.abs(getLagMs()) > DRIFT_TOLERANCE_MS ? Math.sign(getLagMs()) : 0;
+    const speed = state.speed * (1 + correction * SPEED_CORRECTION_FRACTION);
+    if (follower.store.getState().speed !== speed) follower.setSpeed(speed);
+    // A follower that stopped at the end of its own clip waits there for the restart.
+    if (isRestarting) follower.play();
   }
 
   const initialState = leader.store.getState();
