@@ -24,7 +24,7 @@ export const grantFeedbackBonusContract = {
   }),
 } satisfies CallableContract;
 
-export const archiveStatusSchema = z.discriminatedUnion('state', [
+const archiveStatusSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('none') }),
   z.object({ state: z.literal('running'), progressFraction: z.number() }),
   z.object({ state: z.literal('failed') }),

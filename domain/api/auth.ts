@@ -19,7 +19,7 @@ export const emailSchema = z
   .toLowerCase()
   .pipe(z.email(INVALID_EMAIL_MESSAGE).max(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE));
 
-export const signInCodeSchema = z.string().regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
+const signInCodeSchema = z.string().regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
 
 /** Errors: `mailFailed`, `rateLimited`. The response is the same whether or not an account exists. */
 export const requestCodeContract = {

@@ -3,7 +3,7 @@ import * as logger from 'firebase-functions/logger';
 import { AppError } from '@/domain/errors';
 import { extractStackFrames } from '@/domain/stackFrames';
 
-export interface ErrorSummary {
+interface ErrorSummary {
   errorName: string;
   errorCode?: string;
   errorMessage?: string;
@@ -11,7 +11,7 @@ export interface ErrorSummary {
 }
 
 /** Omits a library's message, which can quote an e-mail address, user text or a signed URL. */
-export function summarizeError(error: unknown): ErrorSummary {
+function summarizeError(error: unknown): ErrorSummary {
   if (!(error instanceof Error)) return { errorName: typeof error, stackFrames: [] };
   return {
     errorName: error.name,

@@ -1,10 +1,13 @@
-import { collectOutcomes, countAdmittedCalls, createSeparateCaller } from '@/dev/testing/emulator/callFunction';
+import { collectOutcomes, countAdmittedCalls } from '@/dev/testing/emulator/callFunction';
+import { createDirectCaller } from '@/dev/testing/emulator/directCaller';
 import { createTestAccount } from '@/dev/testing/emulator/testAccount';
+import { openStackObjectStorage } from '@/dev/testing/emulator/testServer';
 import { listContracts } from '@/dev/testing/listContracts';
 import { grantFeedbackBonusContract } from '@/domain/api/account';
 import type { CallFunction } from '@/domain/api/callables';
 import type { ErrorCode } from '@/domain/errors';
 import { FEEDBACK_LIMIT } from '@/functions/src/account/accountFunctions';
+import { createFunctions } from '@/functions/src/createFunctions';
 import { getAccountCollection, getAccountReference } from '@/functions/src/database/references';
 
 import { enforceRateLimit } from './rateLimits';
@@ -12,6 +15,14 @@ import { enforceRateLimit } from './rateLimits';
 const REQUEST = { feedbackId: 'feedback-1', text: 'Thanks' };
 
 const PUBLIC_FUNCTION_NAMES = ['getAccountStatus', 'reportCrash', 'requestCode', 'verifyCode'];
+
+let functions: object;
+
+// The emulator would start one process for each function, so the tests of all functions run them in this one.
+beforeAll(async () => {
+  const objectStorage = await openStackObjectStorage();
+  functions = createFunctions({ objectStorage, sendMail: jest.fn(), getHashKey: () => 'key' });
+});
 
 /** Calls every function with an empty request, and returns the names of those that do not answer `errorCode`. */
 async function listFunctionsNotRefusing(call: CallFunction, errorCode: ErrorCode): Promise<string[]> {
@@ -24,14 +35,17 @@ async function listFunctionsNotRefusing(call: CallFunction, errorCode: ErrorCode
 }
 
 test('every function but the public ones refuses a signed-out caller', async () => {
-  expect(await listFunctionsNotRefusing(createSeparateCaller(), 'unauthenticated')).toEqual(PUBLIC_FUNCTION_NAMES);
+  expect(await listFunctionsNotRefusing(createDirectCaller(functions), 'unauthenticated')).toEqual(
+    PUBLIC_FUNCTION_NAMES,
+  );
 });
 
 test('every function but the public ones refuses the token of a deleted account', async () => {
   const account = await createTestAccount();
   await getAccountReference(account.id).delete();
+  const call = createDirectCaller(functions, account.id);
 
-  expect(await listFunctionsNotRefusing(account.call, 'accountDeleted')).toEqual(PUBLIC_FUNCTION_NAMES);
+  expect(await listFunctionsNotRefusing(call, 'accountDeleted')).toEqual(PUBLIC_FUNCTION_NAMES);
 });
 
 test('names an invalid field without quoting its value', async () => {
