@@ -126,7 +126,7 @@ export class Phone {
       }),
       this.page.goto(launchUrl, { timeout: LAUNCH_TIMEOUT_MS }),
     ]);
-    if (!bundleResponse.ok()) {
+    if (bundleResponse.status() >= 400) {
       const metroError = await (await fetch(bundleResponse.url())).text();
       throw new Error(`Metro failed to bundle the app: ${metroError.slice(0, 1000)}`);
     }

@@ -1,9 +1,10 @@
 import type { SkatingElement } from '@/domain/elements/element';
+import { computeMean } from '@/domain/statistics';
 import { type AirTime, computeAirTime } from '@/lib/playback/airTime';
 import { getClipTiming } from '@/lib/playback/frames';
 
 import { type Attempt, groupAttempts } from './attempts';
-import { computeMean, computeTrend, type Trend, type TrendPoint } from './trend';
+import { computeTrend, type Trend, type TrendPoint } from './trend';
 
 /** A smaller change of the mean is within the uncertainty of marks at 30 frames per second. */
 const MIN_AIR_TIME_CHANGE_MS = 15;

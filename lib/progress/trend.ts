@@ -1,3 +1,5 @@
+import { computeMean } from '@/domain/statistics';
+
 const MIN_WINDOW_SIZE = 3;
 const MAX_WINDOW_SIZE = 10;
 const ROUNDING_TOLERANCE = 1e-9;
@@ -13,10 +15,6 @@ export interface Trend {
   windowSize: number;
   recentMean: number;
   earlierMean: number;
-}
-
-export function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** Returns null for fewer than six `values`, which must be newest first. A change below `minChange` is steady. */
