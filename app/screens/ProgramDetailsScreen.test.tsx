@@ -47,9 +47,20 @@ describe('labelling', () => {
     await renderProgram([], { segments: [buildSegment({ detectedKind: 'jump' })] }, false);
 
     await pressButton(/^Unlabelled jump/);
+    await pressButton('Choose element');
     await pickElement('Double Axel');
 
     expect(listItemLabels()).toEqual(['1, Double Axel, 2A, 0:01.0 – 0:04.0']);
+  });
+
+  test('goes on to the next unlabelled segment', async () => {
+    await renderProgram([], { segments: [buildSegment(), buildSegment({ startMs: 9_000, endMs: 12_000 })] });
+    await pressButton(/^Unlabelled, 0:01/);
+
+    await pressButton('Choose element');
+    await pickElement('Double Axel');
+
+    expect(screen.getByRole('button', { name: /^Unlabelled, 0:09/ })).toBeSelected();
   });
 
   test('moves an element up', async () => {

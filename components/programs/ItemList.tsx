@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 
 import { AutoSegmentPanel } from '@/components/segmentation/AutoSegmentPanel';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { colors } from '@/constants/theme';
+import type { Segment } from '@/domain/records/log';
 import type { Program, ProgramItem } from '@/domain/records/programs';
-import type { TimeRange } from '@/domain/segments';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
 import type { Clip } from '@/hooks/playback/useClipPlayer';
 import { useLog } from '@/hooks/session/useLog';
@@ -18,7 +16,7 @@ import { selectSegmentsOfMedia } from '@/lib/log/selectors';
 import { formatRange, getSegmentTitle } from '@/lib/playback/segmentText';
 import { formatTime } from '@/lib/playback/timeText';
 import { copySegmentsToItems, saveItemOrder } from '@/lib/programs/programEdits';
-import { getItemRange, isSortedByTime, listUnlabelledSegments, sortByTime } from '@/lib/programs/programItems';
+import { getItemRange, isSortedByTime, sortByTime } from '@/lib/programs/programItems';
 
 import { ElementLine } from './ElementLine';
 
@@ -26,9 +24,9 @@ interface ItemListProps {
   program: Program;
   items: readonly ProgramItem[];
   clip: Clip | undefined;
-  selectedItem: ProgramItem | undefined;
-  onSelectItem: (item: ProgramItem) => void;
-  onAddItem: (range: TimeRange) => void;
+  unlabelledSegments: readonly Segment[];
+  selectedId: string | undefined;
+  onSelect: (id: string) => void;
 }
 
 function describeItem(item: ProgramItem): string {
@@ -36,11 +34,17 @@ function describeItem(item: ProgramItem): string {
 }
 
 /** The items in program order, and the reference video's segments that can become items. */
-export function ItemList({ program, items, clip, selectedItem, onSelectItem, onAddItem }: ItemListProps): ReactElement {
+export function ItemList({
+  program,
+  items,
+  clip,
+  unlabelledSegments,
+  selectedId,
+  onSelect,
+}: ItemListProps): ReactElement {
   const session = useSession();
   const resolveElement = useElementResolver();
   const segments = useLog((log) => selectSegmentsOfMedia(log, program.referenceMediaId));
-  const unlabelledSegments = listUnlabelledSegments(segments, items);
 
   function setProgramStart(positionMs: number): void {
     session.updateRecord('programs', program.id, { programStartMs: Math.round(positionMs) }).catch(showErrorToast);
@@ -86,8 +90,8 @@ export function ItemList({ program, items, clip, selectedItem, onSelectItem, onA
                 element={element}
                 title={element?.name ?? 'Unknown element'}
                 detail={describeItem(item)}
-                isSelected={item === selectedItem}
-                onPress={() => onSelectItem(item)}
+                isSelected={item.id === selectedId}
+                onPress={() => onSelect(item.id)}
               />
             );
           })}
@@ -104,8 +108,8 @@ export function ItemList({ program, items, clip, selectedItem, onSelectItem, onA
                 element={undefined}
                 title={getSegmentTitle(segment, undefined)}
                 detail={formatRange(segment)}
-                trailing={<Icon name="add-circle" size={24} color={colors.accent} />}
-                onPress={() => onAddItem(segment)}
+                isSelected={segment.id === selectedId}
+                onPress={() => onSelect(segment.id)}
               />
             ))}
           </ListGroup>

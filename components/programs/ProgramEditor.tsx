@@ -6,22 +6,23 @@ import { useBottomInset } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import type { SkatingElement } from '@/domain/elements/element';
-import type { Media } from '@/domain/records/log';
-import type { Program, ProgramItem } from '@/domain/records/programs';
+import type { Media, Segment } from '@/domain/records/log';
+import type { Program } from '@/domain/records/programs';
 import type { TimeRange } from '@/domain/segments';
 import { useClipPlayer, type Clip } from '@/hooks/playback/useClipPlayer';
 import { useLog } from '@/hooks/session/useLog';
 import { useSession } from '@/hooks/session/useSession';
 import { showErrorToast } from '@/hooks/useToast';
-import { selectItemsOfProgram, selectRehearsalsOfProgram } from '@/lib/log/selectors';
+import { selectItemsOfProgram, selectRehearsalsOfProgram, selectSegmentsOfMedia } from '@/lib/log/selectors';
 import { addItem } from '@/lib/programs/programEdits';
-import { buildItem, getItemRange } from '@/lib/programs/programItems';
+import { buildItem, getItemRange, listUnlabelledSegments } from '@/lib/programs/programItems';
 
 import { ItemList } from './ItemList';
 import { ItemPanel } from './ItemPanel';
 import { PlannedContentCard } from './PlannedContentCard';
 import { ReferencePlayer } from './ReferencePlayer';
 import { RehearsalList } from './RehearsalList';
+import { SegmentLabelPanel } from './SegmentLabelPanel';
 
 interface ProgramEditorProps {
   program: Program;
@@ -39,29 +40,38 @@ export function ProgramEditor({ program, clip, children }: ProgramEditorProps): 
   const session = useSession();
   const items = useLog((log) => selectItemsOfProgram(log, program.id));
   const rehearsals = useLog((log) => selectRehearsalsOfProgram(log, program.id));
+  const segments = useLog((log) => selectSegmentsOfMedia(log, program.referenceMediaId));
   const [section, setSection] = useState<'elements' | 'rehearsals'>('elements');
-  const [selectedItemId, setSelectedItemId] = useState<string>();
+  const [selectedId, setSelectedId] = useState<string>();
   const [newItemRange, setNewItemRange] = useState<TimeRange | null>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const paddingBottom = useBottomInset() + spacing.xl;
-  const selectedItem = items.find((item) => item.id === selectedItemId);
+  const unlabelledSegments = listUnlabelledSegments(segments, items);
+  const selectedItem = items.find(({ id }) => id === selectedId);
+  const selectedSegment = unlabelledSegments.find(({ id }) => id === selectedId);
 
-  function selectItem(item: ProgramItem | undefined): void {
-    setSelectedItemId(item?.id);
-    if (item) clip?.controller.playOnce(getItemRange(item));
+  function selectAndPlay(id: string): void {
+    const item = items.find((candidate) => candidate.id === id);
+    const range = item ? getItemRange(item) : segments.find((segment) => segment.id === id);
+    setSelectedId(id);
+    if (range) clip?.controller.playOnce(range);
     scrollViewRef.current?.scrollTo({ y: 0 });
   }
 
-  function labelNewItem(element: SkatingElement): void {
-    if (!newItemRange) return;
+  /** Adds an item, then selects `nextSegment`, or else the item. */
+  function labelRange(range: TimeRange, element: SkatingElement, nextSegment?: Segment): void {
     setSection('elements');
-    addItem(session, buildItem(program.id, element.id, newItemRange, items.length)).then(
-      ({ id }) => setSelectedItemId(id),
+    addItem(session, buildItem(program.id, element.id, range, items.length)).then(
+      ({ id }) => (nextSegment ? selectAndPlay(nextSegment.id) : setSelectedId(id)),
       showErrorToast,
     );
   }
 
-  const itemProps = { items, selectedItem, onSelectItem: selectItem, onAddItem: setNewItemRange };
+  function labelSegment(segment: Segment, element: SkatingElement): void {
+    labelRange(segment, element, unlabelledSegments[unlabelledSegments.indexOf(segment) + 1]);
+  }
+
+  const selectionProps = { items, unlabelledSegments, selectedId, onSelect: selectAndPlay };
   return (
     <>
       <ScrollView
@@ -69,7 +79,7 @@ export function ProgramEditor({ program, clip, children }: ProgramEditorProps): 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
-        {clip ? <ReferencePlayer {...itemProps} clip={clip} /> : children}
+        {clip ? <ReferencePlayer {...selectionProps} clip={clip} onAddItem={setNewItemRange} /> : children}
         {selectedItem && (
           <ItemPanel
             key={selectedItem.id}
@@ -77,7 +87,14 @@ export function ProgramEditor({ program, clip, children }: ProgramEditorProps): 
             items={items}
             skaterId={program.skaterId}
             clip={clip}
-            onClose={() => setSelectedItemId(undefined)}
+            onClose={() => setSelectedId(undefined)}
+          />
+        )}
+        {selectedSegment && (
+          <SegmentLabelPanel
+            segment={selectedSegment}
+            skaterId={program.skaterId}
+            onLabel={(element) => labelSegment(selectedSegment, element)}
           />
         )}
         <PlannedContentCard program={program} />
@@ -91,7 +108,7 @@ export function ProgramEditor({ program, clip, children }: ProgramEditorProps): 
           onChange={setSection}
         />
         {section === 'elements' ? (
-          <ItemList {...itemProps} program={program} clip={clip} />
+          <ItemList {...selectionProps} program={program} clip={clip} />
         ) : (
           <RehearsalList program={program} rehearsals={rehearsals} />
         )}
@@ -99,7 +116,7 @@ export function ProgramEditor({ program, clip, children }: ProgramEditorProps): 
       <ElementPickerSheet
         isVisible={newItemRange !== null}
         skaterId={program.skaterId}
-        onSelect={labelNewItem}
+        onSelect={(element) => newItemRange && labelRange(newItemRange, element)}
         onClose={() => setNewItemRange(null)}
       />
     </>

@@ -10,6 +10,7 @@ import { CATEGORY_STYLES, UNLABELLED_COLOR } from '@/constants/categoryStyles';
 import { colors, radii, spacing } from '@/constants/theme';
 import { getShortLabel } from '@/domain/elements/element';
 import { MIN_SEGMENT_DURATION_MS } from '@/domain/limits';
+import type { Segment } from '@/domain/records/log';
 import type { ProgramItem } from '@/domain/records/programs';
 import type { TimeRange } from '@/domain/segments';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
@@ -25,8 +26,10 @@ const MAX_HEIGHT_FRACTION = 0.3;
 interface ReferencePlayerProps {
   clip: Clip;
   items: readonly ProgramItem[];
-  selectedItem: ProgramItem | undefined;
-  onSelectItem: (item: ProgramItem | undefined) => void;
+  unlabelledSegments: readonly Segment[];
+  /** The id of an item or of an unlabelled segment. */
+  selectedId: string | undefined;
+  onSelect: (id: string) => void;
   onAddItem: (range: TimeRange) => void;
 }
 
@@ -34,8 +37,9 @@ interface ReferencePlayerProps {
 export function ReferencePlayer({
   clip,
   items,
-  selectedItem,
-  onSelectItem,
+  unlabelledSegments,
+  selectedId,
+  onSelect,
   onAddItem,
 }: ReferencePlayerProps): ReactElement {
   const session = useSession();
@@ -43,7 +47,9 @@ export function ReferencePlayer({
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const { controller, timing } = clip;
 
-  const ranges = items.map((item) => {
+  const selectedItem = items.find(({ id }) => id === selectedId);
+  const segmentRanges = unlabelledSegments.map((segment) => ({ ...segment, color: UNLABELLED_COLOR, label: '?' }));
+  const itemRanges = items.map((item) => {
     const element = resolveElement(item.elementId);
     const color = element && item.planned ? CATEGORY_STYLES[element.category].color : UNLABELLED_COLOR;
     return { ...getItemRange(item), id: item.id, color, label: element ? getShortLabel(element) : '?' };
@@ -74,10 +80,10 @@ export function ReferencePlayer({
       </View>
       <SegmentTimeline
         clip={clip}
-        ranges={ranges}
-        selectedRangeId={selectedItem?.id}
+        ranges={[...itemRanges, ...segmentRanges]}
+        selectedRangeId={selectedId}
         editedRange={selectedItem && getItemRange(selectedItem)}
-        onSelectRange={(itemId) => onSelectItem(items.find(({ id }) => id === itemId))}
+        onSelectRange={onSelect}
         onEditRange={(range) => selectedItem && setItemRange(session, selectedItem, range).catch(showErrorToast)}
       />
     </>

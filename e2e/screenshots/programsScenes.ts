@@ -90,6 +90,22 @@ export const scenes: Scenes = {
     await capture(phone, 'new-offline');
   },
 
+  async labelling(capture) {
+    const account = await createSkaterAccount();
+    const clip = await createSampleClip('program');
+    const video = await account.writer.addVideo(
+      await account.writer.addActivity(account.skater, { date: '2026-10-05' }),
+      clip,
+    );
+    const program = await addProgram(account, 'Winter Waltz', video.id);
+    const phone = await openPhone({ account, screen: { name: 'ProgramDetails', params: { programId: program.id } } });
+    await scrollToText(phone, 'Label the choreography');
+    await capture(phone, 'no-elements');
+    for (const { startMs, endMs } of clip.labels) await account.writer.addSegment(video, { startMs, endMs });
+    await phone.tapButton(/^Unlabelled, /);
+    await capture(phone, 'label-segment');
+  },
+
   async longProgram(capture) {
     const account = await createSkaterAccount({}, 'Alexandra Wolfeschlegelsteinhausen');
     const program = await addProgram(account, 'Rhapsody on a Theme of Paganini, Variation 18', 'deleted');

@@ -1,6 +1,7 @@
 import type { Segment } from '@/domain/records/log';
 import type { ProgramItem } from '@/domain/records/programs';
 import type { TimeRange } from '@/domain/segments';
+import { computeDurationMs, computeOverlapMs } from '@/domain/timeRanges';
 import type { NewRecord } from '@/lib/log/logEditor';
 
 export function getItemRange({ musicStartMs, musicEndMs }: ProgramItem): TimeRange {
@@ -9,10 +10,6 @@ export function getItemRange({ musicStartMs, musicEndMs }: ProgramItem): TimeRan
 
 export function toItemTimes({ startMs, endMs }: TimeRange): Pick<ProgramItem, 'musicStartMs' | 'musicEndMs'> {
   return { musicStartMs: startMs, musicEndMs: endMs };
-}
-
-export function computeOverlapMs(first: TimeRange, second: TimeRange): number {
-  return Math.max(0, Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs));
 }
 
 export function buildItem(
@@ -34,7 +31,7 @@ export function buildItemsFromSegments(programId: string, segments: readonly Seg
 /** Returns the unlabelled segments of the reference video that no item covers yet. */
 export function listUnlabelledSegments(segments: readonly Segment[], items: readonly ProgramItem[]): Segment[] {
   const isCovered = (segment: Segment): boolean =>
-    items.some((item) => computeOverlapMs(getItemRange(item), segment) > (segment.endMs - segment.startMs) / 2);
+    items.some((item) => computeOverlapMs(getItemRange(item), segment) > computeDurationMs(segment) / 2);
   return segments.filter((segment) => segment.elementId === null && !isCovered(segment));
 }
 

@@ -1,12 +1,13 @@
 import type { Segment } from '@/domain/records/log';
 import type { ProgramItem } from '@/domain/records/programs';
 import { findRangeViolation, type TimeRange } from '@/domain/segments';
+import { clampRange, computeDurationMs, computeOverlapMs } from '@/domain/timeRanges';
 import type { NewRecord } from '@/lib/log/logEditor';
 import { buildManualSegment } from '@/lib/playback/segmentEdits';
 import { formatSeconds } from '@/lib/playback/timeText';
 
 import { mapRange, type MusicMapping } from './musicMapping';
-import { computeOverlapMs, getItemRange } from './programItems';
+import { getItemRange } from './programItems';
 
 /** Segment edges are set by eye, so a smaller difference means nothing. */
 const ON_TIME_TOLERANCE_MS = 250;
@@ -53,7 +54,7 @@ function pairByOverlap({ items, segments, mapping }: RehearsalTimeline): Map<Pro
 }
 
 function isMostlyFilmed(range: TimeRange, durationMs: number): boolean {
-  return computeOverlapMs(range, { startMs: 0, endMs: durationMs }) >= (range.endMs - range.startMs) / 2;
+  return computeOverlapMs(range, { startMs: 0, endMs: durationMs }) >= computeDurationMs(range) / 2;
 }
 
 /** Returns a row for each item and each extra segment, in order of time. Segments outside the music are left out. */
@@ -104,7 +105,7 @@ export function buildMissingSegments(
   durationMs: number,
 ): NewRecord<'segments'>[] {
   return rows.flatMap(({ status, item, range }) => {
-    const filmedRange = { startMs: Math.max(0, range.startMs), endMs: Math.min(durationMs, range.endMs) };
+    const filmedRange = clampRange(range, durationMs);
     if (status !== 'missing' || findRangeViolation(filmedRange, durationMs)) return [];
     return [{ ...buildManualSegment(mediaId, filmedRange), elementId: item.elementId }];
   });

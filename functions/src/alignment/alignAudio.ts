@@ -6,12 +6,14 @@ import { computeMarginZScore, computeMatchZScore } from './significance';
 import { computeSpectralFeatures, decimateFrames, FRAME_INTERVAL_MS } from './spectralFeatures';
 
 /** Confidence is 0.5 where the weaker of the two z-scores equals its threshold. */
-const MATCH_Z_THRESHOLD = 6.5;
+const MATCH_Z_THRESHOLD = 7.5;
 const MARGIN_Z_THRESHOLD = 2;
 const TIE_Z_THRESHOLD = 1;
 const LOG_ODDS_PER_Z = 1.5;
-/** Above this z-score the music is the program's, even when the position in it is uncertain. */
-const RECOGNIZED_MUSIC_Z = 9;
+/** MATCH_Z_THRESHOLD holds for a rehearsal up to this length. */
+const BASE_DURATION_MS = 30_000;
+/** This far above the match threshold the music is the program's, even when the position in it is uncertain. */
+const RECOGNIZED_MUSIC_EXCESS_Z = 1.5;
 /** Candidates whose anchors are at most this far apart are the same match. */
 const SAME_MATCH_DISTANCE_MS = 200;
 
@@ -23,6 +25,11 @@ export interface AudioAlignment {
   /** From 0 to 1. Below 0.5, `offsetMs` is only a guess. */
   matchConfidence: number;
   isMusicRecognized: boolean;
+}
+
+/** A longer rehearsal has more passages that can resemble the reference by chance, so it has to score higher. */
+function computeMatchThreshold(durationMs: number): number {
+  return MATCH_Z_THRESHOLD + Math.max(0, Math.log(durationMs / BASE_DURATION_MS));
 }
 
 /**
@@ -48,9 +55,10 @@ export function alignAudio(fingerprint: Uint8Array, samples: Float32Array): Audi
     .filter(({ anchorMs }) => Math.abs(anchorMs - best.anchorMs) > SAME_MATCH_DISTANCE_MS)
     .map((rival) => ({ ...rival, marginZScore: computeMarginZScore(range, best, rival) }));
 
-  const matchZScore = computeMatchZScore(best);
+  const excessZScore =
+    computeMatchZScore(best) - computeMatchThreshold(rehearsal.frameCount * REHEARSAL_FRAME_INTERVAL_MS);
   const marginZScore = Math.min(...rivals.map((rival) => rival.marginZScore));
-  const logOdds = LOG_ODDS_PER_Z * Math.min(matchZScore - MATCH_Z_THRESHOLD, marginZScore - MARGIN_Z_THRESHOLD);
+  const logOdds = LOG_ODDS_PER_Z * Math.min(excessZScore, marginZScore - MARGIN_Z_THRESHOLD);
   // Among repeats that the audio cannot tell apart, the first is the best guess: a run starts at the beginning.
   const { anchorMs, speedRatio } = rivals
     .filter((rival) => rival.marginZScore < TIE_Z_THRESHOLD)
@@ -60,6 +68,6 @@ export function alignAudio(fingerprint: Uint8Array, samples: Float32Array): Audi
     anchorMs: Math.round(anchorMs),
     speedRatio,
     matchConfidence: 1 / (1 + Math.exp(-logOdds)),
-    isMusicRecognized: matchZScore > RECOGNIZED_MUSIC_Z,
+    isMusicRecognized: excessZScore > RECOGNIZED_MUSIC_EXCESS_Z,
   };
 }
