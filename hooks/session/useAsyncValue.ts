@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 export type AsyncValue<Value> =
   { state: 'loading' } | { state: 'ready'; value: Value } | { state: 'failed'; error: unknown };
@@ -6,16 +6,15 @@ export type AsyncValue<Value> =
 const LOADING = { state: 'loading' } as const;
 
 /**
- * Calls `load` whenever `key` or `revision` changes. A new `key` starts as loading. A new `revision` keeps a ready value
- * until its result arrives, and also if it fails.
+ * Calls `load`, which must be memoized, whenever `key` or `revision` changes. A new `key` starts as loading. A new
+ * `revision` keeps a ready value until its result arrives, and also if it fails.
  */
 export function useAsyncValue<Value>(key: string, revision: string, load: () => Promise<Value>): AsyncValue<Value> {
   const [result, setResult] = useState<{ key: string; asyncValue: AsyncValue<Value> } | null>(null);
-  const loadValue = useEffectEvent(load);
 
   useEffect(() => {
     let isCurrent = true;
-    loadValue().then(
+    load().then(
       (value) => isCurrent && setResult({ key, asyncValue: { state: 'ready', value } }),
       (error: unknown) =>
         isCurrent &&
@@ -28,7 +27,7 @@ export function useAsyncValue<Value>(key: string, revision: string, load: () => 
     return () => {
       isCurrent = false;
     };
-  }, [key, revision]);
+  }, [key, revision, load]);
 
   return result?.key === key ? result.asyncValue : LOADING;
 }

@@ -33,9 +33,9 @@ export function useMediaSource(mediaId: string, { isOpenedByUser = true }: Media
   const [reloadCount, setReloadCount] = useState(0);
   const reload = useCallback(() => setReloadCount((count) => count + 1), []);
 
-  const location = useAsyncValue(`${mediaId} ${reloadCount}`, `${hasLocalFile} ${isOnline} ${uploadState}`, () =>
-    mediaFiles.locateOriginal(mediaId),
-  );
+  const locateOriginal = useCallback(() => mediaFiles.locateOriginal(mediaId), [mediaFiles, mediaId]);
+  const revision = `${hasLocalFile} ${isOnline} ${uploadState}`;
+  const location = useAsyncValue(`${mediaId} ${reloadCount}`, revision, locateOriginal);
 
   useEffect(() => {
     // If the time of use cannot be saved, the cleanup may remove an uploaded file early, and it then streams.

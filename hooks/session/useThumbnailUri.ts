@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useAsyncValue } from './useAsyncValue';
 import { useIsOnline } from './useIsOnline';
 import { useLog } from './useLog';
@@ -8,8 +10,10 @@ export function useThumbnailUri(mediaId: string | null): string | null {
   const { mediaFiles } = useSession();
   const isOnline = useIsOnline();
   const thumbKey = useLog((log) => log.media.get(mediaId ?? '')?.thumbKey);
-  const thumbnail = useAsyncValue(mediaId ?? '', `${isOnline} ${thumbKey}`, async () =>
-    mediaId === null ? null : mediaFiles.getThumbnailUri(mediaId),
+  const loadUri = useCallback(
+    async () => (mediaId === null ? null : mediaFiles.getThumbnailUri(mediaId)),
+    [mediaFiles, mediaId],
   );
+  const thumbnail = useAsyncValue(mediaId ?? '', `${isOnline} ${thumbKey}`, loadUri);
   return thumbnail.state === 'ready' ? thumbnail.value : null;
 }

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { decodeTrackingPath, type TrackingSample } from '@/domain/tracking/trackingPath';
 
 import { useAsyncValue } from './useAsyncValue';
@@ -10,9 +12,10 @@ export function useTrackingPath(mediaId: string | null): readonly TrackingSample
   const { mediaFiles } = useSession();
   const isOnline = useIsOnline();
   const revision = useLog((log) => log.media.get(mediaId ?? '')?.trackingPathRevision ?? null);
-  const path = useAsyncValue(`${mediaId} ${revision}`, String(isOnline), async () => {
+  const loadSamples = useCallback(async () => {
     const encodedSamples = mediaId === null || revision === null ? null : await mediaFiles.loadTrackingPath(mediaId);
     return encodedSamples === null ? null : decodeTrackingPath(encodedSamples);
-  });
+  }, [mediaFiles, mediaId, revision]);
+  const path = useAsyncValue(`${mediaId} ${revision}`, String(isOnline), loadSamples);
   return path.state === 'ready' ? path.value : null;
 }

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { getFirestore } from 'firebase-admin/firestore';
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
@@ -17,13 +18,15 @@ import { waitUntil } from '@/dev/testing/waitUntil';
 import { deleteAccountContract, grantFeedbackBonusContract } from '@/domain/api/account';
 import { FREE_QUOTA_BYTES, UPLOAD_PART_BYTES } from '@/domain/limits';
 import { buildObjectKey } from '@/domain/objectKeys';
-import { findRecord } from '@/functions/src/database/records';
+import { findRecord, withUpdatedAt } from '@/functions/src/database/records';
+import { getRecordReference } from '@/functions/src/database/references';
 import { buildCreateEdit } from '@/lib/log/edits';
 import type { AccountSession } from '@/lib/session/accountSession';
 import { listRefusedEntries } from '@/lib/sync/refusedEdits';
 import { getUploadStatus } from '@/lib/uploads/uploadStatus';
 
 import { createCloudServices } from './cloudServices';
+import { PULL_PAGE_SIZE } from './firestoreRemoteLog';
 
 const stackAddresses = getStackAddresses();
 let firestoreProxy: TcpProxy;
@@ -119,6 +122,18 @@ test('an edit is delivered after a connection drop that the network monitor does
   firestoreProxy.dropConnections();
 
   expect(await waitUntil(() => getActivity(second.session)?.title)).toBe('Axel day');
+});
+
+test('the first download gets every page, also among equal timestamps', async () => {
+  const account = await createAccountWithActivity();
+  const batch = getFirestore().batch();
+  for (const activity of Array.from({ length: PULL_PAGE_SIZE + 1 }, () => buildActivity())) {
+    batch.set(getRecordReference(account.id, 'activities', activity.id), withUpdatedAt(activity));
+  }
+  await batch.commit();
+  const remoteLog = (await openPhone(account)).services.createRemoteLog(account.id);
+
+  expect((await remoteLog.pull('activities', 0)).documents).toHaveLength(PULL_PAGE_SIZE + 2);
 });
 
 test('a replayed create does not overwrite a later edit', async () => {

@@ -5,10 +5,13 @@ import {
   enableNetwork,
   getDocFromServer,
   getDocsFromServer,
+  limit,
   onSnapshot,
+  orderBy,
   query,
   runTransaction,
   serverTimestamp,
+  startAfter,
   Timestamp,
   updateDoc,
   where,
@@ -23,6 +26,9 @@ import type { Edit } from '@/lib/log/edits';
 import type { RemoteChanges, RemoteLog } from '@/lib/sync/remoteLog';
 
 import { convertFirebaseError } from './firebaseErrors';
+
+/** Bounds the size of one response, which the SDK buffers and indexes as a whole. */
+export const PULL_PAGE_SIZE = 1_000;
 
 async function convertRejection<Result>(operation: string, task: () => Promise<Result>): Promise<Result> {
   try {
@@ -43,6 +49,18 @@ function readConfirmedChanges(
     previousCursorMs,
   );
   return { documents, cursorMs };
+}
+
+/** A document that changes between two pages is in both, and only its later version is returned. */
+async function readAllPages(changesQuery: Query): Promise<QueryDocumentSnapshot[]> {
+  const firstPageQuery = query(changesQuery, orderBy('updatedAt'), limit(PULL_PAGE_SIZE));
+  const snapshotsById = new Map<string, QueryDocumentSnapshot>();
+  for (let pageQuery = firstPageQuery; ;) {
+    const { docs } = await getDocsFromServer(pageQuery);
+    for (const snapshot of docs) snapshotsById.set(snapshot.id, snapshot);
+    if (docs.length < PULL_PAGE_SIZE) return [...snapshotsById.values()];
+    pageQuery = query(firstPageQuery, startAfter(docs.findLast(({ metadata }) => !metadata.hasPendingWrites)));
+  }
 }
 
 export function createFirestoreRemoteLog(firestore: Firestore, accountId: string): RemoteLog {
@@ -89,10 +107,9 @@ export function createFirestoreRemoteLog(firestore: Firestore, accountId: string
       }),
 
     pull: (collectionName, sinceMs) =>
-      convertRejection(`Pulling ${collectionName}`, async () => {
-        const snapshot = await getDocsFromServer(queryChanges(collectionName, sinceMs));
-        return readConfirmedChanges(snapshot.docs, 0);
-      }),
+      convertRejection(`Pulling ${collectionName}`, async () =>
+        readConfirmedChanges(await readAllPages(queryChanges(collectionName, sinceMs)), 0),
+      ),
 
     watch(collectionName, sinceMs, observer) {
       let newestMs = 0;

@@ -58,7 +58,7 @@ export async function recoverFile(context: SessionContext, index: LocalFileIndex
     .listRecordsIncludingHidden('segments')
     .filter(({ mediaId }) => mediaId === file.media.id)
     .map((segment): Edit => {
-      const copy = buildRecord(context, 'segments', { ...segment, mediaId: media.id, source: 'manual' });
+      const copy = buildRecord(context, 'segments', { ...segment, mediaId: media.id });
       return buildCreateEdit('segments', copy);
     });
 
