@@ -11,7 +11,7 @@ function hasForwardTakeoff(jump: SkatingElement): boolean {
 }
 
 /** A later jump with a forward take-off needs a step, which makes the element a sequence. */
-export function isJumpSequence(parts: readonly SkatingElement[]): boolean {
+function isJumpSequence(parts: readonly SkatingElement[]): boolean {
   return parts.slice(1).some(hasForwardTakeoff);
 }
 
