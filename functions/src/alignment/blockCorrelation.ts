@@ -23,8 +23,9 @@ function transformFrames(features: SpectralFeatures, firstFrameIndex: number, fr
     for (let index = 0; index < frameCount; index++) {
       const frameIndex = firstFrameIndex + index;
       if (frameIndex < 0 || frameIndex >= features.frameCount) continue;
-      series[2 * index] = features.values[frameIndex * BAND_COUNT + 2 * pairIndex]!;
-      series[2 * index + 1] = features.values[frameIndex * BAND_COUNT + 2 * pairIndex + 1]!;
+      const pairStart = 2 * (frameIndex * BAND_PAIR_COUNT + pairIndex);
+      series[2 * index] = features.values[pairStart]!;
+      series[2 * index + 1] = features.values[pairStart + 1]!;
     }
     fft.transform(spectrum, series);
     spectra.set(spectrum, pairIndex * SPECTRUM_LENGTH);

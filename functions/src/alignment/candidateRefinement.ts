@@ -48,10 +48,12 @@ function scoreCandidate(range: MatchedRange, candidate: Candidate, frameStride: 
     const rehearsalFrame = Math.round((startMs + elapsedMs) / REHEARSAL_FRAME_INTERVAL_MS);
     if (rehearsalFrame < 0 || rehearsalFrame >= rehearsal.frameCount) continue;
     const firstCellIndex = Math.floor(elapsedMs / CELL_DURATION_MS) * CELLS_PER_ROW;
+    const referenceRowStart = frame * BAND_COUNT;
+    const rehearsalRowStart = rehearsalFrame * BAND_COUNT;
     for (let cell = 0; cell < CELLS_PER_ROW; cell++) {
       let product = 0;
       for (let band = cell * CELL_BAND_COUNT; band < (cell + 1) * CELL_BAND_COUNT; band++) {
-        product += reference.values[frame * BAND_COUNT + band]! * rehearsal.values[rehearsalFrame * BAND_COUNT + band]!;
+        product += reference.values[referenceRowStart + band]! * rehearsal.values[rehearsalRowStart + band]!;
       }
       cellScores[firstCellIndex + cell]! += product;
       score += product;
