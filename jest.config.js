@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/(\\.cache|\\.dev-data|dist|functions/dist|dev/functions/dist)/'];
 const DEVICE_TEST_PATTERN = '<rootDir>/lib/device/';
@@ -34,6 +36,9 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // With two cores, the default runs every file in one process, which idles while a test waits for the stack.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject(
       'unit',

@@ -11,12 +11,18 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { SkatingElement } from '@/domain/elements/element';
 import { formatCount } from '@/domain/formatting';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
 import { useAttempts } from '@/hooks/progress/useAttempts';
 import { useSelectedSkater } from '@/hooks/skaters/useSelectedSkater';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 import { summarizeCombinations } from '@/lib/progress/elementSummaries';
+
+function getTitle(element: SkatingElement | undefined): string {
+  if (!element) return 'Element';
+  return hasLongCode(element) && !element.isCustom ? element.code : element.name;
+}
 
 export function ElementProgressScreen({ navigation, route }: RootScreenProps<'ElementProgress'>): ReactElement {
   const { elementId } = route.params;
@@ -34,7 +40,7 @@ export function ElementProgressScreen({ navigation, route }: RootScreenProps<'El
 
   const header = (
     <ScreenHeader
-      title={element?.name ?? 'Element'}
+      title={getTitle(element)}
       subtitle={`${formatCount(attempts.length, 'attempt')} · ${skater.name}`}
       onBack={navigation.goBack}
       action={element && !hasLongCode(element) && <ElementBadge element={element} />}

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { StatTile, StatTileRow } from '@/components/ui/StatTile';
 import { colors } from '@/constants/theme';
@@ -41,6 +42,11 @@ export function ElementStats({
           <StatTile label="Sessions" value={String(countSessions(attempts))} />
         )}
       </StatTileRow>
+      {!landingRate && (
+        <AppText variant="secondary" color={colors.textMuted}>
+          Give attempts an outcome in their session to see how often they are clean.
+        </AppText>
+      )}
       {firstAttempt && latestAttempt && (
         <Button
           label="First and latest"

@@ -15,6 +15,7 @@ import { probeMedia } from '@/functions/src/ffmpeg/probeMedia';
 import { runFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
 import { toStoragePath } from '@/functions/src/storage/storagePaths';
 import { commitEntry, findEntry, reserveEntry } from '@/functions/src/uploads/uploadLedger';
+import { buildManualSegment } from '@/lib/playback/segmentEdits';
 
 import type { Clip } from './clips';
 
@@ -96,18 +97,7 @@ export class AccountWriter {
   }
 
   addSegment(media: Media, fields: Pick<Segment, 'startMs' | 'endMs'> & Partial<Segment>): Promise<Segment> {
-    return this.addRecord('segments', {
-      mediaId: media.id,
-      elementId: null,
-      source: 'manual',
-      comment: '',
-      outcome: null,
-      detectedKind: null,
-      takeoffMs: null,
-      landingMs: null,
-      isAirTimeEstimated: false,
-      ...fields,
-    });
+    return this.addRecord('segments', { ...buildManualSegment(media.id, fields), ...fields });
   }
 
   /** Goes through the server's upload ledger, so that the quota is counted and a later deletion frees it. */

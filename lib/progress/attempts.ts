@@ -28,8 +28,11 @@ export function listAttempts(
 }
 
 /** Keeps the order of `attempts`, both within a group and among the groups' first attempts. */
-export function groupAttempts(attempts: readonly Attempt[], field: 'elementId' | 'date'): Map<string, Attempt[]> {
-  const groups = new Map<string, Attempt[]>();
+export function groupAttempts<Field extends 'elementId' | 'date', Item extends Pick<Attempt, Field>>(
+  attempts: readonly Item[],
+  field: Field,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
   for (const attempt of attempts) {
     const group = groups.get(attempt[field]);
     if (group) group.push(attempt);

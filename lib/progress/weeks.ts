@@ -1,3 +1,5 @@
+import { groupAttempts } from './attempts';
+
 const MS_PER_DAY = 86_400_000;
 const DAYS_PER_WEEK = 7;
 /** 1970-01-01 was a Thursday, and a week starts on Monday. */
@@ -47,10 +49,10 @@ export function filterByPeriod<Item extends Dated>(
 /** Returns every week of `period`, empty ones included, oldest first. The range grows to include all of `attempts`. */
 export function countAttemptsPerWeek(attempts: readonly Dated[], period: Period, today: string): WeekCount[] {
   const countsByWeekIndex = new Map<number, number>();
-  for (const { date } of attempts) {
+  groupAttempts(attempts, 'date').forEach((dayAttempts, date) => {
     const weekIndex = getWeekIndex(date);
-    countsByWeekIndex.set(weekIndex, (countsByWeekIndex.get(weekIndex) ?? 0) + 1);
-  }
+    countsByWeekIndex.set(weekIndex, (countsByWeekIndex.get(weekIndex) ?? 0) + dayAttempts.length);
+  });
 
   const currentIndex = getWeekIndex(today);
   const minWeekCount = period === 'all' ? MIN_WEEK_COUNT : PERIODS[period].weekCount;
