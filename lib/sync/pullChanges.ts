@@ -12,12 +12,13 @@ function getPullStartMs(replica: Replica, name: PulledCollectionName): number {
   return Math.max(0, (replica.getCursorMs(name) ?? 0) - PULL_OVERLAP_MS);
 }
 
+/** Applies the collection's latest changes without waiting for its subscription. */
 export async function pullCollection(
   replica: Replica,
   remoteLog: RemoteLog,
   name: PulledCollectionName,
 ): Promise<void> {
-  await replica.applyChanges(name, await remoteLog.pull(name, getPullStartMs(replica, name)));
+  await replica.applyRead(name, async () => (await remoteLog.pull(name, getPullStartMs(replica, name))).documents);
 }
 
 function watchAccount(replica: Replica, remoteLog: RemoteLog, onError: ErrorHandler): () => void {
@@ -60,7 +61,7 @@ export async function watchChanges(replica: Replica, remoteLog: RemoteLog, signa
 
   async function startCollection(name: PulledCollectionName, onError: ErrorHandler): Promise<void> {
     // A subscription keeps its results in memory, so the first download uses a pull.
-    if (replica.getCursorMs(name) === null) await pullCollection(replica, remoteLog, name);
+    if (replica.getCursorMs(name) === null) await replica.applyChanges(name, await remoteLog.pull(name, 0));
     if (isWatching) unsubscribeFunctions.push(watchCollection(replica, remoteLog, name, onError));
   }
 

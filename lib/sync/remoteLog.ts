@@ -17,10 +17,7 @@ export interface RemoteObserver<Value> {
   onError(error: unknown): void;
 }
 
-/**
- * One account's documents on the server. Methods reject with an `AppError`. Reads and subscriptions never deliver a
- * version of a document that is older than one they have already delivered.
- */
+/** One account's documents on the server. Methods reject with an `AppError`. */
 export interface RemoteLog {
   /** Idempotent: a create keeps an existing document, and a delete accepts a missing one. */
   write(edit: Edit): Promise<void>;

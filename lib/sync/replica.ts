@@ -96,24 +96,38 @@ export class Replica {
     return this.mutate(() => this.accounts.put(this.parseDocuments([document], accountSchema)));
   }
 
-  /** Persists server documents. Calls take effect in call order, which must be the order of delivery. */
-  applyChanges(name: PulledCollectionName, { documents, cursorMs }: RemoteChanges): Promise<void> {
+  /** Persists server documents. Calls take effect in call order. */
+  applyChanges(name: PulledCollectionName, changes: RemoteChanges): Promise<void> {
+    return this.mutate(() => this.storeChanges(name, changes));
+  }
+
+  /**
+   * Persists the documents that `read` returns, and resolves to their number. Whatever a subscription delivers during
+   * the read is applied after it, so a slow read never replaces a newer version.
+   */
+  applyRead(name: PulledCollectionName, read: () => Promise<readonly unknown[]>): Promise<number> {
     return this.mutate(async () => {
-      const collection = this.getCollection(name);
-      const records = this.parseDocuments(documents, collection.schema);
-      if (name === 'tombstones') {
-        await collection.put(records, cursorMs);
-        if (records.length > 0) await this.removeDeletedRecords();
-      } else {
-        const liveRecords = records.filter(({ id }) => !this.hasTombstone(id));
-        await collection.put(liveRecords, cursorMs);
-      }
+      const documents = await read();
+      await this.storeChanges(name, { documents, cursorMs: null });
+      return documents.length;
     });
   }
 
   /** Removes the records and the outbox entries that have a tombstone. */
   purgeDeletedRecords(): Promise<void> {
     return this.mutate(() => this.removeDeletedRecords());
+  }
+
+  private async storeChanges(name: PulledCollectionName, { documents, cursorMs }: RemoteChanges): Promise<void> {
+    const collection = this.getCollection(name);
+    const records = this.parseDocuments(documents, collection.schema);
+    if (name === 'tombstones') {
+      await collection.put(records, cursorMs);
+      if (records.length > 0) await this.removeDeletedRecords();
+    } else {
+      const liveRecords = records.filter(({ id }) => !this.hasTombstone(id));
+      await collection.put(liveRecords, cursorMs);
+    }
   }
 
   private async removeDeletedRecords(): Promise<void> {
@@ -143,7 +157,7 @@ export class Replica {
     return records;
   }
 
-  private mutate(mutation: () => Promise<void>): Promise<void> {
+  private mutate<Result>(mutation: () => Promise<Result>): Promise<Result> {
     return this.enqueueMutation(() => mutation().finally(() => this.publishLogState()));
   }
 

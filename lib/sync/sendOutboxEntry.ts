@@ -3,7 +3,7 @@ import type { Tombstone } from '@/domain/records/collections';
 import { buildDeleteEdit, listReferencedParents, type Edit } from '@/lib/log/edits';
 
 import type { OutboxEntry } from './outbox';
-import type { RemoteLog } from './remoteLog';
+import type { PulledCollectionName, RemoteLog } from './remoteLog';
 import type { Replica } from './replica';
 
 /** The errors that a repeated write would meet again. Every other error is transient. */
@@ -13,26 +13,30 @@ function applyTombstone(replica: Replica, { collection, id }: Tombstone): Promis
   return replica.applyChanges('tombstones', { documents: [{ id, collection }], cursorMs: null });
 }
 
-/** Copies the server's current version of the edited record into the snapshot. Returns whether it exists. */
-async function pullRecord(replica: Replica, remoteLog: RemoteLog, { collection, id }: Edit): Promise<boolean> {
-  if (collection === 'trackingPaths' || collection === 'feedback') return true;
-  const document = await remoteLog.readDocument(collection, id);
-  if (document !== null) await replica.applyChanges(collection, { documents: [document], cursorMs: null });
-  return document !== null;
+/** Copies the server's current version of a document into the snapshot. Returns whether it exists. */
+async function pullDocument(
+  replica: Replica,
+  remoteLog: RemoteLog,
+  name: PulledCollectionName,
+  id: string,
+): Promise<boolean> {
+  const documentCount = await replica.applyRead(name, async () => {
+    const document = await remoteLog.readDocument(name, id);
+    return document === null ? [] : [document];
+  });
+  return documentCount > 0;
 }
 
-/** Copies the tombstone of `id` into the snapshot. Returns whether it exists. */
-async function pullTombstone(replica: Replica, remoteLog: RemoteLog, id: string): Promise<boolean> {
-  const document = await remoteLog.readDocument('tombstones', id);
-  if (document !== null) await replica.applyChanges('tombstones', { documents: [document], cursorMs: null });
-  return document !== null;
+async function pullRecord(replica: Replica, remoteLog: RemoteLog, { collection, id }: Edit): Promise<boolean> {
+  const isOutsideSnapshot = collection === 'trackingPaths' || collection === 'feedback';
+  return isOutsideSnapshot || pullDocument(replica, remoteLog, collection, id);
 }
 
 async function confirmEntry(replica: Replica, remoteLog: RemoteLog, entry: OutboxEntry): Promise<void> {
   const { edit } = entry;
   if (edit.kind === 'delete') return applyTombstone(replica, edit);
   if (await pullRecord(replica, remoteLog, edit)) return replica.outbox.remove([entry]);
-  if (await pullTombstone(replica, remoteLog, edit.id)) return;
+  if (await pullDocument(replica, remoteLog, 'tombstones', edit.id)) return;
   throw new AppError('internal', `${edit.collection}/${edit.id} is missing after a successful ${edit.kind}`);
 }
 
@@ -47,11 +51,11 @@ async function handleRefusal(
   code: ErrorCode,
 ): Promise<void> {
   const { edit } = entry;
-  if (await pullTombstone(replica, remoteLog, edit.id)) return;
+  if (await pullDocument(replica, remoteLog, 'tombstones', edit.id)) return;
   await pullRecord(replica, remoteLog, edit);
 
   for (const parent of listReferencedParents(edit)) {
-    if (!(await pullTombstone(replica, remoteLog, parent.id))) continue;
+    if (!(await pullDocument(replica, remoteLog, 'tombstones', parent.id))) continue;
     if (edit.kind === 'update') return replica.outbox.remove([entry]);
     // The server's cascade cannot reach a record that it never stored, so its tombstone is written here.
     await remoteLog.write(buildDeleteEdit(edit.collection, edit.id));

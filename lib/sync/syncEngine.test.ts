@@ -1,6 +1,6 @@
 import { buildActivity, buildSegment, buildSkater, TEST_ACTIVITY_ID, TEST_SKATER_ID } from '@/dev/testing/factories';
 import { MemoryCloud } from '@/dev/testing/memory/memoryCloud';
-import { createMemoryDevice } from '@/dev/testing/memory/memoryDevice';
+import { createMemoryDevice, createSyncedDevice } from '@/dev/testing/memory/memoryDevice';
 import {
   createSecondDevice,
   flushAsyncWork,
@@ -142,6 +142,23 @@ describe('pulls', () => {
     const restartedSession = await restartSession(session, device);
 
     expect(restartedSession.log.getState().segments.size).toBe(3);
+  });
+
+  test('a slow pull does not replace a newer version', async () => {
+    const device = await createSyncedDevice({ records: buildSmallLog() });
+    const remoteLog = device.createRemoteLog(device.cloud.accountId);
+    const pullSlowly: typeof remoteLog.pull = async (...args) => {
+      const staleChanges = await remoteLog.pull(...args);
+      device.cloud.putRecords({ activities: [buildActivity({ id: TEST_ACTIVITY_ID, title: 'Newer' })] });
+      await flushAsyncWork();
+      return staleChanges;
+    };
+    const session = await openTestSession({ ...device, createRemoteLog: () => ({ ...remoteLog, pull: pullSlowly }) });
+
+    await session.pull(['activities']);
+    await flushAsyncWork();
+
+    expect(session.log.getState().activities.get(TEST_ACTIVITY_ID)?.title).toBe('Newer');
   });
 
   test('a pending deletion overrides a newer server version', async () => {

@@ -5,6 +5,7 @@ import { AppError } from '@/domain/errors';
 import type { Account } from '@/domain/records/account';
 import type { Media } from '@/domain/records/log';
 import { buildOriginalFileName, getOriginalPath } from '@/lib/localMedia/mediaPaths';
+import type { LogState } from '@/lib/log/logState';
 import { openAccountSession } from '@/lib/session/accountSession';
 import type { DeviceServices } from '@/lib/session/deviceServices';
 import type { CloudServices, SessionServices } from '@/lib/session/sessionServices';
@@ -104,7 +105,13 @@ export interface SyncedDeviceOptions {
 /** Stores the cloud's current log on the device, as an earlier launch would have. */
 export async function downloadLog(accountId: string, services: SessionServices): Promise<void> {
   const session = await openAccountSession(accountId, services);
-  await session.pull();
+  await new Promise<void>((resolve) => {
+    const resolveIfDownloaded = ({ isDownloaded, account }: LogState): void => {
+      if (isDownloaded && account) resolve();
+    };
+    session.log.subscribe(resolveIfDownloaded);
+    resolveIfDownloaded(session.log.getState());
+  });
   await session.close();
 }
 
