@@ -61,22 +61,30 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
     />
   );
 
+  const clock = (
+    <RecordingClock startedAtMs={phase.status === 'recording' ? phase.startedAtMs : null} profile={profile} />
+  );
+
   const safeArea = { top: insets.top, right: insets.right, bottom: insets.bottom, left: insets.left };
   return (
     <View pointerEvents="box-none" style={[styles.controls, safeArea]}>
       <View pointerEvents="box-none" style={styles.main}>
-        <View pointerEvents="box-none" style={styles.topBar}>
+        <View pointerEvents="box-none" style={[styles.topBar, isWide && styles.wideTopBar]}>
           <IconButton icon="close" variant="overlay" accessibilityLabel="Close camera" onPress={onClose} />
           <SkaterCapsule
             name={skater.name}
             status={phase.status}
             onPress={canSwitchSkater && isIdle ? () => setIsSwitcherVisible(true) : undefined}
           />
-          <View pointerEvents="box-none" style={styles.topBarSlot}>
-            {!isWide && storageSaverButton}
-          </View>
+          {isWide ? (
+            clock
+          ) : (
+            <View pointerEvents="box-none" style={styles.topBarSlot}>
+              {storageSaverButton}
+            </View>
+          )}
         </View>
-        <RecordingClock startedAtMs={phase.status === 'recording' ? phase.startedAtMs : null} profile={profile} />
+        {!isWide && clock}
         <View pointerEvents="box-none" style={[styles.messages, isWide && styles.betweenColumns]}>
           <CameraMessages recorder={recorder} tracking={tracking} />
         </View>
@@ -109,6 +117,7 @@ const styles = StyleSheet.create({
   controls: { position: 'absolute', gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   main: { flex: 1, gap: spacing.sm },
   topBar: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  wideTopBar: { justifyContent: 'flex-start', alignItems: 'center', marginRight: SHUTTER_SIZE + spacing.sm },
   topBarSlot: { minWidth: sizes.touchTargetOverVideo },
   messages: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
   shutterBar: { alignItems: 'center', justifyContent: 'space-evenly' },

@@ -7,6 +7,7 @@ type Color = readonly [number, number, number];
 export interface DrawnSkater extends Point {
   height: number;
   color?: Color;
+  legColor?: Color;
 }
 
 export interface RinkScene {
@@ -56,9 +57,10 @@ export function drawRinkFrame({ skaters, panX = 0, slope = 0 }: RinkScene): Trac
     for (let x = 0; x < width; x++) paint(x, y, getBackgroundColor(x + panX, y + slope * (x - width / 2)));
   }
   for (const skater of skaters) {
+    const { color = BLACK, legColor = color } = skater;
     const endX = Math.min(width, skater.x + skater.height / 4);
     for (let x = Math.max(0, Math.floor(skater.x - skater.height / 4)); x < endX; x++) {
-      for (let y = 0; y < height; y++) if (coversPoint(skater, x, y)) paint(x, y, skater.color ?? BLACK);
+      for (let y = 0; y < height; y++) if (coversPoint(skater, x, y)) paint(x, y, y > skater.y ? legColor : color);
     }
   }
   return { width, height, pixels };

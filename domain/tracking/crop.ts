@@ -27,9 +27,9 @@ export interface CropState {
 
 export const MAX_CROP_ZOOM = 4;
 
-/** Crop size divided by skater size. The vertical margin leaves room for a jump with raised arms. */
-const HEIGHT_MARGIN_FACTOR = 2;
-const WIDTH_MARGIN_FACTOR = 1.4;
+/** Crop size divided by box size. It leaves room for a jump, and for white boots that the box misses on the ice. */
+const HEIGHT_MARGIN_FACTOR = 2.4;
+const WIDTH_MARGIN_FACTOR = 1.8;
 /** The skater's center moves this fraction of the crop before the crop follows, so that a spin does not move it. */
 const DEAD_ZONE_FRACTION = 0.06;
 const PAN_TIME_CONSTANT_MS = 170;

@@ -2,6 +2,7 @@ import { getErrorCode } from '@/domain/errors';
 import type { Media } from '@/domain/records/log';
 import { encodeTrackingPath } from '@/domain/tracking/trackingPath';
 import { readVideoMetadata, type VideoMetadata } from '@/lib/import/readVideoMetadata';
+import { buildManualSegment } from '@/lib/playback/segmentEdits';
 import type { AccountSession } from '@/lib/session/accountSession';
 import type { FileStore } from '@/lib/session/deviceServices';
 import type { Orientation } from '@/lib/tracking/orientation';
@@ -68,17 +69,6 @@ export async function saveClip(
 /** Creates an unlabelled segment for each mark of a saved clip. */
 export async function saveMarks({ session }: SaveContext, timeline: ClipTimeline, media: Media): Promise<void> {
   for (const range of createMarkRanges(timeline, media.durationMs ?? 0)) {
-    await session.createRecord('segments', {
-      ...range,
-      mediaId: media.id,
-      elementId: null,
-      source: 'manual',
-      comment: '',
-      outcome: null,
-      detectedKind: null,
-      takeoffMs: null,
-      landingMs: null,
-      isAirTimeEstimated: false,
-    });
+    await session.createRecord('segments', buildManualSegment(media.id, range));
   }
 }

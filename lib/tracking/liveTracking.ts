@@ -24,6 +24,7 @@ export interface FrameSourceListener {
 export const FRAME_TIMEOUT_MS = 4000;
 /** Reading pixels blocks JavaScript, so without a target frames are read only to see that they still arrive. */
 const PROBE_INTERVAL_MS = 200;
+const MAX_IDLE_MS = 500;
 /** A prime, so that the sampled bytes cover all channels and columns. */
 const CHECKSUM_STRIDE = 61;
 
@@ -48,6 +49,7 @@ export class LiveTracking {
     let hasFrames = false;
     let unchangedDurationMs = 0;
     let nextReadTimeMs = 0;
+    let resumeAtMs = 0;
 
     const readFrame = (timeMs: number): void => {
       const intervalMs = this.tracker ? TRACKER_INTERVAL_MS : PROBE_INTERVAL_MS;
@@ -71,9 +73,13 @@ export class LiveTracking {
 
     const runFrame = (timeMs: number): void => {
       requestId = requestAnimationFrame(runFrame);
+      if (Date.now() < resumeAtMs) return;
+      const startedAtMs = Date.now();
       // The read precedes the draw, so that it does not wait for the GPU to finish the preview.
       if (timeMs >= nextReadTimeMs) readFrame(timeMs);
       renderer.drawPreview();
+      // A slow GPU lowers the frame rate, and leaves at least half of the thread to Stop and to saving.
+      resumeAtMs = Date.now() + Math.min(Date.now() - startedAtMs, MAX_IDLE_MS);
       if (unchangedDurationMs < FRAME_TIMEOUT_MS) return;
       stop();
       listener.onFramesUnavailable();

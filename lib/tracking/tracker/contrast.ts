@@ -12,7 +12,7 @@ const FLANK_OFFSETS = [2, 6, 11];
 const MAX_FLANK_LIKELIHOOD = 0.5;
 /** The RGB distance from the background at which a cell has half of the full contrast. */
 const HALF_CONTRAST_DISTANCE = 70;
-/** Below the hips, a brighter cell than this is probably a light's reflection on the ice, and has a low weight. */
+/** Below the hips, a cell that is brighter than this and than the ice beside it is a light's reflection. */
 const GLARE_BRIGHTNESS = 150;
 const GLARE_WEIGHT = 0.1;
 /** From the figure's center, as a fraction of its height. */
@@ -63,7 +63,9 @@ export class ContrastStrip {
     const { contrasts, stripCounts } = this;
     const rowIndex = row * COLUMN_COUNT;
     const flankCount = flankColors.length;
-    const glareBrightness = row + 0.5 > centerRow + HIP_OFFSET * heightInRows ? GLARE_BRIGHTNESS : Infinity;
+    const isBelowHips = row + 0.5 > centerRow + HIP_OFFSET * heightInRows;
+    const flankBrightness = flankColors.reduce((sum, color) => sum + ((color >> 8) & 255), 0) / (flankCount || 1);
+    const glareBrightness = isBelowHips ? Math.max(GLARE_BRIGHTNESS, flankBrightness) : Infinity;
     const endIndex = rowIndex + this.endColumn;
     const halfDistanceSquared = HALF_CONTRAST_DISTANCE * HALF_CONTRAST_DISTANCE;
     for (let index = rowIndex + this.startColumn; index < endIndex; index++) {

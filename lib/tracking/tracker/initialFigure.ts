@@ -29,6 +29,8 @@ const UPRIGHT_WIDTH = 0.3;
 const WIDTH_PENALTY = 0.8;
 /** A large figure has more points that a tap could hit, so each of them is less likely. */
 const HEIGHT_PRIOR_EXPONENT = -0.15;
+/** In pixels. A smaller figure is more often a hand or a boot than a skater across the rink. */
+const MIN_LIKELY_HEIGHT = 14;
 /**
  * How far from a figure's center a tap is free of penalty, and the further distance that halves the score. A tap on a
  * dark top against dark stands lies above the visible figure.
@@ -50,7 +52,9 @@ function scoreFigure(figure: Figure, silhouette: Silhouette, window: SearchWindo
   const missY =
     Math.max(0, Math.abs(tap.y - figure.y) / figure.height - (tap.y < figure.y ? TAP_RADIUS.above : TAP_RADIUS.below)) /
     TAP_FALLOFF;
-  const tapPrior = figure.height ** HEIGHT_PRIOR_EXPONENT / (1 + missX * missX + missY * missY);
+  const tapPrior =
+    (figure.height ** HEIGHT_PRIOR_EXPONENT * Math.min(1, figure.height / MIN_LIKELY_HEIGHT)) /
+    (1 + missX * missX + missY * missY);
   const groundBrightness = window.measureGroundBrightness(silhouette.centerColumn, silhouette.centerRow, rowCount);
   const icePrior = Math.min(1, groundBrightness / MIN_ICE_BRIGHTNESS);
   return (evidence / rowCount) * shapePrior * tapPrior * icePrior;

@@ -13,8 +13,6 @@ export interface Silhouette {
   rowWidths: number[];
 }
 
-/** The weight of contrast alone, through which a part with colors that are not learned yet can join the figure. */
-const UNKNOWN_COLOR_WEIGHT = 0.15;
 /** The contrast from which a cell with the skater's colors counts fully. */
 const FULL_CONTRAST = 0.25;
 /** A row belongs to the figure when it is wider than this fraction of the mean row, and than MIN_ROW_WIDTH. */
@@ -27,6 +25,10 @@ const DISTANT_ROW_PENALTY = 1.75;
 /** The figure must reach to within this fraction of the height from the expected center. */
 const MAX_CENTER_GAP = 0.3;
 const WIDTH_PER_STANDARD_DEVIATION = 3.2;
+
+const MIN_LIMB_LIKELIHOOD = 0.45;
+/** From the center to each side, as a fraction of the height. */
+const MAX_LIMB_REACH = 0.7;
 
 const weights = new Float32Array(CELL_COUNT);
 
@@ -41,7 +43,10 @@ function weighCells(window: SearchWindow, strip: ContrastStrip, likelihoods: Flo
       let weight = contrasts[index]!;
       if (likelihoods) {
         const visibility = weight > FULL_CONTRAST ? 1 : weight / FULL_CONTRAST;
-        weight = UNKNOWN_COLOR_WEIGHT * weight + (1 - UNKNOWN_COLOR_WEIGHT) * likelihoods[index]! * visibility;
+        const knownWeight = likelihoods[index]! * visibility;
+        // Strong contrast alone suffices, so that a part whose colors are not learned yet can join the figure.
+        const unknownWeight = weight * weight;
+        weight = knownWeight > unknownWeight ? knownWeight : unknownWeight;
       }
       const offset = (column + 0.5 - centerColumn) * taperScale;
       weights[index] = weight;
@@ -108,4 +113,24 @@ export function measureSilhouette(
     rowCount: endRow - startRow,
     rowWidths,
   };
+}
+
+/** Returns the width in cells of the adjoining columns around `column` that hold any of the skater, such as a free leg. */
+export function measureLimbSpan(window: SearchWindow, likelihoods: Float32Array, column: number, row: number): number {
+  const [startRow, endRow] = getRowRange(row, window.heightInRows);
+  const stride = COLUMN_COUNT;
+  const holdsSkater = (other: number): boolean => {
+    if (other < 0 || other >= stride) return false;
+    for (let index = startRow * stride + other; index < endRow * stride; index += stride) {
+      if (likelihoods[index]! > MIN_LIMB_LIKELIHOOD) return true;
+    }
+    return false;
+  };
+  const measureReach = (direction: number): number => {
+    let reach = 0;
+    while (reach < MAX_LIMB_REACH * window.heightInColumns && holdsSkater(Math.floor(column) + direction * (reach + 1)))
+      reach++;
+    return reach;
+  };
+  return measureReach(-1) + 1 + measureReach(1);
 }

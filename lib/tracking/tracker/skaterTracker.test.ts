@@ -29,6 +29,12 @@ test.each([20, 60, 120])('finds the height of a skater of %i px from one tap', (
   expect(box!.height / height).toBeLessThan(1.2);
 });
 
+test('includes legs in light tights below a dark dress', () => {
+  const skater = { x: 200, y: 200, height: 80, legColor: [220, 165, 130] as const };
+
+  expect(track(10, () => ({ skaters: [skater] }), { x: 200, y: 185 })!.height).toBeGreaterThan(70);
+});
+
 test('finds the skater from a tap just beside them', () => {
   expectBoxOn(
     track(0, () => ({ skaters: [SKATER] }), { x: SKATER.x + 14, y: SKATER.y }),

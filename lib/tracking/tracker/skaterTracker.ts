@@ -15,7 +15,7 @@ import { Neighbor } from './neighbor';
 import { findBestBlock, findPeaks, type Peak, type Peaks } from './peakSearch';
 import { getRowRange, SearchWindow } from './searchWindow';
 import { ShapeTemplate } from './shapeTemplate';
-import { measureSilhouette, type Silhouette } from './silhouette';
+import { measureLimbSpan, measureSilhouette, type Silhouette } from './silhouette';
 
 // Rates are per frame at TRACKER_FRAME_RATE, and distances are in skater heights.
 const SEARCH_RADIUS = 0.45;
@@ -53,7 +53,7 @@ const MAX_SPEED = 0.3;
 const MIN_GROUND_BRIGHTNESS = 0.8;
 
 /** A dark top against dark stands has no outline. The box is extended upward by at most this much to include it. */
-const MAX_HIDDEN_TOP = 0.55;
+const MAX_HIDDEN_TOP = 0.45;
 const HIDDEN_TOP_RATE = 0.2;
 const FULL_TOP_COLOR_SHARE = 0.67;
 
@@ -79,6 +79,8 @@ export class SkaterTracker {
   /** The slope of the boards in the frame. */
   private slope = 0;
   private hiddenTop = 0;
+  /** The width with arms and free leg, in frame pixels. `figure.width` is that of the trunk. */
+  private limbSpan = 0;
   private usualResponse: number;
   private usualGroundBrightness = 0;
   private trackedFrameCount = 1;
@@ -125,7 +127,8 @@ export class SkaterTracker {
 
   getBox(): NormalizedBox | null {
     if (this.isLost()) return null;
-    const { x, y, width, height } = this.figure;
+    const { x, y, height } = this.figure;
+    const width = Math.max(this.figure.width, this.limbSpan);
     const left = Math.max(0, x - width / 2);
     const top = Math.max(0, y - height * (0.5 + this.hiddenTop));
     const right = clamp(x + width / 2, left, this.frameSize.width);
@@ -167,6 +170,8 @@ export class SkaterTracker {
     this.missedFrameCount = 0;
 
     this.updateSize(silhouette, silhouetteWeight);
+    const limbSpan = measureLimbSpan(window, model.likelihoods, column, row) * window.cellWidth;
+    this.limbSpan = interpolate(this.limbSpan, limbSpan, WIDTH_RATE);
     this.updateAppearance(column, row, peak.response);
     this.updateSlope(SLOPE_RATE);
   }
