@@ -2,6 +2,7 @@ import { buildActivity, buildSegment, buildSkater, TEST_ACTIVITY_ID, TEST_SKATER
 import { MemoryCloud } from '@/dev/testing/memory/memoryCloud';
 import { createMemoryDevice, createSyncedDevice } from '@/dev/testing/memory/memoryDevice';
 import {
+  buildSmallLog,
   createSecondDevice,
   flushAsyncWork,
   openSmallLog,

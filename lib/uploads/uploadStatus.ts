@@ -24,11 +24,14 @@ interface UploadStores {
   uploads: StoreApi<UploadQueueState>;
 }
 
+/** One instance, so that the many rows that show it compare it by identity. */
+const UPLOADED: UploadStatus = { state: 'uploaded' };
+
 const STATES_BY_PRIORITY: readonly UploadStatus['state'][] = ['uploading', 'failed', 'pending'];
 
 export function getUploadStatus({ log, localFiles, uploads }: UploadStores, mediaId: string): UploadStatus {
   const file = localFiles.getState().filesByMediaId.get(mediaId);
-  if (log.getState().media.get(mediaId)?.uploadState === 'uploaded' || file?.isUploaded) return { state: 'uploaded' };
+  if (log.getState().media.get(mediaId)?.uploadState === 'uploaded' || file?.isUploaded) return UPLOADED;
   if (!file) return { state: 'pending', reason: 'otherDevice' };
   const { transfers, pauseReason } = uploads.getState();
   return transfers[mediaId] ?? { state: 'pending', reason: pauseReason ?? 'queued' };
@@ -38,5 +41,5 @@ export function getUploadStatus({ log, localFiles, uploads }: UploadStores, medi
 export function getCombinedUploadStatus(stores: UploadStores, mediaIds: readonly string[]): UploadStatus {
   const statuses = mediaIds.map((mediaId) => getUploadStatus(stores, mediaId));
   const [status] = STATES_BY_PRIORITY.flatMap((state) => statuses.filter((candidate) => candidate.state === state));
-  return status ?? { state: 'uploaded' };
+  return status ?? UPLOADED;
 }
