@@ -1,6 +1,6 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useAsyncValue } from '@/hooks/session/useAsyncValue';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
@@ -18,7 +18,8 @@ export function useObjectPlayer(key: string | null): ObjectPlayer {
   const { mediaStore } = useServices();
   const isOnline = useIsOnline();
   const [reloadCount, setReloadCount] = useState(0);
-  const url = useAsyncValue(`${key} ${reloadCount}`, `${isOnline}`, async () => key && mediaStore.getUrl(key));
+  const loadUrl = useCallback(async () => key && mediaStore.getUrl(key), [key, mediaStore]);
+  const url = useAsyncValue(`${key} ${reloadCount}`, `${isOnline}`, loadUrl);
   const player = useVideoPlayer(url.state === 'ready' ? url.value : null);
   // The events only trigger a render. Their payloads could belong to the previous player.
   useEvent(player, 'statusChange');
