@@ -61,6 +61,15 @@ describe('jumps', () => {
     expect(segments[0]!.endMs).toBeGreaterThan(6200);
   });
 
+  test('keeps a slow three-jump combination within 5 s of its flights', () => {
+    const [jump, gap] = [createJump(400, 1), createGlide(800)];
+
+    const segments = detectBetweenGlides([jump, gap, jump, gap, jump]);
+
+    expect(listKinds(segments)).toEqual(['jump']);
+    expect(segments[0]!.endMs - segments[0]!.startMs).toBeLessThanOrEqual(3 * 400 + 5000);
+  });
+
   test('makes a segment of each separate attempt', () => {
     const segments = detectBetweenGlides([createJump(500, 1), createGlide(3000), createJump(500, 1)]);
 
