@@ -1,7 +1,7 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CameraControls } from '@/components/recording/CameraControls';
@@ -21,7 +21,7 @@ export function RecordScreen({ navigation, route: { params } }: RootScreenProps<
   const { recorder, lastMediaId } = useRecorder(params);
   const { phase, mount, isTrackingAvailable } = useStore(recorder.store);
   const handleDeviceOrientationChange = useCameraConfiguration(recorder);
-  const [tracking] = useState(() => new LiveTracking(recorder.addSample));
+  const [tracking] = useState(() => new LiveTracking(recorder.addSample, () => AppState.currentState === 'active'));
   const [zoom, setZoom] = useState<CameraZoom>(1);
   const isFocused = useIsFocused();
 

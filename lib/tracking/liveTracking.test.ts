@@ -6,7 +6,7 @@ const SKATER = { x: 240, y: 180, height: 60 };
 const SKATER_POINT = { x: 0.5, y: 180 / 270 };
 
 function startTracking() {
-  const camera = { skaters: [SKATER] as DrawnSkater[], isStalled: false, panX: 0 };
+  const camera = { skaters: [SKATER] as DrawnSkater[], isStalled: false, isAppActive: true, panX: 0 };
   const renderer = {
     drawPreview: jest.fn(),
     readFrame() {
@@ -16,7 +16,7 @@ function startTracking() {
   };
   const listener = { onFirstFrame: jest.fn(), onFramesUnavailable: jest.fn() };
   const onSample = jest.fn();
-  const tracking = new LiveTracking(onSample);
+  const tracking = new LiveTracking(onSample, () => camera.isAppActive);
   const stop = tracking.start(renderer, listener);
   return { camera, renderer, listener, onSample, tracking, stop };
 }
@@ -86,6 +86,17 @@ test('ends the path when the target is cleared', () => {
   tracking.clearTarget();
 
   expect(onSample).toHaveBeenLastCalledWith(null);
+});
+
+test('reads no frame while the app is inactive', () => {
+  const { camera, renderer, tracking } = startTracking();
+  const readFrame = jest.spyOn(renderer, 'readFrame');
+  camera.isAppActive = false;
+
+  tracking.setTarget(SKATER_POINT);
+  jest.advanceTimersByTime(500);
+
+  expect(readFrame).not.toHaveBeenCalled();
 });
 
 test('draws nothing after it is stopped', () => {

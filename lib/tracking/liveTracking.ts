@@ -41,11 +41,15 @@ export class LiveTracking {
   private tracker: SkaterTracker | null = null;
   private lastSeenAtMs = 0;
 
-  constructor(private readonly onSample: (box: NormalizedBox | null) => void) {}
+  /** While `isAppActive` is false no GL call is made, because on iOS `readPixels` would block until the app returns. */
+  constructor(
+    private readonly onSample: (box: NormalizedBox | null) => void,
+    private readonly isAppActive: () => boolean,
+  ) {}
 
   /** Starts the frame loop and returns the function that ends it. */
   start(renderer: FrameRenderer, listener: FrameSourceListener): () => void {
-    let checksum = computeChecksum(renderer.readFrame());
+    let checksum: number | null = null;
     let hasFrames = false;
     let unchangedDurationMs = 0;
     let nextReadTimeMs = 0;
@@ -57,6 +61,7 @@ export class LiveTracking {
       const frame = renderer.readFrame();
       const previousChecksum = checksum;
       checksum = computeChecksum(frame);
+      if (previousChecksum === null) return;
       // Counting intervals, not clock time, keeps a pause of the app from looking like a stalled camera.
       unchangedDurationMs = checksum === previousChecksum ? unchangedDurationMs + intervalMs : 0;
       if (unchangedDurationMs > 0) return;
@@ -73,7 +78,7 @@ export class LiveTracking {
 
     const runFrame = (timeMs: number): void => {
       requestId = requestAnimationFrame(runFrame);
-      if (Date.now() < resumeAtMs) return;
+      if (Date.now() < resumeAtMs || !this.isAppActive()) return;
       const startedAtMs = Date.now();
       // The read precedes the draw, so that it does not wait for the GPU to finish the preview.
       if (timeMs >= nextReadTimeMs) readFrame(timeMs);
@@ -92,7 +97,7 @@ export class LiveTracking {
 
   /** Follows the skater at `point`, a normalized point of the full frame, in place of any previous target. */
   setTarget(point: Point): void {
-    if (!this.renderer) return;
+    if (!this.renderer || !this.isAppActive()) return;
     this.tracker = new SkaterTracker(this.renderer.readFrame(), point);
     this.publish(this.tracker.getBox());
   }
