@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { AppState, Platform } from 'react-native';
@@ -44,7 +45,10 @@ export function useClipPlayer(media: Media, options: ClipOptions = {}): Clip {
     return newController;
   });
   const source = useMediaSource(media.id);
-  const player = useVideoPlayer(source.state === 'ready' ? source.uri : null);
+  // A paused Android player keeps its hardware decoder, and a phone has too few for a stack of screens with 4K videos.
+  const isFocused = useIsFocused();
+  const shouldLoad = isFocused || Platform.OS !== 'android';
+  const player = useVideoPlayer(shouldLoad && source.state === 'ready' ? source.uri : null);
 
   useLayoutEffect(() => controller.configure(settings));
   // A layout effect detaches before useVideoPlayer's effect releases the player, which throws on any later use.

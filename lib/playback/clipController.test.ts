@@ -137,3 +137,29 @@ test('stops playing when the player fails', () => {
 
   expect(controller.store.getState()).toMatchObject({ status: 'error', isPlaying: false });
 });
+
+test('plays an earlier range although the player still reports the position before the seek', () => {
+  const { controller, player } = createSimulatedClip();
+  controller.play();
+  player.advanceTo(8000);
+  controller.playOnce(RANGE);
+
+  player.advanceTo(8033);
+
+  expect(controller.store.getState()).toMatchObject({ isPlaying: true, positionMs: RANGE.startMs });
+});
+
+test('does not assign an unchanged muted value, which would reset the iOS audio session', () => {
+  const { controller, player } = createSimulatedClip();
+  const setMuted = jest.fn();
+  Object.defineProperty(player, 'muted', { get: () => false, set: setMuted });
+
+  controller.configure({
+    timing: { durationMs: 10_000, frameRate: 30 },
+    range: RANGE,
+    isLooping: true,
+    isMuted: false,
+  });
+
+  expect(setMuted).not.toHaveBeenCalled();
+});

@@ -15,6 +15,7 @@ import {
 
 export const POSITION_UPDATE_INTERVAL_MS = 33;
 export const PLAYBACK_SPEEDS = [0.1, 0.25, 0.5, 1, 1.5, 2] as const;
+const STALE_POSITION_TOLERANCE_MS = 4 * POSITION_UPDATE_INTERVAL_MS;
 
 /** The part of expo-video's player that the controller drives. */
 export type ControlledPlayer = Pick<
@@ -64,6 +65,8 @@ export class ClipController {
   private player: ControlledPlayer | null = null;
   /** Replaces the configured range during `playOnce`, until the next seek or pause. */
   private oneTimeRange: TimeRange | null = null;
+  /** Time updates arrive asynchronously, so the first ones after a seek can still report this position. */
+  private positionBeforeSeekMs: number | null = null;
 
   constructor(
     private settings: ClipSettings,
@@ -80,13 +83,13 @@ export class ClipController {
 
   configure(settings: ClipSettings): void {
     this.settings = settings;
-    if (this.player) this.player.muted = settings.isMuted;
+    this.applyMuting();
   }
 
   /** Drives `player` until the returned function is called. A new player resumes at the current position. */
   attach(player: ControlledPlayer): () => void {
     this.player = player;
-    player.muted = this.settings.isMuted;
+    this.applyMuting();
     this.store.setState({ status: 'loading', isBuffering: false });
     const subscriptions = [
       player.addListener('statusChange', ({ status }) => this.handleStatus(status)),
@@ -132,6 +135,9 @@ export class ClipController {
 
   /** Shows the frame that contains `timeMs`. Playback continues if it was running. */
   seekTo = (timeMs: number): void => {
+    const positionMs = this.getPositionMs();
+    const isDistant = Math.abs(timeMs - positionMs) > 2 * STALE_POSITION_TOLERANCE_MS;
+    this.positionBeforeSeekMs = isDistant ? positionMs : null;
     this.oneTimeRange = null;
     this.showFrameAt(timeMs);
   };
@@ -162,6 +168,15 @@ export class ClipController {
 
   private getReadyPlayer(): ControlledPlayer | null {
     return this.store.getState().status === 'ready' ? this.player : null;
+  }
+
+  /**
+   * On iOS every assignment of `muted` switches the audio session to playback, which takes the microphone from a camera
+   * that is recording above this player's screen.
+   */
+  private applyMuting(): void {
+    const { isMuted } = this.settings;
+    if (this.player && this.player.muted !== isMuted) this.player.muted = isMuted;
   }
 
   private showFrameAt(timeMs: number): void {
@@ -201,8 +216,15 @@ export class ClipController {
     }
   }
 
+  private isStalePosition(timeMs: number): boolean {
+    return (
+      this.positionBeforeSeekMs !== null && Math.abs(timeMs - this.positionBeforeSeekMs) < STALE_POSITION_TOLERANCE_MS
+    );
+  }
+
   private handleProgress(timeMs: number): void {
-    if (!this.store.getState().isPlaying) return;
+    if (!this.store.getState().isPlaying || this.isStalePosition(timeMs)) return;
+    this.positionBeforeSeekMs = null;
     const { timing, isLooping, onEnd } = this.settings;
     const range = this.oneTimeRange ?? this.settings.range;
     if (timeMs < range.endMs) {
