@@ -119,6 +119,34 @@ test('pauses when another screen opens above it', async () => {
   expect(player.playing).toBe(false);
 });
 
+test('pauses when the export menu opens, so that the menu is not hidden with the controls', async () => {
+  await renderPlayer();
+
+  await pressButton('Save or share');
+
+  expect(getNewestVideoPlayer().playing).toBe(false);
+});
+
+test('releases the decoder of a covered screen on Android only', async () => {
+  await renderPlayer();
+  const player = getNewestVideoPlayer();
+
+  await pressButton('Compare');
+
+  expect(player.isReleased).toBe(Platform.OS === 'android');
+});
+
+test('shows the same frame again after the screen above it closes', async () => {
+  await renderPlayer();
+  await pauseVideoAt(2);
+  await pressButton('Compare');
+
+  await pressButton('Back to the clip');
+  await loadVideos();
+
+  expect(getNewestVideoPlayer().currentTime).toBeCloseTo(2, 1);
+});
+
 test('releases the player when it closes', async () => {
   await renderPlayer();
 

@@ -121,7 +121,8 @@ export function ClipPlayer({ media, openedSegment }: ClipPlayerProps): ReactElem
             subtitle={segment?.outcome ? `${OUTCOME_LABELS[segment.outcome]} · ${dateText}` : dateText}
           >
             {isLandscape && <View style={styles.landscapeColumn}>{tools}</View>}
-            <ExportMenuButton media={media} />
+            {/* Playback hides the controls, which would unmount the open menu. */}
+            <ExportMenuButton media={media} onOpen={controller.pause} />
           </PlayerHeader>
           {isLandscape ? (
             <View pointerEvents="box-none" style={styles.landscapeBottom}>
