@@ -10,6 +10,9 @@ import { useThumbnailUri } from '@/hooks/session/useThumbnailUri';
 import { SourceProblem } from './SourceProblem';
 import { ZoomableView } from './ZoomableView';
 
+/** Android crashes when it draws a bitmap of more than 100 MiB, at 4 bytes per pixel. */
+const MAX_FULL_SIZE_PIXEL_COUNT = 25_000_000;
+
 interface PhotoViewProps {
   media: Media;
   /** Adds pinch and double-tap zoom, and reports single taps. */
@@ -33,7 +36,7 @@ export function PhotoView({ media, zoom }: PhotoViewProps): ReactElement {
       source={{ uri: source.uri }}
       contentFit="contain"
       cachePolicy="memory"
-      allowDownscaling={zoom === undefined}
+      allowDownscaling={zoom === undefined || media.width * media.height > MAX_FULL_SIZE_PIXEL_COUNT}
       onLoad={() => setStatus('ready')}
       onError={() => setStatus('error')}
       style={styles.fill}
