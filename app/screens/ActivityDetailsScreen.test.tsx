@@ -307,6 +307,18 @@ describe('element picker', () => {
     expect(await screen.findByRole('button', { name: /^Raspberry twist, / })).toBeOnTheScreen();
   });
 
+  test('asks before closing discards a typed custom element', async () => {
+    await renderSelectedSegment();
+    await pressButton('Element');
+    await pressButton('Add a custom element');
+    typeText('Name', 'Raspberry twist');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Raspberry twist');
+  });
+
   test('refuses a custom element with the name of a built-in one', async () => {
     await renderSelectedSegment();
     await pressButton('Element');

@@ -171,6 +171,31 @@ describe('skater switcher', () => {
     expect(await screen.findByRole('button', { name: 'Skater: Zoë' })).toBeOnTheScreen();
   });
 
+  test('asks before closing discards a typed name', async () => {
+    await renderLog();
+    await pressButton('Skater: Anna');
+    await pressButton('New skater');
+    fireEvent.changeText(screen.getByLabelText('Skater name'), 'Zoë');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Skater name')).toHaveDisplayValue('Zoë');
+  });
+
+  test('reopens on the list after a typed name was discarded', async () => {
+    await renderLog();
+    await pressButton('Skater: Anna');
+    await pressButton('New skater');
+    fireEvent.changeText(screen.getByLabelText('Skater name'), 'Zoë');
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await pressButton('Skater: Anna');
+
+    expect(screen.getByRole('button', { name: 'New skater' })).toBeOnTheScreen();
+  });
+
   test('refuses a blank name', async () => {
     await renderLog();
 

@@ -22,12 +22,14 @@ export type CustomElementDraft = Omit<CustomElementFields, 'id'> & { id?: string
 
 interface CustomElementFormProps {
   draft: CustomElementDraft;
+  /** The user typed in a field. */
+  onEdit: () => void;
   onCreated: (element: SkatingElement) => void;
   /** The form was left, or its existing element was saved or deleted. */
   onDone: () => void;
 }
 
-export function CustomElementForm({ draft, onCreated, onDone }: CustomElementFormProps): ReactElement {
+export function CustomElementForm({ draft, onEdit, onCreated, onDone }: CustomElementFormProps): ReactElement {
   const { accountId, log, createRecord, updateRecord } = useSession();
   const [name, setName] = useState(draft.name);
   const [code, setCode] = useState(draft.code);
@@ -61,6 +63,12 @@ export function CustomElementForm({ draft, onCreated, onDone }: CustomElementFor
   function changeName(text: string): void {
     setName(text);
     setNameError(null);
+    onEdit();
+  }
+
+  function changeCode(text: string): void {
+    setCode(text);
+    onEdit();
   }
 
   const { id } = draft;
@@ -79,7 +87,7 @@ export function CustomElementForm({ draft, onCreated, onDone }: CustomElementFor
           value={code}
           maxLength={MAX_ELEMENT_CODE_LENGTH}
           autoCorrect={false}
-          onChangeText={setCode}
+          onChangeText={changeCode}
         />
         <ChipGroup layout="wrap">
           {elementCategorySchema.options.map((option) => (

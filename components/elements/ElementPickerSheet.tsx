@@ -7,7 +7,8 @@ import { CombinationBuilder } from './CombinationBuilder';
 import { CustomElementForm, type CustomElementDraft } from './CustomElementForm';
 import { ElementBrowser, type ElementBrowserProps } from './ElementBrowser';
 
-type Page = { kind: 'browser' } | { kind: 'combination' } | { kind: 'custom'; draft: CustomElementDraft };
+type Page =
+  { kind: 'browser' } | { kind: 'combination' } | { kind: 'custom'; draft: CustomElementDraft; hasChanges: boolean };
 
 const BROWSER_PAGE: Page = { kind: 'browser' };
 
@@ -45,18 +46,30 @@ export function ElementPickerSheet({
   }
 
   return (
-    <Sheet isVisible={isVisible} title={getTitle(page)} layout="fill" onClose={onClose} onDismissed={handleDismissed}>
+    <Sheet
+      isVisible={isVisible}
+      title={getTitle(page)}
+      layout="fill"
+      hasChanges={page.kind === 'custom' && page.hasChanges}
+      onClose={onClose}
+      onDismissed={handleDismissed}
+    >
       {page.kind === 'browser' && (
         <ElementBrowser
           {...browserProps}
           onSelect={selectElement}
           onBuildCombination={() => setPage({ kind: 'combination' })}
-          onEditCustomElement={(draft) => setPage({ kind: 'custom', draft })}
+          onEditCustomElement={(draft) => setPage({ kind: 'custom', draft, hasChanges: false })}
         />
       )}
       {page.kind === 'combination' && <CombinationBuilder onSelect={selectElement} onCancel={showBrowser} />}
       {page.kind === 'custom' && (
-        <CustomElementForm draft={page.draft} onCreated={selectElement} onDone={showBrowser} />
+        <CustomElementForm
+          draft={page.draft}
+          onEdit={() => setPage({ ...page, hasChanges: true })}
+          onCreated={selectElement}
+          onDone={showBrowser}
+        />
       )}
     </Sheet>
   );

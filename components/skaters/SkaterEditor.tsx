@@ -14,11 +14,12 @@ import { SkaterNameForm } from './SkaterNameForm';
 
 interface SkaterEditorProps {
   skater: SkaterProfile;
+  onEdit: () => void;
   onDone: () => void;
 }
 
 /** Renames a skater, or deletes one after a confirmation. The account's only skater cannot be deleted. */
-export function SkaterEditor({ skater, onDone }: SkaterEditorProps): ReactElement {
+export function SkaterEditor({ skater, onEdit, onDone }: SkaterEditorProps): ReactElement {
   const { log, updateRecord, deleteRecord } = useSession();
   const hasOtherSkaters = useLog((state) => state.skaterProfiles.size > 1);
   const [deletionWarning, setDeletionWarning] = useState<string | null>(null);
@@ -45,6 +46,7 @@ export function SkaterEditor({ skater, onDone }: SkaterEditorProps): ReactElemen
       <SkaterNameForm
         initialName={skater.name}
         submitLabel="Save name"
+        onEdit={onEdit}
         onSubmit={(name) => updateRecord('skaterProfiles', skater.id, { name }).then(onDone)}
       />
       {hasOtherSkaters && (

@@ -9,10 +9,11 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 interface SkaterNameFormProps {
   initialName?: string;
   submitLabel: string;
+  onEdit?: () => void;
   onSubmit: (name: string) => Promise<void>;
 }
 
-export function SkaterNameForm({ initialName = '', submitLabel, onSubmit }: SkaterNameFormProps): ReactElement {
+export function SkaterNameForm({ initialName = '', submitLabel, onEdit, onSubmit }: SkaterNameFormProps): ReactElement {
   const [nameText, setNameText] = useState(initialName);
   const submit = useAsyncAction(() => onSubmit(parseInput(nameSchema, nameText)));
   return (
@@ -24,6 +25,7 @@ export function SkaterNameForm({ initialName = '', submitLabel, onSubmit }: Skat
         onChangeText={(text) => {
           setNameText(text);
           submit.clearError();
+          onEdit?.();
         }}
         onSubmitEditing={() => submit.run()}
         errorMessage={submit.errorMessage}

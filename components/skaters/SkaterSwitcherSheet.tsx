@@ -12,7 +12,7 @@ import { SkaterEditor } from './SkaterEditor';
 import { SkaterNameForm } from './SkaterNameForm';
 import { SkaterRow } from './SkaterRow';
 
-type SheetPage = { name: 'list' } | { name: 'add' } | { name: 'edit'; skaterId: string };
+type SheetPage = ({ name: 'list' } | { name: 'add' } | { name: 'edit'; skaterId: string }) & { hasChanges?: boolean };
 
 const LIST_PAGE: SheetPage = { name: 'list' };
 
@@ -28,12 +28,17 @@ export function SkaterSwitcherSheet({ isVisible, onClose }: SkaterSwitcherSheetP
   const addSkater = useAddSkater();
   const [page, setPage] = useState(LIST_PAGE);
   const showList = (): void => setPage(LIST_PAGE);
-  const sheetProps = { isVisible, onClose, onDismissed: showList };
+  const recordEdit = (): void => setPage({ ...page, hasChanges: true });
+  const sheetProps = { isVisible, hasChanges: page.hasChanges, onClose, onDismissed: showList };
 
   if (page.name === 'add') {
     return (
       <Sheet {...sheetProps} title="New skater">
-        <SkaterNameForm submitLabel="Add skater" onSubmit={(name) => addSkater(name).then(onClose)} />
+        <SkaterNameForm
+          submitLabel="Add skater"
+          onEdit={recordEdit}
+          onSubmit={(name) => addSkater(name).then(onClose)}
+        />
         <Button label="Cancel" variant="plain" shape="pill" onPress={showList} />
       </Sheet>
     );
@@ -43,7 +48,7 @@ export function SkaterSwitcherSheet({ isVisible, onClose }: SkaterSwitcherSheetP
   if (editedSkater) {
     return (
       <Sheet {...sheetProps} title="Edit skater">
-        <SkaterEditor skater={editedSkater} onDone={showList} />
+        <SkaterEditor skater={editedSkater} onEdit={recordEdit} onDone={showList} />
       </Sheet>
     );
   }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { DiscardPrompt } from './DiscardPrompt';
 import { IconButton } from './IconButton';
 
 const SHEET_INSET = 14;
@@ -13,6 +14,8 @@ const SHEET_INSET = 14;
 interface SheetProps {
   isVisible: boolean;
   title: string;
+  /** Asks before `onClose`, which would discard the user's input. */
+  hasChanges?: boolean;
   /** The user asked to close: by the button, the backdrop or Android's Back. */
   onClose: () => void;
   /** The sheet has left the screen. iOS cannot present a picker or a sibling sheet before this. */
@@ -27,6 +30,7 @@ interface SheetProps {
 export function Sheet({
   isVisible,
   title,
+  hasChanges = false,
   onClose,
   onDismissed,
   layout = 'fit',
@@ -43,6 +47,15 @@ export function Sheet({
     wasVisible.current = isVisible;
   }, [isVisible]);
 
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  if (isConfirmingDiscard && !hasChanges) setIsConfirmingDiscard(false);
+  const requestClose = hasChanges ? () => setIsConfirmingDiscard(true) : onClose;
+  const visibleFooter = isConfirmingDiscard ? (
+    <DiscardPrompt onDiscard={onClose} onKeepEditing={() => setIsConfirmingDiscard(false)} />
+  ) : (
+    footer
+  );
+
   const margins = { marginTop: insets.top + SHEET_INSET, marginBottom: Math.max(insets.bottom, SHEET_INSET) };
   return (
     <Modal
@@ -52,13 +65,13 @@ export function Sheet({
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
       onDismiss={onDismissed}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden focusable={false} onPress={requestClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
-          <View onAccessibilityEscape={onClose} style={[styles.sheet, margins, layout === 'fill' && styles.fill]}>
+          <View onAccessibilityEscape={requestClose} style={[styles.sheet, margins, layout === 'fill' && styles.fill]}>
             <View style={styles.handle} />
             <View style={styles.header}>
               <AppText variant="heading" role="heading" numberOfLines={3} style={styles.fill}>
@@ -69,7 +82,7 @@ export function Sheet({
                 variant="plain"
                 color={colors.textSecondary}
                 accessibilityLabel="Close"
-                onPress={onClose}
+                onPress={requestClose}
               />
             </View>
             {layout === 'fill' ? (
@@ -79,7 +92,7 @@ export function Sheet({
                 {children}
               </ScrollView>
             )}
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {visibleFooter && <View style={styles.footer}>{visibleFooter}</View>}
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
