@@ -5,6 +5,7 @@ import { AttemptChooser } from '@/components/comparison/AttemptChooser';
 import { AttemptComparison, type ComparedSegment } from '@/components/comparison/AttemptComparison';
 import type { Segment } from '@/domain/records/log';
 import { useLog } from '@/hooks/session/useLog';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 function useComparedSegment(segmentId = ''): ComparedSegment | undefined {
@@ -17,15 +18,17 @@ export function ComparisonScreen({ navigation, route }: RootScreenProps<'Compari
   const first = useComparedSegment(route.params.firstSegmentId);
   const second = useComparedSegment(route.params.secondSegmentId);
   const [isChangingSecond, setIsChangingSecond] = useState(false);
+  const closeChooser = (): void => setIsChangingSecond(false);
+  useAndroidBack(isChangingSecond, closeChooser);
 
   function selectSecond({ id }: Segment): void {
     navigation.setParams({ secondSegmentId: id });
-    setIsChangingSecond(false);
+    closeChooser();
   }
 
   if (!first) return <MissingRecordScreen noun="attempt" />;
   if (!second || isChangingSecond) {
-    const goBack = second ? () => setIsChangingSecond(false) : navigation.goBack;
+    const goBack = second ? closeChooser : navigation.goBack;
     return <AttemptChooser firstSegment={first.segment} onSelect={selectSecond} onBack={goBack} />;
   }
   return (

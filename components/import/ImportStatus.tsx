@@ -8,11 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { colors, radii, spacing } from '@/constants/theme';
 import { clearImportFailures, useImportState } from '@/hooks/import/useMediaImport';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 /** Shows an import's progress, then the files that it refused. It is no modal, which iOS would drop under a picker. */
 export function ImportStatus(): ReactNode {
   const { progressText, failures } = useImportState();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  useAndroidBack(failures.length > 0, clearImportFailures);
 
   if (progressText !== null) {
     return (
