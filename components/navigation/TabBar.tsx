@@ -18,6 +18,9 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   More: 'person-circle',
 };
 
+/** The iOS inset includes empty space above the home indicator. Android's navigation bar covers all of its inset. */
+const BOTTOM_INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
@@ -32,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View
       role="tablist"
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - BOTTOM_INSET_OVERLAP, spacing.xs) }]}
     >
       {Platform.OS === 'ios' && <BlurView tint="dark" intensity={80} style={StyleSheet.absoluteFill} />}
       {state.routes.map((route, routeIndex) => {
