@@ -47,7 +47,7 @@ export function buildMarkChanges(
   positionMs: number,
 ): SegmentChanges {
   const timeMs = Math.round(positionMs);
-  const { takeoffMs, landingMs } = { ...segment, [mark]: timeMs };
+  const { takeoffMs, landingMs }: Pick<Segment, AirTimeMark> = { ...segment, [mark]: timeMs };
   const isOtherMarkKept = !segment.isAirTimeEstimated && (takeoffMs ?? -Infinity) < (landingMs ?? Infinity);
   return {
     ...NO_AIR_TIME_MARKS,
