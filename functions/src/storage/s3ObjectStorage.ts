@@ -24,7 +24,8 @@ interface Connection {
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const SOCKET_IDLE_TIMEOUT_MS = 60_000;
-const CONCURRENT_PART_COUNT = 4;
+/** Each part in flight is held in memory twice, as chunks and joined. */
+const CONCURRENT_PART_COUNT = 2;
 const NOT_FOUND_ERROR_NAMES = ['NotFound', 'NoSuchKey', 'NoSuchUpload'];
 
 async function openConnection(config: S3Config): Promise<Connection> {
