@@ -67,7 +67,9 @@ export function ItemList({
           )}
         </Notice>
       )}
-      {items.length === 0 && clip && segments.length === 0 && <AutoSegmentPanel mediaId={clip.media.id} />}
+      {items.length === 0 && clip && (
+        <AutoSegmentPanel mediaId={clip.media.id} controller={clip.controller} onSegmentsFound={onSelect} />
+      )}
 
       {!isSortedByTime(items) && (
         <Notice tone="neutral" icon="swap-vertical" message="The order differs from the times in the video.">
