@@ -7,7 +7,9 @@ import { startTestStack } from './testStack';
 
 /** Starts the part of the stack that the tests selected by `jestArguments` need, if any. */
 async function startRequiredStack(services: ServiceGroup, jestArguments: string[]): Promise<StackAddresses | null> {
-  const testPaths = (await readCommandOutput('jest', ['--listTests', ...jestArguments])).split('\n');
+  // In watch mode, Jest does not exit after listing.
+  const selectionArguments = jestArguments.filter((argument) => !['--watch', '--watchAll'].includes(argument));
+  const testPaths = (await readCommandOutput('jest', ['--listTests', ...selectionArguments])).split('\n');
   const scope = getRequiredScope(testPaths);
   if (scope === 'none') return null;
   return startTestStack(services, scope);
