@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { ProgressDashboard } from '@/components/progress/ProgressDashboard';
 import { SkaterSwitcherButton } from '@/components/skaters/SkaterSwitcherButton';
@@ -38,7 +38,7 @@ function NoAttempts({ skaterId }: { skaterId: string }): ReactElement {
 }
 
 export function ProgressTab(): ReactElement {
-  const skaterId = useSelectedSkater().id;
+  const skaterId = useDeferredValue(useSelectedSkater().id);
   const attempts = useAttempts(skaterId);
   const hasAttempts = attempts.length > 0;
   return (

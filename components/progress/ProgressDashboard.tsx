@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
@@ -23,7 +23,11 @@ const NO_FILTER: ProgressFilter = { period: 'all', category: null };
 const PERIOD_OPTIONS = (Object.keys(PERIODS) as Period[]).map((value) => ({ value, label: PERIODS[value].label }));
 
 /** `attempts` are one skater's, newest first. */
-export function ProgressDashboard({ attempts }: { attempts: readonly Attempt[] }): ReactElement {
+export const ProgressDashboard = memo(function ProgressDashboard({
+  attempts,
+}: {
+  attempts: readonly Attempt[];
+}): ReactElement {
   const [filter, setFilter] = useState(NO_FILTER);
   const resolveElement = useElementResolver();
   const today = getToday();
@@ -80,4 +84,4 @@ export function ProgressDashboard({ attempts }: { attempts: readonly Attempt[] }
       )}
     </ProgressList>
   );
-}
+});
