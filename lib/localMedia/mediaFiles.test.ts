@@ -9,12 +9,22 @@ import {
   restartSession,
   setOnline,
 } from '@/dev/testing/memory/testSession';
+import { AppError } from '@/domain/errors';
 
 import { getOriginalDirectory } from './mediaPaths';
 
 describe('an original', () => {
   test('that is only in the cloud needs a connection', async () => {
     const { session } = await openSmallLog({ isOnline: false });
+
+    await expect(session.mediaFiles.locateOriginal(TEST_MEDIA_ID)).rejects.toMatchObject({
+      userMessage: 'This clip is in the cloud and needs a connection.',
+    });
+  });
+
+  test('that is only in the cloud needs a connection on Wi-Fi without internet', async () => {
+    const { session, cloud } = await openSmallLog();
+    cloud.mediaStore.failure = new AppError('offline', 'The request got no response');
 
     await expect(session.mediaFiles.locateOriginal(TEST_MEDIA_ID)).rejects.toMatchObject({
       userMessage: 'This clip is in the cloud and needs a connection.',

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { AppError } from '@/domain/errors';
+import { AppError, getErrorCode } from '@/domain/errors';
 import { buildObjectKey } from '@/domain/objectKeys';
 import { trackingPathSchema, type Media } from '@/domain/records/log';
 import { createInFlightCache } from '@/lib/async/inFlightCache';
@@ -10,8 +10,8 @@ import { convertStorageError } from '@/lib/sync/storageErrors';
 import type { LocalFileIndex } from './localFileIndex';
 import { buildOriginalFileName, getOriginalPath, getThumbnailPath, getTrackingPathFilePath } from './mediaPaths';
 
-export const NEEDS_CONNECTION_MESSAGE = 'This clip is in the cloud and needs a connection.';
-export const ON_OTHER_DEVICE_MESSAGE = "This clip hasn't uploaded from the phone that filmed it yet.";
+const NEEDS_CONNECTION_MESSAGE = 'This clip is in the cloud and needs a connection.';
+const ON_OTHER_DEVICE_MESSAGE = "This clip hasn't uploaded from the phone that filmed it yet.";
 
 const DOWNLOAD_FAILED_MESSAGE = "The download didn't finish. Check your connection and try again.";
 
@@ -97,10 +97,14 @@ export class MediaFiles {
       if (file) throw new AppError('fileMissing', `The only file of ${id} is missing`);
       throw new AppError('mediaNotUploaded', `${id} is on another device`, { userMessage: ON_OTHER_DEVICE_MESSAGE });
     }
-    if (!this.isOnline()) {
-      throw new AppError('offline', `${id} is only in the cloud`, { userMessage: NEEDS_CONNECTION_MESSAGE });
-    }
-    return this.context.services.mediaStore.getUrl(buildObjectKey('original', id));
+    const offlineError = new AppError('offline', `${id} is only in the cloud`, {
+      userMessage: NEEDS_CONNECTION_MESSAGE,
+    });
+    if (!this.isOnline()) throw offlineError;
+    return this.context.services.mediaStore.getUrl(buildObjectKey('original', id)).catch((error: unknown) => {
+      // The network monitor can take a while to notice that a Wi-Fi network has no internet.
+      throw getErrorCode(error) === 'offline' ? offlineError : error;
+    });
   }
 
   private async cacheThumbnail(media: Media, path: string): Promise<boolean> {
