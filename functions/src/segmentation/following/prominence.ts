@@ -3,6 +3,8 @@ import { createBoxMeanFunction, type Thumbnail } from '@/functions/src/segmentat
 
 /** The horizontal distance from the frame's center, in frame widths, at which the centrality is 1/e. */
 const CENTRALITY_SCALE = 0.3;
+/** Size outweighs position, because a fixed camera does not keep its skater in the center. */
+const SIZE_EXPONENT = 1.5;
 /** The mean luma change inside the box of a person who is clearly moving. */
 const FULL_ACTIVITY_MOTION = 8;
 const MIN_ACTIVITY = 0.15;
@@ -24,6 +26,6 @@ export function createProminenceFunction(motionImage: Thumbnail): (box: Box) => 
     const activity = clamp(motion / FULL_ACTIVITY_MOTION, MIN_ACTIVITY, 1);
     const centerOffset = getBoxCenter(box).x / (width * scale) - 0.5;
     const centrality = Math.exp(-((centerOffset / CENTRALITY_SCALE) ** 2));
-    return Math.max(box.width, box.height) * centrality * activity;
+    return Math.max(box.width, box.height) ** SIZE_EXPONENT * centrality * activity;
   };
 }
