@@ -44,7 +44,6 @@ export function CameraMessages({ recorder, tracking }: { recorder: Recorder; tra
         <IconButton
           icon="contract"
           variant="overlay"
-          color={colors.accent}
           accessibilityLabel="Stop following"
           onPress={() => tracking.clearTarget()}
           style={styles.stopButton}

@@ -14,6 +14,7 @@ const BACKGROUND_ODDS = 3;
 const WINDOW_SHARE = 0.1;
 /** The least frequency in a histogram at which a color counts as one of the skater's. */
 const MIN_SKATER_FREQUENCY = 0.02;
+const MAX_DARK_BRIGHTNESS = 128;
 
 function getPartOffset(row: number, centerRow: number, rowCount: number): number {
   return (
@@ -78,13 +79,14 @@ export class AppearanceModel {
     }
   }
 
-  /** Returns the share of the cells of three columns around `column`, in `rowRange`, that have the top part's colors. */
-  measureTopColorShare({ bins }: SearchWindow, column: number, [startRow, endRow]: [number, number]): number {
+  /** Returns the share of the cells of three columns around `column`, in `rowRange`, that have a dark top's color. */
+  measureTopColorShare({ bins, colors }: SearchWindow, column: number, [startRow, endRow]: [number, number]): number {
     const startColumn = clamp(Math.floor(column) - 1, 0, COLUMN_COUNT - 3);
     let matchCount = 0;
     for (let row = startRow; row < endRow; row++) {
       for (let index = row * COLUMN_COUNT + startColumn, endIndex = index + 3; index < endIndex; index++) {
-        if (this.histograms[bins[index]!]! > MIN_SKATER_FREQUENCY) matchCount++;
+        const isDark = ((colors[index]! >> 8) & 255) < MAX_DARK_BRIGHTNESS;
+        if (isDark && this.histograms[bins[index]!]! > MIN_SKATER_FREQUENCY) matchCount++;
       }
     }
     return matchCount / (3 * (endRow - startRow));
