@@ -159,6 +159,19 @@ describe('spins', () => {
     expect(listKinds(detectBetweenGlides([SWEEPING_LIMBS]))).toEqual(['other']);
   });
 
+  test('takes no jump on the spot, with its wind-up and check, for a spin', () => {
+    const jump = createJump(500, 2);
+    const jumpOnSpot: Move = {
+      ...jump,
+      getPosture: (elapsedMs) => ({ ...SWEEPING_LIMBS.getPosture(elapsedMs), ...jump.getPosture(elapsedMs), speed: 0 }),
+    };
+    const armSwings = { ...SWEEPING_LIMBS, durationMs: 2000 };
+
+    const moves = [createMove(1500, { turnRate: 1 }), armSwings, jumpOnSpot, armSwings];
+
+    expect(listKinds(detectBetweenGlides(moves))).toEqual(['jump']);
+  });
+
   test('keeps a spin whole when the skater is lost for a moment', () => {
     const half = createMove(3000, { turnRate: 2 });
 

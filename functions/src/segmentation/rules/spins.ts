@@ -23,7 +23,7 @@ const MIN_SWEEPING_DURATION_MS = 4000;
 const MAX_INTERRUPTION_MS = 2000;
 const MAX_SAMPLE_GAP_MS = 700;
 /** The turn into a jump and the check after it belong to the jump. */
-const JUMP_TURN_MARGIN_MS = 500;
+const JUMP_MARGIN_MS = 500;
 
 /** The model follows the rotation, as it does in upright and slow spins. */
 function isTurningSteadily(rates: MotionRates): boolean {
@@ -55,11 +55,9 @@ function isSustainingSpin(rates: MotionRates): boolean {
   return isTurningOnSpot || isSweepingOnSpot(rates) || isTurningSteadily(rates) || isTurningBlurred(rates);
 }
 
-function removeJumpTurns(series: readonly MotionSample[], flights: readonly TimeRange[]): MotionSample[] {
-  const jumpSamples = new Set(
-    flights.flatMap((flight) => selectInRange(series, padRange(flight, JUMP_TURN_MARGIN_MS))),
-  );
-  return series.map((sample) => (jumpSamples.has(sample) ? { ...sample, turnChange: 0 } : sample));
+function removeJumpMovement(series: readonly MotionSample[], flights: readonly TimeRange[]): MotionSample[] {
+  const jumpSamples = new Set(flights.flatMap((flight) => selectInRange(series, padRange(flight, JUMP_MARGIN_MS))));
+  return series.map((sample) => (jumpSamples.has(sample) ? { ...sample, turnChange: 0, limbChange: 0 } : sample));
 }
 
 /** `rates` are those of one stretch that sustains a spin throughout. */
@@ -80,7 +78,9 @@ function isSpin(rates: readonly MotionRates[]): boolean {
 
 /** Returns the spins in `seriesList`, each from its first turn to its last. */
 export function findSpins(seriesList: readonly MotionSample[][], flights: readonly TimeRange[]): TimeRange[] {
-  const rates = seriesList.flatMap((series) => computeMotionRates(removeJumpTurns(series, flights), WINDOW_RADIUS_MS));
+  const rates = seriesList.flatMap((series) =>
+    computeMotionRates(removeJumpMovement(series, flights), WINDOW_RADIUS_MS),
+  );
   const candidates = findRangesWhere(rates, isSustainingSpin, MAX_SAMPLE_GAP_MS);
   return mergeRanges(
     candidates.filter((range) => isSpin(selectInRange(rates, range))),
