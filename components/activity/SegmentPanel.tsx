@@ -130,7 +130,7 @@ function Tool({ icon, caption, label, color = colors.textSecondary, onPress }: T
   return (
     <Touchable accessibilityLabel={label} onPress={() => onPress()} style={styles.tool}>
       <Icon name={icon} color={color} />
-      <AppText variant="secondaryStrong" color={color} isCentered style={styles.caption}>
+      <AppText variant="secondaryStrong" color={color} isCentered maxFontSizeMultiplier={1.3} style={styles.caption}>
         {caption}
       </AppText>
     </Touchable>

@@ -192,6 +192,6 @@ export function ElementBrowser({
 const styles = StyleSheet.create({
   list: { flex: 1, marginTop: -spacing.sm },
   spaced: { marginTop: spacing.lg },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** Four options fit a sheet on a 320 dp screen. With larger text they wrap. */
+const MIN_OPTION_WIDTH = 62;
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
@@ -19,6 +22,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const minWidth = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -30,7 +34,7 @@ export function SegmentedControl<Value>({
             accessibilityLabel={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, { minWidth }]}
           >
             <View style={[styles.option, isSelected && styles.selected]}>
               <AppText
@@ -49,7 +53,7 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surface },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.sheet, backgroundColor: colors.surface },
   target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   option: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.pill },
   selected: { backgroundColor: colors.text },

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+
+/** Three tiles fit a 320 dp screen. With larger text they wrap. */
+const MIN_TILE_WIDTH = 84;
 
 interface StatTileProps {
   label: string;
@@ -13,8 +16,9 @@ interface StatTileProps {
 }
 
 export function StatTile({ label, value, color }: StatTileProps): ReactElement {
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card accessible accessibilityLabel={`${label}: ${value}`} style={styles.tile}>
+    <Card accessible accessibilityLabel={`${label}: ${value}`} style={[styles.tile, { minWidth }]}>
       <AppText variant="title" color={color} isTabular numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
@@ -31,5 +35,5 @@ export function StatTileRow({ children }: { children: ReactNode }): ReactElement
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: 2, padding: spacing.md, borderRadius: radii.button },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

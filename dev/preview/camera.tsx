@@ -15,7 +15,7 @@ const SENSOR_SIZE = { longSide: 960, shortSide: 540 };
 /** The browser encodes in software. */
 const FRAME_RATE = 15;
 /** Keeps the canvases in main memory, which is several times faster where the GPU is emulated. */
-const CONTEXT_OPTIONS = { willReadFrequently: true, alpha: false };
+const CONTEXT_OPTIONS: CanvasRenderingContext2DSettings = { willReadFrequently: true, alpha: false };
 const SENSOR_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
 function getOrientation(): Orientation {
