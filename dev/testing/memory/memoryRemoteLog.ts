@@ -54,7 +54,7 @@ export function createMemoryRemoteLog(
     },
 
     watch(name, sinceMs, observer) {
-      const deliveredRecords = new WeakSet<object>();
+      const deliveredRecords = new Set<unknown>();
       return subscribe(name, observer, () => {
         const { documents, cursorMs } = database.listChanges(name, sinceMs);
         const newDocuments = documents.filter((document) => !deliveredRecords.has(document));
