@@ -5,6 +5,8 @@ import { compileFunction } from 'node:vm';
 
 import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 
+import { pruneModel } from './pruneModel';
+
 /** Runs a model on one square RGB image and returns the outputs that `loadModel` selected. */
 export type RunModel = (pixels: Uint8ClampedArray) => Promise<Float32Array[]>;
 
@@ -37,7 +39,7 @@ export async function loadModel({
   outputIndices,
 }: ModelDescription): Promise<RunModel> {
   const modelBytes = await readFile(require.resolve(`@mediapipe/pose/${fileName}`));
-  const model = await loadAndCompile(modelBytes, { accelerator: 'wasm' });
+  const model = await loadAndCompile(pruneModel(modelBytes, outputIndices), { accelerator: 'wasm' });
   const inputValues = new Float32Array(inputSide * inputSide * 3);
   const inputScale = (1 - inputMinimum) / 255;
 
@@ -45,7 +47,7 @@ export async function loadModel({
     for (let index = 0; index < pixels.length; index++) inputValues[index] = inputMinimum + pixels[index]! * inputScale;
     const input = new Tensor(inputValues, [1, inputSide, inputSide, 3]);
     const outputs = await model.run(input);
-    const outputValues = outputIndices.map((index) => outputs[index]!.toTypedArray() as Float32Array);
+    const outputValues = outputs.map((output) => output.toTypedArray() as Float32Array);
     for (const tensor of [input, ...outputs]) tensor.delete();
     return outputValues;
   };
