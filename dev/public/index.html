@@ -27,6 +27,11 @@
       textarea {
         outline: none;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, a list measures no height and mounts every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
