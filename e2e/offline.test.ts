@@ -32,6 +32,9 @@ test('an edit made offline survives a restart and reaches a second phone', async
   await phone.launch();
 
   await phone.goOnline();
+  // Chromium denies loopback access to a page that a route supplied, so the app is loaded from its server again.
+  await phone.page.unrouteAll();
+  await phone.launch();
 
   await expect((await openPhone({ account })).waitForText('Axel day')).resolves.toBeUndefined();
 });
