@@ -8,12 +8,12 @@ import { startHttpServer } from './httpServer';
 import type { RunningService } from './serviceGroup';
 import type { StackAddresses } from './stackAddresses';
 
-/** Serves the video that the preview's camera films. It is rendered at the first request, unless it is cached. */
-export function startSampleMediaServer({ host, ports }: StackAddresses): Promise<RunningService> {
+/** Serves the video that the preview's camera films. */
+export async function startSampleMediaServer({ host, ports }: StackAddresses): Promise<RunningService> {
+  // Rendering it during the first request would exceed the camera's ready timeout.
+  const { file } = await createSampleClip('camera');
   const app = express()
     .use(cors())
-    .get(CAMERA_CLIP_PATH, async (_request, response) => {
-      response.sendFile((await createSampleClip('camera')).file, { dotfiles: 'allow' });
-    });
+    .get(CAMERA_CLIP_PATH, (_request, response) => response.sendFile(file, { dotfiles: 'allow' }));
   return startHttpServer(app, host, ports.sampleMedia);
 }
