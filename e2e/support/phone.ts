@@ -144,7 +144,7 @@ export async function openPhone(options: PhoneOptions = {}): Promise<Phone> {
   await context.routeWebSocket(/\/(hot|message)/, () => undefined);
 
   const page = await context.newPage();
-  page.on('pageerror', (error) => console.error(`Uncaught error in the app: ${error.stack}`));
+  page.on('pageerror', (error) => console.error(`Uncaught error in the app: ${error.stack || error.message}`));
 
   const phone = new Phone(page, await context.newCDPSession(page));
   await phone.setDisplay(options.display ?? 'regular');
