@@ -19,6 +19,7 @@ function createBoundaryConfig(files, allowedRoots) {
   const forbiddenRoots = SOURCE_ROOTS.filter((root) => !allowedRoots.includes(root));
   const patterns = [
     { regex: `^@/(${forbiddenRoots.join('|')})/`, message: `Allowed roots: ${allowedRoots.join(', ')}.` },
+    { regex: '^date-fns$', message: 'Import "date-fns/<function>": the index loads every function at launch.' },
     { regex: '^\\.\\./', message: 'Import from another directory with the "@/" alias.' },
   ];
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { buildAttempt, buildAttemptRecords } from '@/dev/testing/attemptFactories';
 import { buildActivity } from '@/dev/testing/factories';

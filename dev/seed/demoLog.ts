@@ -1,4 +1,5 @@
-import { addMinutes, subDays } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subDays } from 'date-fns/subDays';
 
 import { toCalendarDate } from '@/domain/calendarDates';
 import type { Media, SkaterProfile } from '@/domain/records/log';

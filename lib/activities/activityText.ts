@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { formatCount } from '@/domain/formatting';
 import type { Activity, Media } from '@/domain/records/log';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import type { Media } from '@/domain/records/log';
 import type { Program, Rehearsal } from '@/domain/records/programs';
