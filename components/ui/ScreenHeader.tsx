@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+/** Below this width a tab's title is smaller, which leaves room for the skater's name. */
+const NARROW_WINDOW_WIDTH = 360;
 
 interface ScreenHeaderProps {
   title: string;
@@ -15,6 +18,7 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={onBack} />}
@@ -24,6 +28,7 @@ export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderPr
           role="heading"
           numberOfLines={onBack ? 2 : 1}
           maxFontSizeMultiplier={onBack ? 1.6 : 1.2}
+          style={!onBack && isNarrow && styles.narrowTitle}
         >
           {title}
         </AppText>
@@ -47,6 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  narrowTitle: { fontSize: 28 },
   stackTitles: { flex: 1 },
   tabTitles: { flexGrow: 1, flexShrink: 0 },
 });

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 
 /** Three tiles fit a 320 dp screen. With larger text they wrap. */
-const MIN_TILE_WIDTH = 84;
+const MIN_TILE_WIDTH = 78;
 
 interface StatTileProps {
   label: string;
