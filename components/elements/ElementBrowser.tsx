@@ -193,5 +193,5 @@ const styles = StyleSheet.create({
   list: { flex: 1, marginTop: -spacing.sm },
   spaced: { marginTop: spacing.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });
