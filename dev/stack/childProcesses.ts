@@ -23,6 +23,16 @@ export async function readCommandOutput(command: string, commandArguments: strin
   return (await promisify(execFile)(command, commandArguments, options)).stdout;
 }
 
+/** Ends the descendants that a detached process left in its group, as the Firebase CLI does when stopped mid-reload. */
+function killProcessGroup(groupId: number): void {
+  try {
+    process.kill(-groupId, 'SIGKILL');
+  } catch (error) {
+    // Linux reports an empty group as ESRCH. macOS reports a group of exited processes as EPERM.
+    if (!['ESRCH', 'EPERM'].includes((error as NodeJS.ErrnoException).code ?? '')) throw error;
+  }
+}
+
 /** Starts `command` as a member of `services`. By default it runs in the repository, on this terminal. */
 export function startProcess(
   services: ServiceGroup,
@@ -42,6 +52,7 @@ export function startProcess(
       child.kill('SIGTERM');
       const timer = setTimeout(() => child.kill('SIGKILL'), SHUTDOWN_TIMEOUT_MS);
       await exitCode.finally(() => clearTimeout(timer));
+      if (options.detached && child.pid !== undefined) killProcessGroup(child.pid);
     },
   });
   return { child, exitCode };
