@@ -5,10 +5,12 @@ import { parseArgs } from 'node:util';
 import { REPOSITORY_DIRECTORY } from '@/dev/stack/directories';
 import { runWithServices, type ServiceGroup } from '@/dev/stack/serviceGroup';
 import { closeAllPhones, getBrowser } from '@/e2e/support/browser';
-import { PIXEL_RATIO_VARIABLE } from '@/e2e/support/phone';
+import { type DisplayName, DISPLAYS } from '@/e2e/support/displays';
+import { type Phone, PIXEL_RATIO_VARIABLE } from '@/e2e/support/phone';
 import { preparePreviewStack } from '@/e2e/support/previewStack';
 
-import { saveScreenshots } from './saveScreenshots';
+import { findAccessibilityViolations } from './accessibilityViolations';
+import { saveScreenshot } from './saveScreenshot';
 import type { Scenes } from './scene';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots-output');
@@ -38,11 +40,31 @@ async function loadScenes(filters: string[]): Promise<NamedScene[]> {
   return selectedScenes;
 }
 
-/** Resolves to whether the scene succeeded. A failure leaves a screenshot of what the phone showed. */
+/** Captures both displays of the phone's orientation, and resolves to the number of accessibility violations. */
+async function captureDisplays(phone: Phone, pathPrefix: string): Promise<number> {
+  const originalDisplayName = phone.displayName;
+  const { width, height } = DISPLAYS[originalDisplayName];
+  const displayNames: DisplayName[] = width > height ? ['regularLandscape', 'smallLandscape'] : ['regular', 'small'];
+  let violationCount = 0;
+  for (const displayName of displayNames) {
+    await phone.setDisplay(displayName);
+    console.log(path.relative('.', await saveScreenshot(phone, pathPrefix)));
+    const violations = await findAccessibilityViolations(phone.page);
+    for (const violation of violations) console.error(`  Accessibility: ${violation}`);
+    violationCount += violations.length;
+  }
+  await phone.setDisplay(originalDisplayName);
+  return violationCount;
+}
+
+/** Resolves to whether the scene ran without a violation. An error leaves a screenshot of what the phone showed. */
 async function runScene({ area, name, run }: NamedScene): Promise<boolean> {
   try {
-    await run((phone, screenshotName) => saveScreenshots(phone, path.join(OUTPUT_DIRECTORY, area, screenshotName)));
-    return true;
+    let violationCount = 0;
+    await run(async (phone, screenshotName) => {
+      violationCount += await captureDisplays(phone, path.join(OUTPUT_DIRECTORY, area, screenshotName));
+    });
+    return violationCount === 0;
   } catch (error) {
     const failureFile = path.join(OUTPUT_DIRECTORY, area, `${name}.failed.png`);
     console.error(`Scene ${area}/${name} failed. See ${path.relative('.', failureFile)}.`, error);

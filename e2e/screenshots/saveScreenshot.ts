@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import { type DisplayName, DISPLAYS } from '@/e2e/support/displays';
+import { DISPLAYS } from '@/e2e/support/displays';
 import type { Phone } from '@/e2e/support/phone';
 
 import { createSystemBarsHtml } from './systemBars';
@@ -24,25 +24,16 @@ async function takeStableScreenshot({ page, pendingRequests }: Phone): Promise<B
   return page.screenshot();
 }
 
-async function saveScreenshot(phone: Phone, displayName: DisplayName, pathPrefix: string): Promise<void> {
-  const display = DISPLAYS[displayName];
-  await phone.setDisplay(displayName);
+/** Writes `<pathPrefix>.<width>x<height>.png`, and resolves to that path. */
+export async function saveScreenshot(phone: Phone, pathPrefix: string): Promise<string> {
+  const display = DISPLAYS[phone.displayName];
   const overlay = await phone.page.evaluateHandle(
     (html) => document.body.appendChild(Object.assign(document.createElement('div'), { innerHTML: html })),
     createSystemBarsHtml(display),
   );
   const file = `${pathPrefix}.${display.width}x${display.height}.png`;
+  await mkdir(path.dirname(file), { recursive: true });
   await writeFile(file, await takeStableScreenshot(phone));
   await overlay.evaluate((element) => element.remove());
-  console.log(path.relative('.', file));
-}
-
-/** Writes `<pathPrefix>.<width>x<height>.png` for both displays of the phone's orientation, and restores its display. */
-export async function saveScreenshots(phone: Phone, pathPrefix: string): Promise<void> {
-  const originalDisplayName = phone.displayName;
-  const { width, height } = DISPLAYS[originalDisplayName];
-  const displayNames: DisplayName[] = width > height ? ['regularLandscape', 'smallLandscape'] : ['regular', 'small'];
-  await mkdir(path.dirname(pathPrefix), { recursive: true });
-  for (const displayName of displayNames) await saveScreenshot(phone, displayName, pathPrefix);
-  await phone.setDisplay(originalDisplayName);
+  return file;
 }
