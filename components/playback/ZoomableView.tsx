@@ -4,10 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useLayoutSize } from '@/hooks/playback/useLayoutSize';
+import { MAX_TAP_DISTANCE } from '@/hooks/playback/useScrubGesture';
 import { NO_TRANSFORM, transformAround } from '@/lib/playback/viewport';
 
 const DOUBLE_TAP_SCALE = 2.5;
-const MAX_TAP_DISTANCE = 16;
 
 interface ZoomableViewProps {
   onTap?: () => void;

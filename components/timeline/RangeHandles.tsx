@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -19,16 +19,21 @@ const INNER_TARGET_WIDTH = 18;
 const ADJUSTMENT_MS = 100;
 const EDGE_LABELS = { startMs: 'Start handle', endMs: 'End handle' };
 
-interface RangeHandlesProps {
+interface RangeHandlesProps extends TimeRange {
   clip: Clip;
-  range: TimeRange;
   window: TimeRange;
   trackWidth: number;
   onChange: (range: TimeRange) => void;
 }
 
-/** Frames `range` on the filmstrip. A drag shows the frame under the handle and reports the range on release. */
-export function RangeHandles({ clip, range, window, trackWidth, onChange }: RangeHandlesProps): ReactElement {
+/** Frames a range on the filmstrip. A drag shows the frame under the handle and reports the range on release. */
+export const RangeHandles = memo(function RangeHandles({
+  clip,
+  window,
+  trackWidth,
+  onChange,
+  ...range
+}: RangeHandlesProps): ReactElement {
   const [draggedRange, setDraggedRange] = useState<TimeRange | null>(null);
   const shownRange = draggedRange ?? range;
   const getX = (timeMs: number): number => clamp(getFraction(timeMs, window), 0, 1) * trackWidth;
@@ -83,7 +88,7 @@ export function RangeHandles({ clip, range, window, trackWidth, onChange }: Rang
       {renderHandle('endMs')}
     </>
   );
-}
+});
 
 const FULL_HEIGHT = { position: 'absolute', top: 0, bottom: 0 } as const;
 

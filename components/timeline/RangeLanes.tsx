@@ -1,18 +1,20 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { getAdjustableProps } from '@/components/playback/adjustableProps';
 import { OverlayText } from '@/components/playback/OverlayText';
-import { Touchable } from '@/components/ui/Touchable';
-import { colors, getTintStyle, radii } from '@/constants/theme';
+import { colors, getTintStyle, radii, sizes } from '@/constants/theme';
 import type { TimeRange } from '@/domain/segments';
 import { clamp } from '@/domain/tracking/geometry';
-import { assignLanes } from '@/lib/playback/lanes';
+import { MAX_TAP_DISTANCE } from '@/hooks/playback/useScrubGesture';
+import { assignLanes, findNearestBox } from '@/lib/playback/lanes';
 import { getFraction } from '@/lib/playback/timelineWindow';
 import { formatTime } from '@/lib/playback/timeText';
 
-const BAR_HEIGHT = 28;
-const LANE_HEIGHT = BAR_HEIGHT + 4;
-const MIN_BAR_WIDTH = 6;
+const LANE_HEIGHT = sizes.touchTarget;
+const BAR_HEIGHT = 40;
+const MIN_BAR_WIDTH = 8;
 const MIN_LABELLED_BAR_WIDTH = 26;
 
 export interface TimelineRange extends TimeRange {
@@ -30,6 +32,13 @@ interface RangeLanesProps {
   onSelectRange?: (rangeId: string) => void;
 }
 
+function describeSelection(ranges: readonly TimelineRange[], selectedIndex: number): string {
+  const range = ranges[selectedIndex];
+  if (!range) return `None of ${ranges.length} selected`;
+  return `${range.label} at ${formatTime(range.startMs, 1)}, ${selectedIndex + 1} of ${ranges.length}`;
+}
+
+/** A bar can be a few points wide, so the lanes are one control, in which a tap selects the nearest bar. */
 export function RangeLanes({
   ranges,
   selectedRangeId,
@@ -37,41 +46,63 @@ export function RangeLanes({
   trackWidth,
   onSelectRange,
 }: RangeLanesProps): ReactElement {
-  const bars = assignLanes(ranges);
-  const laneCount = Math.max(0, ...bars.map((bar) => bar.laneIndex + 1));
+  const [pressedRangeId, setPressedRangeId] = useState<string>();
+  const assignments = assignLanes(ranges);
+  const laneCount = Math.max(0, ...assignments.map(({ laneIndex }) => laneIndex + 1));
   const getX = (timeMs: number): number => clamp(getFraction(timeMs, window), 0, 1) * trackWidth;
+  const bars = assignments
+    .filter(({ range }) => range.endMs > window.startMs && range.startMs < window.endMs)
+    .map(({ range, laneIndex }) => ({
+      range,
+      x: getX(range.startMs),
+      y: (laneIndex + 1) * LANE_HEIGHT - BAR_HEIGHT,
+      width: Math.max(MIN_BAR_WIDTH, getX(range.endMs) - getX(range.startMs) - 1),
+      height: BAR_HEIGHT,
+    }));
+
+  const sortedRanges = assignments.map(({ range }) => range);
+  const selectedIndex = sortedRanges.findIndex(({ id }) => id === selectedRangeId);
+
+  function selectRange(range: TimelineRange | undefined): void {
+    if (range) onSelectRange?.(range.id);
+  }
+
+  const tap = Gesture.Tap()
+    .withTestId('laneTap')
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onBegin((point) => setPressedRangeId(findNearestBox(bars, point)?.range.id))
+    .onStart((point) => selectRange(findNearestBox(bars, point)?.range))
+    .onFinalize(() => setPressedRangeId(undefined));
 
   return (
-    <View style={{ height: laneCount * LANE_HEIGHT }}>
-      {bars
-        .filter(({ range }) => range.endMs > window.startMs && range.startMs < window.endMs)
-        .map(({ range, laneIndex }) => {
-          const isSelected = range.id === selectedRangeId;
-          const left = getX(range.startMs);
-          const width = Math.max(MIN_BAR_WIDTH, getX(range.endMs) - left - 1);
-          return (
-            <Touchable
-              key={range.id}
-              accessibilityLabel={`${range.label} at ${formatTime(range.startMs, 1)}`}
-              aria-selected={isSelected}
-              hitSlop={10}
-              onPress={() => onSelectRange?.(range.id)}
-              style={[
-                styles.bar,
-                getTintStyle(range.color),
-                isSelected && { backgroundColor: range.color },
-                { left, width, top: (laneIndex + 1) * LANE_HEIGHT - BAR_HEIGHT },
-              ]}
-            >
-              {width >= MIN_LABELLED_BAR_WIDTH && (
-                <OverlayText color={isSelected ? colors.textInverse : range.color} style={styles.label}>
-                  {range.label}
-                </OverlayText>
-              )}
-            </Touchable>
-          );
-        })}
-    </View>
+    <GestureDetector gesture={tap}>
+      <View
+        {...getAdjustableProps('Timeline', describeSelection(sortedRanges, selectedIndex), (direction) =>
+          selectRange(sortedRanges[selectedIndex + direction]),
+        )}
+        style={{ height: laneCount * LANE_HEIGHT }}
+      >
+        {bars.map(({ range: { id, label, color }, x, y, width }) => (
+          <View
+            key={id}
+            style={[
+              styles.bar,
+              getTintStyle(color),
+              id === selectedRangeId && { backgroundColor: color },
+              id === pressedRangeId && styles.pressed,
+              { left: x, top: y, width },
+            ]}
+          >
+            {width >= MIN_LABELLED_BAR_WIDTH && (
+              <OverlayText color={id === selectedRangeId ? colors.textInverse : color} style={styles.label}>
+                {label}
+              </OverlayText>
+            )}
+          </View>
+        ))}
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -83,5 +114,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     borderWidth: 1,
   },
+  pressed: { opacity: 0.65 },
   label: { paddingHorizontal: 2, fontSize: 12, textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OverlayText } from '@/components/playback/OverlayText';
@@ -7,7 +7,12 @@ import { colors } from '@/constants/theme';
 import type { TimelineZoom } from '@/hooks/playback/useTimelineZoom';
 import { formatTime } from '@/lib/playback/timeText';
 
-export function ZoomControls({ zoom, durationMs }: { zoom: TimelineZoom; durationMs: number }): ReactElement {
+interface ZoomControlsProps {
+  zoom: TimelineZoom;
+  durationMs: number;
+}
+
+export const ZoomControls = memo(function ZoomControls({ zoom, durationMs }: ZoomControlsProps): ReactElement {
   const { window, level, maxLevel, setLevel, moveWindow } = zoom;
   const buttonProps = { variant: 'plain', color: colors.textSecondary } as const;
   return (
@@ -45,7 +50,7 @@ export function ZoomControls({ zoom, durationMs }: { zoom: TimelineZoom; duratio
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginBottom: -8 },

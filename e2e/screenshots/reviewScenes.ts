@@ -49,7 +49,7 @@ export const scenes: Scenes = {
   async details(capture) {
     const phone = await openSession(await createSkaterAccount({}, 'Maya'));
     await capture(phone, 'details');
-    await phone.tapButton(/^2S\+2T at/);
+    await phone.getByRole('slider', 'Timeline').getByText('2S+2T').click();
     await phone.tapButton('Next frame');
     await capture(phone, 'details-selected');
     await phone.getByRole('button', 'Remove segment').scrollIntoViewIfNeeded();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { TimeRange } from '@/domain/segments';
@@ -8,35 +8,40 @@ import { getTimeAtFraction } from '@/lib/playback/timelineWindow';
 
 /** A drag must be horizontal by this distance to begin, so that a vertical one scrolls the screen. */
 export const DRAG_THRESHOLD = 4;
+/** A gloved finger can move this far during a tap. */
+export const MAX_TAP_DISTANCE = 16;
 
-/** Returns the tap and drag that seek along a track of `trackWidth`, which shows `range`. */
+/** Returns the tap and drag that seek along a track of `trackWidth`, which shows `startMs` to `endMs`. */
 export function useScrubGesture(
   controller: ClipController,
-  range: TimeRange,
+  { startMs, endMs }: TimeRange,
   trackWidth: number,
 ): { gesture: ComposedGesture; isScrubbing: boolean } {
   const [isScrubbing, setIsScrubbing] = useState(false);
 
-  function seekToX(x: number): void {
-    // The end of `range` is exclusive.
-    controller.seekTo(Math.min(getTimeAtFraction(clamp(x / trackWidth, 0, 1), range), range.endMs - 1));
-  }
+  const gesture = useMemo(() => {
+    function seekToX(x: number): void {
+      // `endMs` is exclusive.
+      controller.seekTo(Math.min(getTimeAtFraction(clamp(x / trackWidth, 0, 1), { startMs, endMs }), endMs - 1));
+    }
 
-  function changeScrubbing(isActive: boolean): void {
-    controller.setScrubbing(isActive);
-    setIsScrubbing(isActive);
-  }
+    function changeScrubbing(isActive: boolean): void {
+      controller.setScrubbing(isActive);
+      setIsScrubbing(isActive);
+    }
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart(() => changeScrubbing(true))
-    .onUpdate((event) => seekToX(event.x))
-    .onEnd(() => changeScrubbing(false));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(2 * DRAG_THRESHOLD)
-    .onStart((event) => seekToX(event.x));
+    const drag = Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onStart(() => changeScrubbing(true))
+      .onUpdate((event) => seekToX(event.x))
+      .onEnd(() => changeScrubbing(false));
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart((event) => seekToX(event.x));
+    return Gesture.Race(drag, tap);
+  }, [controller, startMs, endMs, trackWidth]);
 
-  return { gesture: Gesture.Race(drag, tap), isScrubbing };
+  return { gesture, isScrubbing };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { TimeRange } from '@/domain/segments';
-import { getFrameTimeMs } from '@/lib/playback/frames';
+import { snapToFrame } from '@/lib/playback/frames';
 import { createWindow, getMaxZoomLevel, getZoomLevelForRange } from '@/lib/playback/timelineWindow';
 
 import type { Clip } from './useClipPlayer';
@@ -38,23 +38,24 @@ export function useTimelineZoom(
     () =>
       controller.store.subscribe(({ positionMs }) => {
         // The frame at the window's start may begin just before it.
-        const isVisible = positionMs > window.startMs - getFrameTimeMs(1, timing) && positionMs <= window.endMs;
+        const isVisible = positionMs >= snapToFrame(window.startMs, timing) && positionMs <= window.endMs;
         if (!isVisible) setView((view) => ({ ...view, centerMs: positionMs }));
       }),
     [controller, timing, window],
   );
 
-  function moveWindow(direction: 1 | -1): void {
-    const { startMs, endMs } = window;
-    controller.seekTo((startMs + endMs) / 2 + direction * PAGE_FRACTION * (endMs - startMs));
-    setView({ level, centerMs: controller.getPositionMs() });
-  }
-
-  return {
-    window,
-    level,
-    maxLevel: getMaxZoomLevel(timing.durationMs),
-    setLevel: (newLevel) => setView({ level: newLevel, centerMs: controller.getPositionMs() }),
-    moveWindow,
-  };
+  return useMemo(
+    () => ({
+      window,
+      level,
+      maxLevel: getMaxZoomLevel(timing.durationMs),
+      setLevel: (newLevel) => setView({ level: newLevel, centerMs: controller.getPositionMs() }),
+      moveWindow(direction) {
+        const { startMs, endMs } = window;
+        controller.seekTo((startMs + endMs) / 2 + direction * PAGE_FRACTION * (endMs - startMs));
+        setView({ level, centerMs: controller.getPositionMs() });
+      },
+    }),
+    [controller, level, timing.durationMs, window],
+  );
 }
