@@ -3,11 +3,11 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleShee
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 
-import { AppText } from './AppText';
 import { DiscardPrompt } from './DiscardPrompt';
-import { IconButton } from './IconButton';
+import { SheetPanel } from './SheetPanel';
+import { ToastOutlet } from './Toast';
 
 const SHEET_INSET = 14;
 
@@ -16,7 +16,7 @@ interface SheetProps {
   title: string;
   /** Asks before `onClose`, which would discard the user's input. */
   hasChanges?: boolean;
-  /** The user asked to close: by the button, the backdrop or Android's Back. */
+  /** The user asked to close: by the button, a downward swipe, the backdrop or Android's Back. */
   onClose: () => void;
   /** The sheet has left the screen. iOS cannot present a picker or a sibling sheet before this. */
   onDismissed?: () => void;
@@ -71,20 +71,7 @@ export function Sheet({
       <GestureHandlerRootView style={styles.backdrop}>
         <Pressable aria-hidden focusable={false} onPress={requestClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
-          <View onAccessibilityEscape={requestClose} style={[styles.sheet, margins, layout === 'fill' && styles.fill]}>
-            <View style={styles.handle} />
-            <View style={styles.header}>
-              <AppText variant="heading" role="heading" numberOfLines={3} style={styles.fill}>
-                {title}
-              </AppText>
-              <IconButton
-                icon="close"
-                variant="plain"
-                color={colors.textSecondary}
-                accessibilityLabel="Close"
-                onPress={requestClose}
-              />
-            </View>
+          <SheetPanel title={title} onRequestClose={requestClose} style={[margins, layout === 'fill' && styles.fill]}>
             {layout === 'fill' ? (
               <View style={[styles.content, styles.fill]}>{children}</View>
             ) : (
@@ -93,8 +80,9 @@ export function Sheet({
               </ScrollView>
             )}
             {visibleFooter && <View style={styles.footer}>{visibleFooter}</View>}
-          </View>
+          </SheetPanel>
         </KeyboardAvoidingView>
+        {isVisible && <ToastOutlet position={{ top: insets.top + spacing.sm }} />}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -103,26 +91,7 @@ export function Sheet({
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', paddingHorizontal: SHEET_INSET },
-  sheet: {
-    width: '100%',
-    maxWidth: 520,
-    flexShrink: 1,
-    overflow: 'hidden',
-    borderRadius: radii.sheet,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-  },
   fill: { flex: 1 },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginTop: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.borderStrong,
-  },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
 });

@@ -1,6 +1,8 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { hideToast } from '@/hooks/useToast';
+
 import { resetVideoPlayers } from './fakeExpoVideo';
 
 setUpTests();
@@ -52,3 +54,4 @@ console.error = (...logArguments) => {
 };
 
 beforeEach(resetVideoPlayers);
+beforeEach(hideToast);
