@@ -27,8 +27,8 @@ function submitEmail(email = 'anna@example.com') {
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
 }
 
-async function submitCode() {
-  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '123456');
+async function submitCode(text = '123456') {
+  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), text);
 }
 
 function failFunction(cloud, contract, errorCode) {
@@ -56,6 +56,27 @@ test('sends the address trimmed and in lower case', async () => {
   await screen.findByLabelText('Sign-in code');
 
   expect(cloud.calls).toEqual([{ name: 'requestCode', request: { email: 'anna@example.com' } }]);
+});
+
+test.each([' 123456\n', '123 456', '123-456', '１２３４５６'])('accepts the code pasted as %j', async (pastedText) => {
+  const { cloud } = await renderSignIn();
+  submitEmail();
+
+  await submitCode(pastedText);
+  await screen.findByLabelText('Skater name');
+
+  expect(cloud.calls).toContainEqual({ name: 'verifyCode', request: { email: 'anna@example.com', code: '123456' } });
+});
+
+test('empties the field after a wrong code', async () => {
+  const { cloud } = await renderSignIn();
+  failFunction(cloud, verifyCodeContract, 'wrongCode');
+  submitEmail();
+
+  await submitCode();
+  await screen.findByRole('alert');
+
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
 });
 
 test('refuses a malformed address', async () => {

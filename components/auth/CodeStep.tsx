@@ -1,10 +1,9 @@
-import { useRef, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { colors, radii, sizes, typography } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import { RESEND_DELAY_SECONDS, SIGN_IN_CODE_LIFETIME_MINUTES } from '@/domain/api/auth';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
 import { useCountdown } from '@/hooks/auth/useCountdown';
@@ -14,6 +13,7 @@ import { showToast } from '@/hooks/useToast';
 import { getSignInErrorMessage, requestSignInCode, signInWithCode } from '@/lib/auth/signIn';
 
 import { AuthLayout } from './AuthLayout';
+import { CodeField } from './CodeField';
 
 interface CodeStepProps {
   email: string;
@@ -22,17 +22,22 @@ interface CodeStepProps {
 
 export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
   const services = useServices();
-  const codeInput = useRef<OtpInputRef>(null);
+  const [code, setCode] = useState('');
   const { remainingSeconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
-  const verifyCode = useAsyncAction(async (code: string) => {
+  const verifyCode = useAsyncAction(async (completeCode: string) => {
     try {
-      await signInWithCode(services, email, code);
+      await signInWithCode(services, email, completeCode);
     } catch (error) {
-      codeInput.current?.clear();
+      setCode('');
       throw error;
     }
   }, getSignInErrorMessage);
+
+  function changeCode(newCode: string): void {
+    setCode(newCode);
+    if (newCode.length === SIGN_IN_CODE_LENGTH) verifyCode.run(newCode);
+  }
 
   const resendCode = useAsyncAction(async () => {
     verifyCode.clearError();
@@ -46,16 +51,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
       title="Check your e-mail"
       message={`We sent a code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
     >
-      <OtpInput
-        ref={codeInput}
-        type="numeric"
-        numberOfDigits={SIGN_IN_CODE_LENGTH}
-        focusColor={colors.accent}
-        onFilled={verifyCode.run}
-        textInputProps={{ accessibilityLabel: 'Sign-in code', keyboardAppearance: 'dark' }}
-        textProps={{ maxFontSizeMultiplier: 1.4 }}
-        theme={{ pinCodeContainerStyle: styles.digitBox, pinCodeTextStyle: styles.digit }}
-      />
+      <CodeField code={code} onChange={changeCode} />
       {verifyCode.isRunning && <ActivityIndicator color={colors.accent} accessibilityLabel="Checking the code" />}
       <ErrorText message={verifyCode.errorMessage ?? resendCode.errorMessage} />
       <Button
@@ -69,14 +65,3 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
     </AuthLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  digitBox: {
-    width: '15%',
-    height: sizes.touchTargetOverVideo,
-    borderRadius: radii.row,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.surface,
-  },
-  digit: { ...typography.title, color: colors.text },
-});

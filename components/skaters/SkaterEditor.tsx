@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { colors } from '@/constants/theme';
 import type { SkaterProfile } from '@/domain/records/log';

@@ -29,6 +29,7 @@ export function SkaterNameForm({ initialName = '', submitLabel, onEdit, onSubmit
         }}
         onSubmitEditing={() => submit.run()}
         errorMessage={submit.errorMessage}
+        autoFocus={initialName === ''}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
