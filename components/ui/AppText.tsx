@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, typography } from '@/constants/theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
@@ -62,6 +63,7 @@ export function Calendar({ value, onChange, minDate, maxDate }: CalendarProps): 
         <IconButton
           icon="chevron-back"
           accessibilityLabel="Previous month"
+          isDisabled={minDate !== undefined && toCalendarDate(month) <= minDate}
           onPress={() => setMonth(addMonths(month, -1))}
         />
         <AppText variant="bodyStrong" isCentered style={styles.month}>
@@ -70,6 +72,7 @@ export function Calendar({ value, onChange, minDate, maxDate }: CalendarProps): 
         <IconButton
           icon="chevron-forward"
           accessibilityLabel="Next month"
+          isDisabled={maxDate !== undefined && toCalendarDate(endOfMonth(month)) >= maxDate}
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </View>
@@ -80,7 +83,9 @@ export function Calendar({ value, onChange, minDate, maxDate }: CalendarProps): 
           </AppText>
         ))}
       </View>
-      <View style={styles.grid}>{days.map(renderDay)}</View>
+      <View role="grid" style={styles.grid}>
+        {days.map(renderDay)}
+      </View>
     </View>
   );
 }
@@ -92,7 +97,8 @@ const styles = StyleSheet.create({
   calendar: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // The days extend into the sheet's padding, which makes each 48 dp wide from a window width of 375 dp.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
   weekday: { width: COLUMN_WIDTH },
   cell: {
     width: COLUMN_WIDTH,

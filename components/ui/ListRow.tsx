@@ -57,7 +57,7 @@ export function ListRow({
   return (
     <Touchable
       accessibilityLabel={title}
-      accessibilityHint={subtitle}
+      aria-valuetext={subtitle}
       isDisabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, withOpacity } from '@/constants/theme';
+import { colors, radii, sizes, spacing, withOpacity } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -28,6 +29,10 @@ interface NoticeProps {
 
 export function Notice({ tone = 'info', icon, title, message, onPress, children }: NoticeProps): ReactElement {
   const { color, icon: toneIcon } = TONES[tone];
+  const fullText = [title, message].filter(Boolean).join('. ');
+  const isError = tone === 'error';
+  useAnnouncement(isError ? fullText : null);
+
   const style = [styles.notice, { backgroundColor: withOpacity(color, 0.1), borderColor: withOpacity(color, 0.3) }];
   const content = (
     <View style={styles.row}>
@@ -46,13 +51,13 @@ export function Notice({ tone = 'info', icon, title, message, onPress, children 
 
   if (onPress) {
     return (
-      <Touchable accessibilityLabel={[title, message].filter(Boolean).join('. ')} onPress={onPress} style={style}>
+      <Touchable accessibilityLabel={fullText} onPress={onPress} style={style}>
         {content}
       </Touchable>
     );
   }
   return (
-    <View role={tone === 'error' ? 'alert' : undefined} aria-live="polite" style={style}>
+    <View role={isError ? 'alert' : undefined} aria-live={isError ? 'off' : 'polite'} style={style}>
       {content}
       {children}
     </View>
@@ -66,7 +71,7 @@ export function OfflineNote({ message }: { message: string }): ReactElement {
 
 const styles = StyleSheet.create({
   notice: {
-    minHeight: 48,
+    minHeight: sizes.touchTarget,
     justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.md,

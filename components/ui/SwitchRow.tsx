@@ -1,30 +1,33 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the control, because the switch alone is too small for a gloved finger. */
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactElement {
+  const indicator = (
+    <View aria-hidden pointerEvents="none">
+      <Switch value={value} thumbColor={colors.text} trackColor={{ false: colors.borderStrong, true: colors.accent }} />
+    </View>
+  );
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          accessibilityLabel={rowProps.title}
-          value={value}
-          disabled={isDisabled}
-          onValueChange={onChange}
-          hitSlop={12}
-          thumbColor={colors.text}
-          trackColor={{ false: colors.borderStrong, true: colors.accent }}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      accessibilityLabel={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={value}
+      isDisabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow {...rowProps} trailing={indicator} />
+    </Touchable>
   );
 }

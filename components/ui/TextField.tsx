@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type 
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { ErrorText } from './ErrorText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -39,7 +39,7 @@ export function TextField({
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accent}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

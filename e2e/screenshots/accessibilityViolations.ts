@@ -40,10 +40,13 @@ function findControlViolations(page: Page): Promise<string[]> {
     const controls = [...document.querySelectorAll<HTMLElement>('[tabindex="0"], [role="slider"]')].filter(
       (element) => element.offsetHeight > 0 && !element.closest('[aria-hidden="true"]'),
     );
-    return controls.flatMap(({ role, ariaLabel, textContent, offsetWidth, offsetHeight }) => {
+    return controls.flatMap((control) => {
+      const { role, ariaLabel, textContent, offsetWidth, offsetHeight } = control;
       const controlName = ariaLabel ?? textContent;
       if (!role) return [`missing-role: "${controlName}"`];
-      if (Math.min(offsetWidth, offsetHeight) >= minSize) return [];
+      // A calendar's seven columns cannot each be 48 dp wide on a 320 dp display.
+      const isWideEnough = offsetWidth >= minSize || control.closest('[role="grid"]') !== null;
+      if (isWideEnough && offsetHeight >= minSize) return [];
       return [`target-size: "${controlName}" is ${offsetWidth}x${offsetHeight}, expected at least ${minSize}`];
     });
   }, sizes.touchTarget);
