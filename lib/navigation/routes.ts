@@ -15,9 +15,10 @@ export type RootParamList = {
   /** With `activityId`, clips join that Activity. */
   Record: { activityId?: string; rehearsalProgramId?: string } | undefined;
   ActivityDetails: { activityId: string; mediaId?: string };
-  ClipPlayer: { mediaId: string; segmentId?: string };
+  /** `positionMs` is the playhead of the opening screen, here and in `SequencePicture`. */
+  ClipPlayer: { mediaId: string; segmentId?: string; positionMs?: number };
   PhotoViewer: { mediaId: string };
-  SequencePicture: { mediaId: string; segmentId?: string };
+  SequencePicture: { mediaId: string; segmentId?: string; positionMs?: number };
   /** Without `secondSegmentId`, the screen asks for the other attempt. */
   Comparison: { firstSegmentId: string; secondSegmentId?: string };
 
