@@ -9,6 +9,18 @@ const CAMERA_USAGE = 'Rinkreel uses the camera to film skating practice.';
 const MICROPHONE_USAGE = 'Rinkreel records sound with your clips, so that a rehearsal can be matched to its music.';
 const PHOTOS_USAGE = 'Rinkreel reads only the videos and photos that you choose to import.';
 
+/** Apple's names for the data that the Privacy screen lists. All of it is stored under the user's account. */
+const COLLECTED_DATA_TYPES = [
+  'EmailAddress',
+  'Name',
+  'UserID',
+  'PhotosorVideos',
+  'AudioData',
+  'OtherUserContent',
+  'CustomerSupport',
+  'CrashData',
+];
+
 /** AsyncStorage holds the offline log, and Android's default limit of 6 MB is too small for several seasons. */
 const ASYNC_STORAGE_SIZE_MB = 200;
 
@@ -26,7 +38,16 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    privacyManifests: { NSPrivacyTracking: false },
+    // CocoaPods adds the libraries' reasons for required-reason APIs to this manifest.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -38,6 +59,7 @@ const config: ExpoConfig = {
     // A restored backup would bring back an old outbox without the clips that it refers to.
     allowBackup: false,
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.SYSTEM_ALERT_WINDOW',
