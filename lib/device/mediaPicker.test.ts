@@ -40,6 +40,10 @@ test('returns no image properties for a video', async () => {
   expect((await pickFromPhotos({ ...PHOTO, type: 'video' }))?.image).toBeNull();
 });
 
+test("rejects an Android asset whose URI is the user's original instead of a copy", async () => {
+  await expect(pickFromPhotos({ ...PHOTO, type: null, uri: 'content://documents/1' })).rejects.toThrow('type is null');
+});
+
 test('asks for the original file, from iCloud if necessary', async () => {
   await pickFromPhotos(PHOTO);
 

@@ -8,6 +8,8 @@ import {
 import type { MediaPicker, PickedFile, PickedMedia } from '@/lib/import/mediaPicker';
 
 function toPickedMedia({ uri, fileName, type, width, height, exif }: ImagePickerAsset): PickedMedia {
+  // Android does not copy an asset of unknown type. An import would move or delete the user's original at `uri`.
+  if (type === null) throw new Error('The picker returned an asset whose type is null');
   // For an undecodable image, iOS reports a size of 0 and Android a size of -1.
   const isDecodedImage = type === 'image' && width > 0 && height > 0;
   const exifDateTime: unknown = exif?.DateTimeOriginal;

@@ -12,7 +12,6 @@ import { BYTES_PER_MB } from '@/domain/limits';
 import { inspectPickedMedia } from './inspectPickedMedia';
 
 const JPEG_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0xe1, 0, 0, 0, 0]);
-const HEIC_BYTES = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
 const FRAGMENTED = ['-g', '15', '-movflags', 'frag_keyframe'];
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'import-test-'));
@@ -81,6 +80,13 @@ describe('videos', () => {
     expect((await inspectContent(encodeVideo({ outputArguments: FRAGMENTED }))).durationMs).toBe(2000);
   });
 
+  test('accepts a recording with unindexed samples after its media data, as CameraX leaves it after a crash', async () => {
+    const content = encodeVideo({ outputArguments: ['-movflags', 'faststart'] });
+    const unindexedSamples = content.subarray(content.indexOf('mdat') + 4);
+
+    expect((await inspectContent(Buffer.concat([content, unindexedSamples]))).durationMs).toBe(2000);
+  });
+
   test('accepts a fragmented recording that ends abruptly', async () => {
     const content = encodeVideo({ outputArguments: FRAGMENTED });
 
@@ -121,8 +127,10 @@ describe('capture date', () => {
   });
 });
 
-test('accepts a HEIC photo', async () => {
-  const media = await inspectContent(HEIC_BYTES, { image: { width: 3024, height: 4032, exifDateTime: null } });
+test.each(['heic', 'heix', 'mif1', 'msf1'])('accepts a HEIC photo of the brand %s', async (brand) => {
+  const content = Buffer.from(`\0\0\0\x18ftyp${brand}\0\0\0\0mif1heic`, 'latin1');
+
+  const media = await inspectContent(content, { image: { width: 3024, height: 4032, exifDateTime: null } });
 
   expect(media).toMatchObject({ kind: 'photo', contentType: 'image/heic', width: 3024, height: 4032 });
 });

@@ -20,7 +20,7 @@ const SIGNATURES: [RegExp, MediaContentType][] = [
   [/^\xFF\xD8\xFF/, 'image/jpeg'],
   [/^\x89PNG/, 'image/png'],
   [/^RIFF[^]{4}WEBP/, 'image/webp'],
-  [/^[^]{4}ftyp(heic|heix|mif1)/, 'image/heic'],
+  [/^[^]{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/, 'image/heic'],
   [/^[^]{4}(ftypqt|moov|mdat|wide|free)/, 'video/quicktime'],
   [/^[^]{4}ftyp(?!avi[fs]|crx)/, 'video/mp4'],
 ];
