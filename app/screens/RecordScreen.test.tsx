@@ -155,13 +155,32 @@ test('saves the clip before closing during a recording', async () => {
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Close camera' })).toBeNull());
 });
 
-test.each(['inactive', 'background'] as const)('saves the clip when the app becomes %s', async (status) => {
+test('saves the clip when the app goes to the background', async () => {
   const services = await renderReadyCamera();
   await startRecording();
 
-  await setAppState(status);
+  await setAppState('background');
 
   await waitForOneVideo(services);
+});
+
+test('says on return from the background that the recording has stopped', async () => {
+  await renderReadyCamera();
+  await startRecording();
+
+  await setAppState('background');
+  await setAppState('active');
+
+  expect(await screen.findByText('Recording was interrupted. Your clip is saved.')).toBeOnTheScreen();
+});
+
+test('continues to record while a system alert makes the app inactive', async () => {
+  const { camera } = await renderReadyCamera();
+  await startRecording();
+
+  await setAppState('inactive');
+
+  expect(camera.isRecording).toBe(true);
 });
 
 test('counts the marks on the Mark button', async () => {

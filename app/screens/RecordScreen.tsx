@@ -1,6 +1,6 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -20,6 +20,8 @@ import { LiveTracking } from '@/lib/tracking/liveTracking';
 export function RecordScreen({ navigation, route: { params } }: RootScreenProps<'Record'>): ReactElement {
   const { recorder, lastMediaId } = useRecorder(params);
   const { phase, mount, isTrackingAvailable } = useStore(recorder.store);
+  // Android unbinds every camera when a camera view is destroyed, so a new view mounts one commit after the old one.
+  const deferredMount = useDeferredValue(mount);
   const handleDeviceOrientationChange = useCameraConfiguration(recorder);
   const [tracking] = useState(() => new LiveTracking(recorder.addSample, () => AppState.currentState === 'active'));
   const [zoom, setZoom] = useState<CameraZoom>(1);
@@ -44,7 +46,7 @@ export function RecordScreen({ navigation, route: { params } }: RootScreenProps<
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar hidden />}
-      {mount && (
+      {mount && mount === deferredMount && (
         <Viewfinder
           key={mount.index}
           mount={mount}

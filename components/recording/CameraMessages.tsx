@@ -14,7 +14,7 @@ import { CameraPill } from './CameraPill';
 const NOTICE_TEXTS: Record<RecorderNotice, string> = {
   lowDisk: 'Your phone is almost full. Free some space to record more.',
   interrupted: 'Recording was interrupted. Your clip is saved.',
-  clipLost: "That clip couldn't be recorded. Please try again.",
+  clipLost: "That clip wasn't saved. Rinkreel looks for it the next time it starts.",
 };
 
 const STATUS_MESSAGES = {

@@ -39,10 +39,9 @@ export function useRecorder(params: RootParamList['Record']): { recorder: Record
     if (!isFocused) return;
     recorder.activate().catch(showErrorToast);
     const subscription = AppState.addEventListener('change', (appState) => {
+      // iOS continues to capture while it is `inactive`, as under Control Center or a low battery alert.
       if (appState === 'active') recorder.activate().catch(showErrorToast);
-      // iOS is inactive during an incoming call and just before the background, where it ends the capture.
-      else if (appState === 'inactive') void recorder.stop();
-      else recorder.deactivate();
+      if (appState === 'background') recorder.deactivate();
     });
     return () => {
       subscription.remove();

@@ -97,16 +97,25 @@ async function planLocalFile(context: SessionContext, newMedia: NewMedia): Promi
   };
 }
 
+/** The file of each `addMedia` call that failed after the move. */
+const movedFiles = new WeakMap<NewMedia, LocalFile>();
+
 /**
  * Saves a clip in three steps: its index entry, the move out of the cache, then its records. After an interruption the
- * file is either still at `sourceUri`, or `repairLocalFiles` creates its records at the next launch.
+ * file is either still at `sourceUri`, or `repairLocalFiles` creates its records at the next launch. After a rejection,
+ * a call with the same `newMedia` object continues the save.
  */
 export async function addMedia(context: SessionContext, index: LocalFileIndex, newMedia: NewMedia): Promise<Media> {
   try {
-    const file = await planLocalFile(context, newMedia);
-    await index.add(file);
-    await context.services.fileStore.moveIn(newMedia.sourceUri, index.getPath(file));
+    let file = movedFiles.get(newMedia);
+    if (!file) {
+      file = await planLocalFile(context, newMedia);
+      await index.add(file);
+      await context.services.fileStore.moveIn(newMedia.sourceUri, index.getPath(file));
+      movedFiles.set(newMedia, file);
+    }
     await index.submitPendingEdits(file.media.id);
+    movedFiles.delete(newMedia);
     return file.media;
   } catch (error) {
     throw convertStorageError(error, 'Saving a media file');

@@ -7,6 +7,7 @@ import { MAX_CLIP_DURATION_MS } from './recordingProfiles';
 /** iOS ignores a stop that precedes the first frame, and Android then discards the file. */
 export const MIN_CLIP_DURATION_MS = 1000;
 export const STOP_TIMEOUT_MS = 20_000;
+const STOP_POLL_INTERVAL_MS = 1000;
 /** The camera's own limit applies only if the rollover timer does not fire. */
 const NATIVE_LIMIT_MS = MAX_CLIP_DURATION_MS + 5000;
 
@@ -18,13 +19,16 @@ export interface ClipTimeline {
 }
 
 export interface CaptureResult extends ClipTimeline {
-  /** Null when the camera reported an error or did not answer. Its cache may still hold a playable file. */
+  /**
+   * `interrupted`: the system ended the clip, for example for a call. `failed`: the camera reported an error, and its
+   * cache may hold a playable file. `timedOut`: it did not answer the stop, and may still be writing the file.
+   */
+  outcome: 'stopped' | 'interrupted' | 'failed' | 'timedOut';
+  /** Null when `outcome` is `failed` or `timedOut`. */
   recording: Recording | null;
-  /** True when the system ended the clip, for example for an incoming call. */
-  wasInterrupted: boolean;
 }
 
-/** One clip, from the start of its recording until the camera hands over the file. It stops at MAX_CLIP_DURATION_MS. */
+/** One clip, from the start of its recording until the camera returns the file. It stops at MAX_CLIP_DURATION_MS. */
 export class ClipCapture {
   readonly startedAtMs = Date.now();
   readonly result: Promise<CaptureResult>;
@@ -33,20 +37,22 @@ export class ClipCapture {
   private stoppedAtMs: number | null = null;
   private hasEnded = false;
   private timer: ReturnType<typeof setTimeout>;
-  private finish!: (recording: Recording | null) => void;
+  private finish!: (outcome: CaptureResult['outcome'], recording: Recording | null) => void;
 
   constructor(private readonly camera: CameraHandle) {
     this.timer = setTimeout(() => this.stop(), MAX_CLIP_DURATION_MS);
     this.result = new Promise((resolve) => {
-      this.finish = (recording) => {
+      this.finish = (outcome, recording) => {
         this.hasEnded = true;
         clearTimeout(this.timer);
         const { samples, markTimesMs, stoppedAtMs } = this;
-        const wasInterrupted = stoppedAtMs === null;
-        resolve({ recording, samples, markTimesMs, endedAtMs: stoppedAtMs ?? Date.now(), wasInterrupted });
+        resolve({ outcome, recording, samples, markTimesMs, endedAtMs: stoppedAtMs ?? Date.now() });
       };
     });
-    camera.record(NATIVE_LIMIT_MS).then(this.finish, () => this.finish(null));
+    camera.record(NATIVE_LIMIT_MS).then(
+      (recording) => this.finish(this.stoppedAtMs === null ? 'interrupted' : 'stopped', recording),
+      () => this.finish('failed', null),
+    );
   }
 
   addSample(box: NormalizedBox | null): void {
@@ -66,7 +72,13 @@ export class ClipCapture {
       return;
     }
     this.stoppedAtMs = Date.now();
-    this.timer = setTimeout(() => this.finish(null), STOP_TIMEOUT_MS);
+    this.scheduleStopTimeout(STOP_TIMEOUT_MS);
     this.camera.stopRecording();
+  }
+
+  /** Counts short intervals, so that the time during which the app is suspended does not count toward the timeout. */
+  private scheduleStopTimeout(remainingMs: number): void {
+    if (remainingMs <= 0) return this.finish('timedOut', null);
+    this.timer = setTimeout(() => this.scheduleStopTimeout(remainingMs - STOP_POLL_INTERVAL_MS), STOP_POLL_INTERVAL_MS);
   }
 }

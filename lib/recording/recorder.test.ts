@@ -1,54 +1,12 @@
-import { buildSkater, TEST_SKATER_ID } from '@/dev/testing/factories';
-import { createSyncedDevice } from '@/dev/testing/memory/memoryDevice';
-import { flushAsyncWork, openTestSession, restartSession } from '@/dev/testing/memory/testSession';
-import { MemoryCamera } from '@/dev/testing/memoryCamera';
-import { createRecordedVideo, RECORDED_VIDEO_DURATION_MS } from '@/dev/testing/recordedVideo';
+import { TEST_SKATER_ID } from '@/dev/testing/factories';
+import { RECORDED_VIDEO_DURATION_MS } from '@/dev/testing/recordedVideo';
+import { advanceTime, openRecorder, OTHER_SKATER_ID, type TestRecorder } from '@/dev/testing/testRecorder';
 import { FULL_FRAME } from '@/domain/tracking/geometry';
 import { decodeTrackingPath } from '@/domain/tracking/trackingPath';
 
 import { MIN_CLIP_DURATION_MS, STOP_TIMEOUT_MS } from './clipCapture';
-import { ClipSaver } from './clipSaver';
-import { DISK_CHECK_INTERVAL_MS, MIN_FREE_DISK_BYTES, READY_TIMEOUT_MS, Recorder } from './recorder';
+import { DISK_CHECK_INTERVAL_MS, MIN_FREE_DISK_BYTES, READY_TIMEOUT_MS } from './recorder';
 import { getRecordingProfile, MAX_CLIP_DURATION_MS } from './recordingProfiles';
-import { recoverRecordings } from './recovery';
-
-const OTHER_SKATER_ID = 'skater-2';
-const VIDEO_BYTES = createRecordedVideo();
-
-async function advanceTime(durationMs: number): Promise<void> {
-  await jest.advanceTimersByTimeAsync(durationMs);
-  await flushAsyncWork();
-}
-
-async function openRecorder({ isReady = true } = {}) {
-  const skaterProfiles = [buildSkater({ id: TEST_SKATER_ID }), buildSkater({ id: OTHER_SKATER_ID })];
-  const device = await createSyncedDevice({ records: { skaterProfiles }, isOnline: false });
-  const { fileStore } = device;
-  const session = await openTestSession(device);
-  const camera = new MemoryCamera(fileStore);
-  camera.videoBytes = VIDEO_BYTES;
-  const clipSaver = new ClipSaver({ session, fileStore, activityId: null, onSaved() {}, onSecondaryError() {} });
-  const recorder = new Recorder({ camera, fileStore, clipSaver });
-  recorder.attachCamera(camera.handle);
-  recorder.configure({ orientation: 'portrait', profile: getRecordingProfile(false) });
-  await recorder.activate();
-  if (isReady) recorder.handleCameraReady();
-
-  async function startTake(skaterId = TEST_SKATER_ID): Promise<void> {
-    await recorder.pressShutter(skaterId);
-    await advanceTime(RECORDED_VIDEO_DURATION_MS);
-  }
-  async function recordTake(skaterId = TEST_SKATER_ID): Promise<void> {
-    await startTake(skaterId);
-    await recorder.stop();
-  }
-  async function restartAndRecover() {
-    return recoverRecordings({ session: await restartSession(session, device), fileStore }, camera);
-  }
-  const getState = recorder.store.getState;
-  const listMedia = () => [...session.log.getState().media.values()];
-  return { camera, fileStore, session, recorder, getState, listMedia, startTake, recordTake, restartAndRecover };
-}
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
 afterEach(() => jest.useRealTimers());
@@ -143,6 +101,32 @@ describe('a take', () => {
     expect([...session.log.getState().segments.values()]).toMatchObject([{ startMs: 4000, endMs: 10_000 }]);
   });
 
+  test('marks the end of the previous clip too when Mark follows a rollover', async () => {
+    const { recorder, session, listMedia } = await openRecorder();
+    await recorder.pressShutter(TEST_SKATER_ID);
+    await advanceTime(MAX_CLIP_DURATION_MS + 2000);
+
+    recorder.pressMark();
+    await recorder.stop();
+
+    const markedMediaIds = [...session.log.getState().segments.values()].map(({ mediaId }) => mediaId);
+    expect(new Set(markedMediaIds)).toEqual(new Set([listMedia()[0].id, listMedia()[1].id]));
+  });
+
+  test('does not rotate the tracking path to a reported orientation that the file contradicts', async () => {
+    const { camera, recorder, session, listMedia, startTake } = await openRecorder();
+    recorder.configure({ orientation: 'landscapeLeft', profile: getRecordingProfile(false) });
+    recorder.handleCameraReady();
+    camera.orientation = 'portrait';
+    await startTake();
+
+    recorder.addSample({ x: 0, y: 0, width: 0.2, height: 1 });
+    await recorder.stop();
+
+    const encodedPath = await session.mediaFiles.loadTrackingPath(listMedia()[0].id);
+    expect(decodeTrackingPath(encodedPath!)).toMatchObject([{ box: { width: 0.2, height: 1 } }]);
+  });
+
   test('stores the tracking path with the clip', async () => {
     const { recorder, session, listMedia, startTake } = await openRecorder();
     await startTake();
@@ -168,10 +152,8 @@ describe('a take', () => {
   });
 });
 
-type Setup = Awaited<ReturnType<typeof openRecorder>>;
-
 describe('interruptions', () => {
-  test.each<[string, (setup: Setup) => void]>([
+  test.each<[string, (setup: TestRecorder) => void]>([
     ['the app goes to the background', ({ recorder }) => recorder.deactivate()],
     ['a call ends the recording', ({ camera }) => camera.endRecording()],
     ['the disk fills up', ({ fileStore }) => (fileStore.availableBytes = MIN_FREE_DISK_BYTES - 1)],
@@ -215,6 +197,21 @@ describe('interruptions', () => {
     expect(listMedia()).toEqual([]);
   });
 
+  test('saves the clip on a retry when the disk filled up after its file had moved', async () => {
+    const { device, fileStore, recorder, listMedia, recordTake } = await openRecorder();
+    const moveIn = fileStore.moveIn.bind(fileStore);
+    jest.spyOn(fileStore, 'moveIn').mockImplementationOnce(async (sourceUri, path) => {
+      await moveIn(sourceUri, path);
+      device.keyValueStorage.isFull = true;
+    });
+    await recordTake();
+
+    device.keyValueStorage.isFull = false;
+    await recorder.retrySave();
+
+    expect(listMedia()).toHaveLength(1);
+  });
+
   test('saves the clip on a retry after a failed save', async () => {
     const { fileStore, recorder, getState, listMedia, recordTake } = await openRecorder();
     const moveIn = jest.spyOn(fileStore, 'moveIn').mockRejectedValue(new Error('ENOSPC'));
@@ -225,35 +222,5 @@ describe('interruptions', () => {
     await recorder.retrySave();
 
     expect(listMedia()).toHaveLength(1);
-  });
-});
-
-describe('recovery at the next launch', () => {
-  test('saves the recording that a crash left in the cache', async () => {
-    const { camera, fileStore, startTake, restartAndRecover } = await openRecorder();
-    await startTake();
-    const { uri } = camera.writeCachedRecording();
-
-    expect(await restartAndRecover()).toMatchObject([{ durationMs: RECORDED_VIDEO_DURATION_MS }]);
-    expect(fileStore.contentsByUri.has(uri)).toBe(false);
-  });
-
-  test('deletes an unplayable recording', async () => {
-    const { camera, startTake, restartAndRecover } = await openRecorder();
-    await startTake();
-    camera.videoBytes = new Uint8Array(100);
-    camera.writeCachedRecording();
-
-    expect(await restartAndRecover()).toEqual([]);
-    expect(await camera.listCachedRecordings()).toEqual([]);
-  });
-
-  test("leaves alone a recording that is not from one of the account's unsaved takes", async () => {
-    const { camera, recordTake, restartAndRecover } = await openRecorder();
-    await recordTake();
-    camera.writeCachedRecording();
-
-    expect(await restartAndRecover()).toEqual([]);
-    expect(await camera.listCachedRecordings()).toHaveLength(1);
   });
 });

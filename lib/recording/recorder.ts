@@ -48,7 +48,7 @@ export class Recorder {
   readonly handleCameraReady = (): void => this.dispatch({ type: 'cameraReady' });
 
   readonly handleCameraError = (): void => {
-    void this.stop();
+    this.interruptTake();
     this.dispatch({ type: 'cameraFailed' });
   };
 
@@ -72,7 +72,7 @@ export class Recorder {
 
   /** Stops and keeps the current clip, then releases the camera. */
   deactivate(): void {
-    void this.stop();
+    this.interruptTake();
     this.dispatch({ type: 'environmentChanged', changes: { isActive: false } });
   }
 
@@ -113,6 +113,12 @@ export class Recorder {
     return this.takeCompletion;
   }
 
+  private interruptTake(): void {
+    if (this.getStatus() !== 'recording') return;
+    this.dispatch({ type: 'noticeRaised', notice: 'interrupted' });
+    void this.stop();
+  }
+
   private getStatus(): RecorderState['phase']['status'] {
     return this.store.getState().phase.status;
   }
@@ -143,9 +149,10 @@ export class Recorder {
 
   /** Records one clip after another until the take is stopped or interrupted, then saves the rest. */
   private async recordTake(handle: CameraHandle, viewOrientation: Orientation, skaterId: string): Promise<void> {
+    const { clipSaver } = this.dependencies;
     const startedAtMs = Date.now();
     this.dispatch({ type: 'takeStarted', startedAtMs });
-    this.dependencies.clipSaver.beginTake(skaterId, startedAtMs);
+    clipSaver.beginTake(skaterId, startedAtMs);
     const diskTimer = setInterval(async () => {
       if (await this.checkDiskIsLow()) await this.stop();
     }, DISK_CHECK_INTERVAL_MS);
@@ -153,11 +160,13 @@ export class Recorder {
     let isCameraHealthy = true;
     while (isCameraHealthy && this.getStatus() === 'recording') {
       const capture = (this.capture = new ClipCapture(handle));
-      const { wasInterrupted, ...clip } = await capture.result;
-      isCameraHealthy = !wasInterrupted && clip.recording !== null;
-      const recording = clip.recording ?? (await this.findCachedRecording(capture.startedAtMs, viewOrientation));
-      if (recording) this.dependencies.clipSaver.add({ ...clip, recording, viewOrientation, skaterId });
-      if (!isCameraHealthy) this.dispatch({ type: 'noticeRaised', notice: recording ? 'interrupted' : 'clipLost' });
+      const { outcome, ...clip } = await capture.result;
+      const recording =
+        outcome === 'failed' ? await this.findCachedRecording(capture.startedAtMs, viewOrientation) : clip.recording;
+      if (recording) clipSaver.addClip({ ...clip, recording, viewOrientation, skaterId });
+      else clipSaver.addMissingClip();
+      isCameraHealthy = outcome === 'stopped';
+      if (!isCameraHealthy) this.dispatch({ type: 'noticeRaised', notice: 'interrupted' });
     }
     this.capture = null;
     clearInterval(diskTimer);
@@ -173,8 +182,8 @@ export class Recorder {
   private async saveTake(shouldRemount: boolean): Promise<void> {
     this.dispatch({ type: 'takeEnded' });
     try {
-      const { hasUnplayableClip } = await this.dependencies.clipSaver.finishTake();
-      if (hasUnplayableClip) this.dispatch({ type: 'noticeRaised', notice: 'clipLost' });
+      const { hasMissingClip } = await this.dependencies.clipSaver.finishTake();
+      if (hasMissingClip) this.dispatch({ type: 'noticeRaised', notice: 'clipLost' });
       this.dispatch({ type: 'takeSaved', shouldRemount });
     } catch (error) {
       this.dispatch({ type: 'saveFailed', error });

@@ -4,12 +4,14 @@ import type { Media } from '@/domain/records/log';
 import type { DraftStore } from '@/lib/settings/draftStore';
 
 import type { CachedRecording, CameraService } from './cameraService';
-import { saveClip, type SaveContext } from './saveClip';
+import { prepareClip, type CapturedClip, type SaveContext } from './saveClip';
 
 const JOURNAL_NAME = 'unsavedTakes';
 
 /** The account's takes whose files may still be in the camera's cache, oldest first. */
-const journalSchema = z.array(z.object({ startedAtMs: z.number(), skaterId: z.string() })).catch([]);
+const journalSchema = z
+  .array(z.object({ startedAtMs: z.number(), skaterId: z.string(), activityId: z.string().nullable().default(null) }))
+  .catch([]);
 type JournalEntry = z.infer<typeof journalSchema>[number];
 
 function readJournal(drafts: DraftStore): JournalEntry[] {
@@ -20,9 +22,8 @@ export function addJournalEntry(drafts: DraftStore, entry: JournalEntry): Promis
   return drafts.save(JOURNAL_NAME, [...readJournal(drafts), entry]);
 }
 
-/** Removes the entries that were started in the inclusive range from `startMs` to `endMs`. */
-export function removeJournalEntries(drafts: DraftStore, startMs: number, endMs: number): Promise<void> {
-  const entries = readJournal(drafts).filter(({ startedAtMs }) => startedAtMs < startMs || startedAtMs > endMs);
+export function removeJournalEntries(drafts: DraftStore, startTimesMs: readonly number[]): Promise<void> {
+  const entries = readJournal(drafts).filter(({ startedAtMs }) => !startTimesMs.includes(startedAtMs));
   return entries.length > 0 ? drafts.save(JOURNAL_NAME, entries) : drafts.remove(JOURNAL_NAME);
 }
 
@@ -37,6 +38,22 @@ export async function listRecordingsSince(
     .sort((first, second) => first.modifiedAtMs - second.modifiedAtMs);
 }
 
+function buildRecoveredClip({ uri, contentType, modifiedAtMs }: CachedRecording, skaterId: string): CapturedClip {
+  return {
+    recording: { uri, contentType, orientation: 'portrait' },
+    viewOrientation: 'portrait',
+    skaterId,
+    endedAtMs: modifiedAtMs,
+    samples: [],
+    markTimesMs: [],
+  };
+}
+
+export interface RecoveryResult {
+  recoveredMedia: Media[];
+  unplayableCount: number;
+}
+
 /**
  * Saves the playable recordings that a crash or a failed save left in the camera's cache, and deletes the unplayable
  * ones. The cache is shared by all accounts on the phone, so a file without a journal entry is left alone.
@@ -44,28 +61,24 @@ export async function listRecordingsSince(
 export async function recoverRecordings(
   context: SaveContext,
   camera: Pick<CameraService, 'listCachedRecordings'>,
-): Promise<Media[]> {
-  const entries = readJournal(context.session.drafts);
-  const [firstEntry] = entries;
-  if (!firstEntry) return [];
+): Promise<RecoveryResult> {
+  const { session, fileStore } = context;
+  const result: RecoveryResult = { recoveredMedia: [], unplayableCount: 0 };
+  const entries = readJournal(session.drafts);
+  if (entries.length === 0) return result;
 
-  const recoveredMedia: Media[] = [];
-  for (const { uri, contentType, modifiedAtMs } of await listRecordingsSince(camera, firstEntry.startedAtMs)) {
-    const { skaterId } = entries.filter((entry) => entry.startedAtMs <= modifiedAtMs).at(-1)!;
-    const media = await saveClip(
-      context,
-      {
-        recording: { uri, contentType, orientation: 'portrait' },
-        viewOrientation: 'portrait',
-        skaterId,
-        endedAtMs: modifiedAtMs,
-        samples: [],
-        markTimesMs: [],
-      },
-      recoveredMedia.at(-1)?.activityId ?? null,
-    );
-    if (media) recoveredMedia.push(media);
+  const startTimesMs = entries.map((entry) => entry.startedAtMs);
+  for (const recording of await listRecordingsSince(camera, Math.min(...startTimesMs))) {
+    const entry = entries.filter(({ startedAtMs }) => startedAtMs <= recording.modifiedAtMs).at(-1)!;
+    const activityId = entry.activityId ?? result.recoveredMedia.at(-1)?.activityId ?? null;
+    const newMedia = await prepareClip(context, buildRecoveredClip(recording, entry.skaterId), activityId);
+    if (newMedia) {
+      result.recoveredMedia.push(await session.addMedia(newMedia));
+    } else {
+      await fileStore.deleteAtUri(recording.uri);
+      result.unplayableCount++;
+    }
   }
-  await removeJournalEntries(context.session.drafts, firstEntry.startedAtMs, entries.at(-1)!.startedAtMs);
-  return recoveredMedia;
+  await removeJournalEntries(session.drafts, startTimesMs);
+  return result;
 }

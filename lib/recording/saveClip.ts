@@ -2,10 +2,11 @@ import { getErrorCode } from '@/domain/errors';
 import type { Media } from '@/domain/records/log';
 import { encodeTrackingPath } from '@/domain/tracking/trackingPath';
 import { readVideoMetadata, type VideoMetadata } from '@/lib/import/readVideoMetadata';
+import type { NewMedia } from '@/lib/localMedia/addMedia';
 import { buildManualSegment } from '@/lib/playback/segmentEdits';
 import type { AccountSession } from '@/lib/session/accountSession';
 import type { FileStore } from '@/lib/session/deviceServices';
-import type { Orientation } from '@/lib/tracking/orientation';
+import { isLandscape, type Orientation } from '@/lib/tracking/orientation';
 
 import type { Recording } from './cameraService';
 import type { ClipTimeline } from './clipCapture';
@@ -23,34 +24,36 @@ export interface SaveContext {
   fileStore: FileStore;
 }
 
-/** Deletes the file and returns null when it is unplayable. */
+/** Returns null when the file is missing or unplayable. */
 async function readPlayableVideo(fileStore: FileStore, uri: string): Promise<VideoMetadata | null> {
   try {
     return await readVideoMetadata(fileStore, uri);
   } catch (error) {
-    if (!['unreadableMedia', 'fileMissing'].includes(getErrorCode(error))) throw error;
-    await fileStore.deleteAtUri(uri);
-    return null;
+    if (['unreadableMedia', 'fileMissing'].includes(getErrorCode(error))) return null;
+    throw error;
   }
 }
 
 /**
- * Moves a clip into the log with its tracking path, and queues its upload. It joins `activityId` if that Activity
- * belongs to the clip's skater. Returns null when the file is unplayable. After a rejection the file is still cached.
+ * Returns the argument of `addMedia` for `clip`, or null when its file is missing or unplayable. The clip joins
+ * `activityId` if that Activity belongs to the clip's skater.
  */
-export async function saveClip(
+export async function prepareClip(
   { session, fileStore }: SaveContext,
   clip: CapturedClip,
   activityId: string | null,
-): Promise<Media | null> {
-  const { recording, skaterId } = clip;
+): Promise<NewMedia | null> {
+  const { recording, viewOrientation, skaterId } = clip;
   const video = await readPlayableVideo(fileStore, recording.uri);
   if (!video) return null;
 
   const { durationMs, width, height, frameRate } = video;
-  const samples = createVideoSamples(clip, durationMs, clip.viewOrientation, recording.orientation);
+  // On iOS 16, expo-camera adopts the interface's orientation without an event, so the reported one can be stale.
+  const isReportedOrientationValid = isLandscape(recording.orientation) === width > height;
+  const fileOrientation = isReportedOrientationValid ? recording.orientation : viewOrientation;
+  const samples = createVideoSamples(clip, durationMs, viewOrientation, fileOrientation);
   const activity = session.log.getState().activities.get(activityId ?? '');
-  return session.addMedia({
+  return {
     sourceUri: recording.uri,
     skaterId,
     activityId: activity?.skaterId === skaterId ? activityId : null,
@@ -63,7 +66,7 @@ export async function saveClip(
     height,
     frameRate,
     capturedAt: new Date(getClipStartMs(clip, durationMs)).toISOString(),
-  });
+  };
 }
 
 /** Creates an unlabelled segment for each mark of a saved clip. */

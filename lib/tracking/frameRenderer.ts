@@ -90,10 +90,11 @@ export function createFrameRenderer(gl: ExpoWebGLRenderingContext, options: Fram
   const framebuffer = createFramebuffer(gl, frameSize);
   const frame = { ...frameSize, pixels: new Uint8Array(frameSize.width * frameSize.height * 4) };
 
+  // A getter ends expo-gl's batch, and between two batches Android's camera object can rebind ARRAY_BUFFER.
+  const positionLocation = gl.getAttribLocation(program, 'position');
   gl.useProgram(program);
   gl.bindBuffer(gl.ARRAY_BUFFER, gl.createBuffer());
   gl.bufferData(gl.ARRAY_BUFFER, UNIT_SQUARE, gl.STATIC_DRAW);
-  const positionLocation = gl.getAttribLocation(program, 'position');
   gl.enableVertexAttribArray(positionLocation);
   gl.vertexAttribPointer(positionLocation, 2, gl.FLOAT, false, 0, 0);
   for (const name of ['origin', 'xAxis', 'yAxis'] as const) {
