@@ -21,7 +21,7 @@ function hasLongTimes(header: DataView): boolean {
 }
 
 /** Reads the field after the two timestamps: the timescale of `mvhd` and `mdhd`, or the track id of `tkhd`. */
-function readFieldAfterTimestamps(header: DataView): number {
+export function readFieldAfterTimestamps(header: DataView): number {
   return header.getUint32(hasLongTimes(header) ? 20 : 12);
 }
 
@@ -54,7 +54,7 @@ function readHeaderCaptureTime(header: DataView): CaptureTime | null {
   return createCaptureTime(new Date((seconds - SECONDS_FROM_1904_TO_1970) * 1000));
 }
 
-function isVideoTrack(track: DataView): boolean {
+export function isVideoTrack(track: DataView): boolean {
   return readAscii(sliceView(getBoxBody(track, 'mdia/hdlr'), 8, 4)) === 'vide';
 }
 

@@ -38,7 +38,7 @@ export async function readFileView(
 }
 
 /** Walks the top-level boxes and loads only those that index the media data. */
-async function readMovieIndex(fileReader: FileReader, uri: string, fileBytes: number): Promise<MovieIndex> {
+export async function readMovieIndex(fileReader: FileReader, uri: string, fileBytes: number): Promise<MovieIndex> {
   const index: MovieIndex = { movie: null, fragments: [], isTruncated: false };
   let offset = 0;
   while (offset + MIN_BOX_HEADER_BYTES <= fileBytes) {
