@@ -156,6 +156,14 @@ test('an empty title is not exported', async () => {
   expect(services.cloud.listRecords('studioExports')).toEqual([]);
 });
 
+test('names a character that the video cannot show as soon as it is typed', async () => {
+  await openEditor();
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'My ம');
+
+  expect(await screen.findByText("Videos can't show “ம” yet. Use a title without it.")).toBeOnTheScreen();
+});
+
 test('offline, Export is disabled with a note', async () => {
   const services = await openEditor();
 

@@ -16,7 +16,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { colors } from '@/constants/theme';
 import { MAX_TITLE_LENGTH } from '@/domain/limits';
-import { studioTitleSchema } from '@/domain/records/studio';
+import { drawableTitleSchema } from '@/domain/studio/drawableText';
 import { EXPORT_LIFETIME_DAYS, MAX_DAILY_RENDER_COUNT, sumClipDurationsMs } from '@/domain/studio/limits';
 import { CLOSING_CARD_DURATION_MS, TITLE_DURATION_MS } from '@/domain/studio/videoLayout';
 import { useLog } from '@/hooks/session/useLog';
@@ -47,7 +47,7 @@ export function StudioEditorScreen({ navigation }: RootScreenProps<'StudioEditor
   const startExport = useStartExport(draft);
   const titleInput = useRef<TextInput>(null);
   const title = fields.title ?? suggestTitle(clips);
-  const parsedTitle = studioTitleSchema.safeParse(title);
+  const parsedTitle = drawableTitleSchema.safeParse(title);
   const durationMs = TITLE_DURATION_MS + sumClipDurationsMs(clips) + CLOSING_CARD_DURATION_MS;
 
   function selectMusic(musicFileId: string | null): void {

@@ -9,7 +9,8 @@ const exportResponseSchema = z.object({ studioExport: studioExportSchema });
 
 /**
  * Creates a StudioExport and queues its render. Repeating a request with the same `id` returns the existing export.
- * Errors: `notFound` (a clip or the music), `mediaNotUploaded`, `limitExceeded`, `rateLimited`.
+ * Errors: `notFound` (a clip or the music), `mediaNotUploaded`, `limitExceeded`, `rateLimited`, `invalidRequest` (also for
+ * a title that fails `drawableTitleSchema`).
  */
 export const createStudioExportContract = {
   name: 'createStudioExport',

@@ -220,6 +220,12 @@ describe('requests', () => {
     await expectRefusal(buildRequest([longVideo.id]), 'limitExceeded');
   });
 
+  test('refuses a title that the fonts cannot draw, and names the character', async () => {
+    const call = account.call(createStudioExportContract, buildRequest([damagedVideo.id], { title: 'முதல்' }));
+
+    await expect(call).rejects.toMatchObject({ code: 'invalidRequest', userMessage: expect.stringContaining('“ம”') });
+  });
+
   test('refuses an overlong title', () =>
     expectRefusal(buildRequest([damagedVideo.id], { title: 'a'.repeat(MAX_TITLE_LENGTH + 1) }), 'invalidRequest'));
 });

@@ -3,6 +3,8 @@ import type { SKRSContext2D } from '@napi-rs/canvas';
 import { BRAND_COLORS } from '@/domain/brand';
 import { formatDate } from '@/domain/calendarDates';
 import type { StudioFormat } from '@/domain/records/studio';
+import { isDrawableText } from '@/domain/studio/drawableText';
+import { UNLABELLED_CLIP_NAME } from '@/domain/studio/studioClip';
 import { OUTPUT_SIZES } from '@/domain/studio/videoLayout';
 import type { Box, Point } from '@/domain/tracking/geometry';
 
@@ -17,6 +19,7 @@ import {
   SECONDARY_TEXT_COLOR,
   type TextStyle,
 } from './drawing';
+import { getTextDirection } from './scriptTraits';
 import { normalizeText } from './wrapText';
 
 export interface CaptionContent {
@@ -43,13 +46,21 @@ function fillRoundedBox(context: SKRSContext2D, box: Box, radius: number, color:
   context.fill();
 }
 
-/** Draws the panel that names a clip: a red badge with the code, or a red bar without one, beside name and date. */
+/**
+ * Draws the panel that names a clip: a red badge with the code, or a red bar without one, beside name and date. A code
+ * that the fonts cannot draw is omitted, and such a name is replaced by that of an unlabelled clip.
+ */
 export function drawCaption(content: CaptionContent): Artwork {
-  const code = fitLine(normalizeText(content.code), CODE_STYLE, MAX_CODE_WIDTH);
+  const name = isDrawableText(content.name) ? normalizeText(content.name) : UNLABELLED_CLIP_NAME;
+  const code = isDrawableText(content.code) ? fitLine(normalizeText(content.code), CODE_STYLE, MAX_CODE_WIDTH) : '';
   const badgeWidth = code ? measureTextWidth(code, CODE_STYLE) + 2 * PADDING : 10;
   const textLeft = badgeWidth + 2 * PADDING;
   const nameBounds = { width: MAX_PANEL_WIDTH - textLeft - 1.5 * PADDING, height: MAX_NAME_HEIGHT };
-  const { lines, style, lineHeight } = fitParagraph(normalizeText(content.name), NAME_STYLE, nameBounds);
+  const { lines, style, lineHeight } = fitParagraph(
+    name,
+    { ...NAME_STYLE, direction: getTextDirection(name) },
+    nameBounds,
+  );
   const dateText = formatDate(content.date);
   const lineWidths = lines.map((line) => measureTextWidth(line, style));
   const textWidth = Math.max(measureTextWidth(dateText, DATE_STYLE), ...lineWidths);

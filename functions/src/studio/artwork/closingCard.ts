@@ -8,7 +8,6 @@ import {
   drawBrandMark,
   drawText,
   getWordmarkStyle,
-  measureTextWidth,
   SECONDARY_TEXT_COLOR,
   type TextStyle,
 } from './drawing';
@@ -22,7 +21,7 @@ export function drawClosingCard(format: StudioFormat): Artwork {
 
   return createArtwork(size, (context) => {
     const drawCenteredText = (text: string, y: number, style: TextStyle): void =>
-      drawText(context, text, { x: center.x - measureTextWidth(text, style) / 2, y }, style);
+      drawText(context, text, { x: center.x, y }, { ...style, align: 'center' });
 
     context.fillStyle = BRAND_COLORS.background;
     context.fillRect(0, 0, size.width, size.height);

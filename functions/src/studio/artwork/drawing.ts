@@ -5,9 +5,15 @@ import type { StudioFormat } from '@/domain/records/studio';
 import type { Point, Size } from '@/domain/tracking/geometry';
 
 import { type FontWeight, loadFont } from './fonts';
-import { truncateText, wrapText } from './wrapText';
+import { hasComplexScript, type TextDirection } from './scriptTraits';
+import { hasOverlongWord, truncateText, wrapText } from './wrapText';
 
 export const SECONDARY_TEXT_COLOR = 'rgba(255,255,255,0.8)';
+
+/** Text shrinks down to this size to keep its words whole. */
+const MIN_WHOLE_WORD_SIZE_PX = 64;
+const LINE_HEIGHT_EM = 1.14;
+const COMPLEX_LINE_HEIGHT_EM = 1.45;
 
 /** Vertical video keeps its text clear of the controls that social apps draw over the top and bottom. */
 export const SAFE_MARGINS: Record<StudioFormat, { side: number; top: number; bottom: number }> = {
@@ -25,6 +31,10 @@ export interface TextStyle {
   sizePx: number;
   color: string;
   letterSpacingEm?: number;
+  /** The base direction, which orders punctuation and words of mixed scripts. The default is `ltr`. */
+  direction?: TextDirection;
+  /** The part of the line that is at the given `x`. The default is `left`. */
+  align?: 'left' | 'center' | 'right';
 }
 
 export function createArtwork({ width, height }: Size, draw: (context: SKRSContext2D) => void): Artwork {
@@ -34,9 +44,12 @@ export function createArtwork({ width, height }: Size, draw: (context: SKRSConte
 }
 
 function applyTextStyle(context: SKRSContext2D, text: string, style: TextStyle): void {
-  context.font = loadFont(text, style.weight, style.sizePx);
-  context.letterSpacing = `${(style.letterSpacingEm ?? 0) * style.sizePx}px`;
-  context.fillStyle = style.color;
+  const { weight, sizePx, color, letterSpacingEm = 0, direction = 'ltr', align = 'left' } = style;
+  context.font = loadFont(weight, sizePx);
+  context.letterSpacing = `${hasComplexScript(text) ? 0 : letterSpacingEm * sizePx}px`;
+  context.direction = direction;
+  context.textAlign = align;
+  context.fillStyle = color;
 }
 
 const measuringContext = createCanvas(1, 1).getContext('2d');
@@ -46,7 +59,7 @@ export function measureTextWidth(text: string, style: TextStyle): number {
   return measuringContext.measureText(text).width;
 }
 
-/** Draws one line that starts at `x`, with its baseline at `y`. */
+/** Draws one line that is aligned to `x`, with its baseline at `y`. */
 export function drawText(context: SKRSContext2D, text: string, { x, y }: Point, style: TextStyle): void {
   applyTextStyle(context, text, style);
   context.fillText(text, x, y);
@@ -62,9 +75,12 @@ export function fitParagraph(
   style: TextStyle,
   bounds: Size,
 ): { lines: string[]; style: TextStyle; lineHeight: number } {
-  const lineHeight = Math.round(style.sizePx * 1.14);
-  const lines = wrapText(text, bounds.width, (line) => measureTextWidth(line, style));
-  if (lines.length * lineHeight <= bounds.height) return { lines, style, lineHeight };
+  const lineHeight = Math.round(style.sizePx * (hasComplexScript(text) ? COMPLEX_LINE_HEIGHT_EM : LINE_HEIGHT_EM));
+  const measureWidth = (line: string): number => measureTextWidth(line, style);
+  const lines = wrapText(text, bounds.width, measureWidth);
+  const shouldKeepWords = style.sizePx > MIN_WHOLE_WORD_SIZE_PX;
+  const isTooWide = shouldKeepWords && hasOverlongWord(text, bounds.width, measureWidth);
+  if (!isTooWide && lines.length * lineHeight <= bounds.height) return { lines, style, lineHeight };
   return fitParagraph(text, { ...style, sizePx: Math.floor(style.sizePx * 0.9) }, bounds);
 }
 

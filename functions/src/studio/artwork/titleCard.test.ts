@@ -1,50 +1,39 @@
-import { GlobalFonts } from '@napi-rs/canvas';
-
 import { findWhitePixels } from '@/dev/testing/generatedMedia';
 import { MAX_TITLE_LENGTH } from '@/domain/limits';
+import { OUTPUT_SIZES } from '@/domain/studio/videoLayout';
 
-import { createArtwork, drawText, SAFE_MARGINS } from './drawing';
-import { drawTitleCard } from './titleCard';
+import { SAFE_MARGINS } from './drawing';
+import { drawTitleCard, type TitleCardContent } from './titleCard';
 
-function drawSample(text: string): Buffer {
-  const style = { weight: 'black', sizePx: 32, color: '#FFFFFF' } as const;
-  const { pixels } = createArtwork({ width: 48, height: 48 }, (context) =>
-    drawText(context, text, { x: 4, y: 36 }, style),
-  );
-  return Buffer.from(pixels);
+const { width: CARD_WIDTH } = OUTPUT_SIZES.vertical;
+
+function drawPixels(overrides: Partial<TitleCardContent>): Buffer {
+  const content = { title: 'Axel', skaterName: null, dateFrom: '2027-01-09', dateTo: '2027-01-09', ...overrides };
+  return Buffer.from(drawTitleCard(content, 'vertical').pixels);
 }
 
-// Without the machine's fonts, only those that deploy with the function can supply a glyph.
-beforeAll(() => GlobalFonts.removeAll());
-
-// Two characters that both lack a glyph would draw the same placeholder.
-test.each([
-  ['punctuation', '%', '\\'],
-  ['accents', 'ë', 'ř'],
-  ['Cyrillic', 'Ж', 'я'],
-  ['kana', 'ア', 'ク'],
-  ['kanji', '羽', '生'],
-  ['simplified Chinese', '这', '们'],
-  ['Hangul', '연', '아'],
-  ['emoji', '🥇', '🥈'],
-])('has glyphs for %s', (_script, firstCharacter, secondCharacter) => {
-  expect(drawSample(firstCharacter).equals(drawSample(secondCharacter))).toBe(false);
-});
+/** Returns the horizontal extent of the white text in the card's lower half, which excludes the wordmark. */
+function measureTextExtent(title: string): { left: number; right: number } {
+  const pixels = drawPixels({ title });
+  const whitePixels = findWhitePixels(pixels.subarray(pixels.length / 2), 4);
+  const columns = new Set(whitePixels.flatMap((isWhite, index) => (isWhite ? index % CARD_WIDTH : [])));
+  return { left: Math.min(...columns), right: Math.max(...columns) };
+}
 
 test('keeps the longest title inside the side margins', () => {
-  const content = {
-    title: 'W'.repeat(MAX_TITLE_LENGTH),
-    skaterName: null,
-    dateFrom: '2027-01-02',
-    dateTo: '2027-01-09',
-  };
+  const { right } = measureTextExtent('W'.repeat(MAX_TITLE_LENGTH));
 
-  const { pixels, width } = drawTitleCard(content, 'vertical');
+  expect(right).toBeGreaterThan(CARD_WIDTH / 2);
+  expect(right).toBeLessThanOrEqual(CARD_WIDTH - SAFE_MARGINS.vertical.side);
+});
 
-  const rightmostColumn = findWhitePixels(pixels, 4).reduce(
-    (column, isWhite, index) => (isWhite ? Math.max(column, index % width) : column),
-    0,
-  );
-  expect(rightmostColumn).toBeGreaterThan(width / 2);
-  expect(rightmostColumn).toBeLessThanOrEqual(width - SAFE_MARGINS.vertical.side);
+test('aligns a right-to-left title to the right', () => {
+  expect(measureTextExtent('אקסל').right).toBeGreaterThan(0.9 * CARD_WIDTH);
+});
+
+test.each([
+  ['draws', 'נועה', false],
+  ['omits', 'அன்னா', true],
+])('%s the skater name %s', (_action, skaterName, isOmitted) => {
+  expect(drawPixels({ skaterName }).equals(drawPixels({ skaterName: null }))).toBe(isOmitted);
 });

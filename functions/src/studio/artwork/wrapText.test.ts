@@ -14,6 +14,10 @@ test('breaks Japanese between words', () => {
   expect(wrapText('初めてのアクセル', 6, countGraphemes)).toEqual(['初めての', 'アクセル']);
 });
 
+test('breaks Thai between words', () => {
+  expect(wrapText('ครั้งแรกของฉัน', 5, countGraphemes)).toEqual(['ครั้ง', 'แรก', 'ของฉัน']);
+});
+
 test('breaks an overlong word between graphemes, never inside an emoji', () => {
   expect(wrapText('👩🏽‍🦱'.repeat(4), 2, countGraphemes)).toEqual(['👩🏽‍🦱👩🏽‍🦱', '👩🏽‍🦱👩🏽‍🦱']);
 });

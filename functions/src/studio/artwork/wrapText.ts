@@ -4,7 +4,7 @@ const ELLIPSIS = '…';
 const BALANCING_WIDTH_FRACTIONS = [0.55, 0.6, 0.65, 0.7, 0.75, 0.8, 0.85, 0.9, 0.95];
 const graphemeSegmenter = new Intl.Segmenter(undefined, { granularity: 'grapheme' });
 const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
-const UNSPACED_SCRIPT_START = /^[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
+const UNSPACED_SCRIPT_START = /^[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}]/u;
 
 function splitGraphemes(text: string): string[] {
   return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
@@ -18,6 +18,11 @@ function splitAtBreakOpportunities(text: string): string[] {
     pieces.push((startsPiece ? '' : (pieces.pop() ?? '')) + segment);
   }
   return pieces;
+}
+
+/** Returns whether `wrapText` would have to break inside a word. */
+export function hasOverlongWord(text: string, maxWidth: number, measureWidth: MeasureWidth): boolean {
+  return splitAtBreakOpportunities(text).some((piece) => measureWidth(piece.trimEnd()) > maxWidth);
 }
 
 /** Composes accents, and replaces each run of white space and control characters with one space. */
