@@ -14,6 +14,7 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   confirmVariant?: 'destructive' | 'primary';
+  /** The action is running and cannot be cancelled any more, so the dialog stays open. */
   isBusy?: boolean;
   errorMessage?: string | null;
   onConfirm: () => void;
@@ -36,11 +37,11 @@ export function ConfirmDialog({
     <Sheet
       isVisible={isVisible}
       title={title}
-      onClose={onCancel}
+      onClose={isBusy ? () => undefined : onCancel}
       footer={
         <>
           <Button label={confirmLabel} variant={confirmVariant} isBusy={isBusy} onPress={onConfirm} />
-          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          <Button label={cancelLabel} variant="secondary" isDisabled={isBusy} onPress={onCancel} />
         </>
       }
     >
