@@ -44,7 +44,7 @@ export function SkaterEditor({ skater, onEdit, onDone }: SkaterEditorProps): Rea
   return (
     <>
       <SkaterNameForm
-        initialName={skater.name}
+        skater={skater}
         submitLabel="Save name"
         onEdit={onEdit}
         onSubmit={(name) => updateRecord('skaterProfiles', skater.id, { name }).then(onDone)}

@@ -2,20 +2,24 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { parseInput } from '@/domain/parseInput';
-import { nameSchema } from '@/domain/records/fields';
+import type { SkaterProfile } from '@/domain/records/log';
+import { parseSkaterName } from '@/domain/skaterNames';
+import { useLog } from '@/hooks/session/useLog';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { selectSkaters } from '@/lib/log/selectors';
 
 interface SkaterNameFormProps {
-  initialName?: string;
+  /** The skater to rename. Without it, the form is for a new one. */
+  skater?: SkaterProfile;
   submitLabel: string;
   onEdit?: () => void;
   onSubmit: (name: string) => Promise<void>;
 }
 
-export function SkaterNameForm({ initialName = '', submitLabel, onEdit, onSubmit }: SkaterNameFormProps): ReactElement {
-  const [nameText, setNameText] = useState(initialName);
-  const submit = useAsyncAction(() => onSubmit(parseInput(nameSchema, nameText)));
+export function SkaterNameForm({ skater, submitLabel, onEdit, onSubmit }: SkaterNameFormProps): ReactElement {
+  const otherSkaters = useLog(selectSkaters).filter(({ id }) => id !== skater?.id);
+  const [nameText, setNameText] = useState(skater?.name ?? '');
+  const submit = useAsyncAction(() => onSubmit(parseSkaterName(nameText, otherSkaters)));
   return (
     <>
       <TextField
@@ -29,7 +33,7 @@ export function SkaterNameForm({ initialName = '', submitLabel, onEdit, onSubmit
         }}
         onSubmitEditing={() => submit.run()}
         errorMessage={submit.errorMessage}
-        autoFocus={initialName === ''}
+        autoFocus={!skater}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
