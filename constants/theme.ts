@@ -5,12 +5,13 @@ import { BRAND_COLORS } from '@/domain/brand';
 export const colors = {
   background: BRAND_COLORS.background,
   sheet: '#101014',
+  toast: '#2A2A32',
   surface: 'rgba(255,255,255,0.06)',
   surfaceRaised: 'rgba(255,255,255,0.08)',
   surfaceStrong: 'rgba(255,255,255,0.12)',
   border: 'rgba(255,255,255,0.12)',
   borderStrong: 'rgba(255,255,255,0.25)',
-  backdrop: 'rgba(0,0,0,0.7)',
+  backdrop: 'rgba(0,0,0,0.8)',
   transparent: 'transparent',
 
   text: BRAND_COLORS.foreground,

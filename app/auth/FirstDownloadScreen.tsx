@@ -4,11 +4,17 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { getMessageForCode } from '@/domain/errors';
+import { getMessageForCode, type ErrorCode } from '@/domain/errors';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useSession } from '@/hooks/session/useSession';
 import { useServices } from '@/hooks/useServices';
 import { showErrorToast } from '@/hooks/useToast';
+
+function describeFailure(errorCode: ErrorCode): string {
+  if (errorCode === 'offline') return "You're offline. It opens as soon as you have a connection.";
+  if (errorCode === 'unauthenticated') return getMessageForCode(errorCode);
+  return "Rinkreel couldn't get it just now, and keeps trying.";
+}
 
 /** Shown after a sign-in, until the device knows the account's skaters. */
 export function FirstDownloadScreen(): ReactElement {
@@ -20,11 +26,7 @@ export function FirstDownloadScreen(): ReactElement {
   return (
     <Screen>
       {errorCode ? (
-        <EmptyState
-          icon="cloud-offline"
-          title="Your log isn't on this phone yet"
-          message={`${getMessageForCode(errorCode)} Rinkreel keeps trying by itself.`}
-        >
+        <EmptyState icon="cloud-offline" title="Your log isn't on this phone yet" message={describeFailure(errorCode)}>
           <Button label="Sign out" variant="secondary" onPress={() => auth.signOut().catch(showErrorToast)} />
         </EmptyState>
       ) : (

@@ -46,7 +46,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       />
       <Button label="Send code" isBusy={sendCode.isRunning} onPress={sendCode.run} />
       <AppText variant="secondary" color={colors.textMuted} isCentered>
-        No ads. No tracking. Your videos stay yours.
+        No ads. No tracking. Just your skating.
       </AppText>
     </AuthLayout>
   );

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, getTintStyle, radii, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+
+const MAX_CONTENT_WIDTH = 300;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -15,20 +17,21 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const maxWidth = MAX_CONTENT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.state}>
       <View style={styles.icon}>
         <Icon name={icon} size={32} color={colors.accent} />
       </View>
-      <AppText variant="heading" isCentered style={styles.title}>
+      <AppText variant="heading" role="heading" isCentered style={{ maxWidth }}>
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText color={colors.textSecondary} isCentered style={styles.text}>
+        <AppText color={colors.textSecondary} isCentered style={{ maxWidth }}>
           {message}
         </AppText>
       )}
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && <View style={[styles.actions, { maxWidth }]}>{children}</View>}
     </View>
   );
 }
@@ -56,7 +59,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     ...getTintStyle(colors.accent),
   },
-  title: { maxWidth: 250 },
-  text: { maxWidth: 300 },
-  actions: { width: '100%', maxWidth: 300, gap: spacing.sm, marginTop: spacing.md },
+  actions: { width: '100%', gap: spacing.sm, marginTop: spacing.md },
 });

@@ -57,6 +57,7 @@ export function Sheet({
   );
 
   const margins = { marginTop: insets.top + SHEET_INSET, marginBottom: Math.max(insets.bottom, SHEET_INSET) };
+  const contentStyle = [styles.content, Boolean(visibleFooter) && styles.contentAboveFooter];
   return (
     <Modal
       visible={isVisible}
@@ -73,9 +74,9 @@ export function Sheet({
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
           <SheetPanel title={title} onRequestClose={requestClose} style={[margins, layout === 'fill' && styles.fill]}>
             {layout === 'fill' ? (
-              <View style={[styles.content, styles.fill]}>{children}</View>
+              <View style={[contentStyle, styles.fill]}>{children}</View>
             ) : (
-              <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
                 {children}
               </ScrollView>
             )}
@@ -93,5 +94,6 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', paddingHorizontal: SHEET_INSET },
   fill: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
+  contentAboveFooter: { paddingBottom: spacing.xs },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
 });

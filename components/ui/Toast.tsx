@@ -73,7 +73,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    backgroundColor: colors.sheet,
+    backgroundColor: colors.toast,
+    boxShadow: `0 6px 24px ${colors.backdrop}`,
   },
   message: { flexShrink: 1, paddingVertical: spacing.md },
   action: {

@@ -1,7 +1,12 @@
+import { randomInt } from 'node:crypto';
 import { mkdtemp, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { addSession } from '@/dev/seed/demoLog';
+import { createSampleClip } from '@/dev/seed/sampleClips';
+import { getStackAddresses } from '@/dev/stack/stackAddresses';
+import { createTestEmail } from '@/dev/testing/emulator/testAccount';
 import { createSkaterAccount, getSharedDemoAccount } from '@/e2e/support/accounts';
 import { openPhone } from '@/e2e/support/phone';
 import { enterFirstSkaterName, importFiles, signInWithMailedCode } from '@/e2e/support/userActions';
@@ -10,7 +15,7 @@ import type { Scenes } from './scene';
 
 export const scenes: Scenes = {
   async signIn(capture) {
-    const email = `skater-${Date.now()}@example.com`;
+    const email = `maya${randomInt(10_000)}@example.com`;
     const phone = await openPhone();
     await capture(phone, 'sign-in');
 
@@ -63,6 +68,43 @@ export const scenes: Scenes = {
     await phone.goOffline();
     await phone.waitForText('Offline');
     await capture(phone, 'log-offline');
+  },
+
+  async fiveSkaters(capture) {
+    const account = await createSkaterAccount({}, 'Maximiliana Featherstonehaugh');
+    for (const name of ['Emma', 'Leo', 'Zoë', 'Sakura']) await account.writer.addSkater(name);
+    await addSession(account.writer, account.skater, { daysAgo: 0, title: '' }, [await createSampleClip('axel')]);
+    const phone = await openPhone({ account });
+    await phone.tapButton(/^Skater:/);
+    await phone.waitForText('Sakura');
+    await capture(phone, 'log-five-skaters');
+
+    await phone.tapButton(/^Edit Maximiliana/);
+    await phone.tapButton('Delete skater');
+    await capture(phone, 'log-delete-skater');
+
+    await phone.tapButton('Keep skater');
+    await phone.tapButton('New skater');
+    await phone.fillField('Skater name', 'emma');
+    await phone.tapButton('Add skater');
+    await capture(phone, 'log-duplicate-skater');
+
+    await phone.tapButton('Close');
+    await capture(phone, 'log-discard-changes');
+  },
+
+  async firstDownload(capture) {
+    const { firestore: firestorePort } = getStackAddresses().ports;
+    const phone = await openPhone({
+      prepare: (page) => page.route(`**/*:${firestorePort}/**`, () => undefined),
+    });
+    await signInWithMailedCode(phone, createTestEmail());
+    await phone.waitForText('Getting your log…');
+    await capture(phone, 'first-download');
+
+    await phone.goOffline();
+    await phone.waitForText("Your log isn't on this phone yet");
+    await capture(phone, 'first-download-offline');
   },
 
   async importFailure(capture) {
