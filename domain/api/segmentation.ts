@@ -20,12 +20,25 @@ const skaterTapSchema = z.object({
 });
 export type SkaterTap = z.infer<typeof skaterTapSchema>;
 
+/**
+ * The app calls this just before `autoSegment`. The deadline is on the server's clock and earlier than the app's timeout,
+ * so a request that starts late cannot write after the app has shown a failure, whatever the phone's clock says.
+ */
+export const getAutoSegmentDeadlineContract = {
+  name: 'getAutoSegmentDeadline',
+  requestSchema: z.object({}),
+  responseSchema: z.object({ deadline: z.iso.datetime() }),
+  timeoutMs: 15_000,
+} satisfies CallableContract;
+
 export const autoSegmentContract = {
   name: 'autoSegment',
   requestSchema: z.object({
     mediaId: idSchema,
     /** Selects the skater, and takes precedence over the clip's tracking path. */
     tap: skaterTapSchema.nullable().default(null),
+    /** From `getAutoSegmentDeadline`. Nothing is written after it. */
+    deadline: z.iso.datetime().nullable().default(null),
   }),
   responseSchema: z.object({
     /** The segments that this call wrote, in time order. */
