@@ -35,6 +35,7 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DarkTheme.colors, background: colors.background, card: colors.background, primary: colors.accent },
 };
 
+/** With Metro's inline requires, `getComponent` evaluates a screen's modules when it first opens, not at launch. */
 export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
@@ -43,28 +44,28 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         screenOptions={{ headerShown: false, orientation: 'portrait_up', fullScreenGestureEnabled: false }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="ActivityDetails" component={ActivityDetailsScreen} />
-        <Stack.Screen name="ElementProgress" component={ElementProgressScreen} />
-        <Stack.Screen name="NewProgram" component={NewProgramScreen} />
-        <Stack.Screen name="ProgramDetails" component={ProgramDetailsScreen} />
-        <Stack.Screen name="PlannedContent" component={PlannedContentScreen} />
-        <Stack.Screen name="Rehearsal" component={RehearsalScreen} />
-        <Stack.Screen name="StudioClips" component={StudioClipsScreen} />
-        <Stack.Screen name="StudioEditor" component={StudioEditorScreen} />
-        <Stack.Screen name="StudioExport" component={StudioExportScreen} />
-        <Stack.Screen name="Storage" component={StorageScreen} />
-        <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
-        <Stack.Screen name="Feedback" component={FeedbackScreen} />
-        <Stack.Screen name="DataDownload" component={DataDownloadScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
-        <Stack.Screen name="SequencePicture" component={SequencePictureScreen} />
+        <Stack.Screen name="ActivityDetails" getComponent={() => ActivityDetailsScreen} />
+        <Stack.Screen name="ElementProgress" getComponent={() => ElementProgressScreen} />
+        <Stack.Screen name="NewProgram" getComponent={() => NewProgramScreen} />
+        <Stack.Screen name="ProgramDetails" getComponent={() => ProgramDetailsScreen} />
+        <Stack.Screen name="PlannedContent" getComponent={() => PlannedContentScreen} />
+        <Stack.Screen name="Rehearsal" getComponent={() => RehearsalScreen} />
+        <Stack.Screen name="StudioClips" getComponent={() => StudioClipsScreen} />
+        <Stack.Screen name="StudioEditor" getComponent={() => StudioEditorScreen} />
+        <Stack.Screen name="StudioExport" getComponent={() => StudioExportScreen} />
+        <Stack.Screen name="Storage" getComponent={() => StorageScreen} />
+        <Stack.Screen name="SyncIssues" getComponent={() => SyncIssuesScreen} />
+        <Stack.Screen name="Feedback" getComponent={() => FeedbackScreen} />
+        <Stack.Screen name="DataDownload" getComponent={() => DataDownloadScreen} />
+        <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
+        <Stack.Screen name="SequencePicture" getComponent={() => SequencePictureScreen} />
         <Stack.Group screenOptions={{ animation: 'fade', orientation: 'default', gestureEnabled: false }}>
-          <Stack.Screen name="Record" component={RecordScreen} />
-          <Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} />
-          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-          <Stack.Screen name="Comparison" component={ComparisonScreen} />
+          <Stack.Screen name="Record" getComponent={() => RecordScreen} />
+          <Stack.Screen name="ClipPlayer" getComponent={() => ClipPlayerScreen} />
+          <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
+          <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

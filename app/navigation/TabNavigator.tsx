@@ -7,6 +7,7 @@ import { ProgramsTab } from '@/app/tabs/ProgramsTab';
 import { ProgressTab } from '@/app/tabs/ProgressTab';
 import { StudioTab } from '@/app/tabs/StudioTab';
 import { TabBar } from '@/components/navigation/TabBar';
+import { TabContent } from '@/components/navigation/TabContent';
 import type { TabParamList } from '@/lib/navigation/routes';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -15,13 +16,14 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={({ route, children }) => <TabContent routeKey={route.key}>{children}</TabContent>}
+      screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Log" component={LogTab} />
-      <Tabs.Screen name="Progress" component={ProgressTab} />
-      <Tabs.Screen name="Programs" component={ProgramsTab} />
-      <Tabs.Screen name="Studio" component={StudioTab} />
-      <Tabs.Screen name="More" component={MoreTab} />
+      <Tabs.Screen name="Progress" getComponent={() => ProgressTab} />
+      <Tabs.Screen name="Programs" getComponent={() => ProgramsTab} />
+      <Tabs.Screen name="Studio" getComponent={() => StudioTab} />
+      <Tabs.Screen name="More" getComponent={() => MoreTab} />
     </Tabs.Navigator>
   );
 }

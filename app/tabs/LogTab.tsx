@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AddMediaSheet } from '@/components/import/AddMediaSheet';
@@ -20,11 +20,54 @@ import { showToast } from '@/hooks/useToast';
 import { formatMediaCount } from '@/lib/activities/activityText';
 import { selectActivitiesOfSkater } from '@/lib/log/selectors';
 
-export function LogTab(): ReactElement {
+const BackupSummary = memo(function BackupSummary(): ReactElement {
   const navigation = useRootNavigation();
+  return (
+    <View style={styles.summary}>
+      <StorageMeter onPress={() => navigation.navigate('Storage')} />
+      <BackupNotice />
+    </View>
+  );
+});
+
+function NoActivities(): ReactElement {
+  const navigation = useRootNavigation();
+  const isDownloaded = useLog((log) => log.isDownloaded);
+
+  if (!isDownloaded) return <LoadingState label="Getting your log…" />;
+  return (
+    <EmptyState icon="videocam" title="No sessions yet. Record your first one.">
+      <Button
+        label="Start recording"
+        variant="secondary"
+        icon="videocam"
+        onPress={() => navigation.navigate('Record')}
+      />
+    </EmptyState>
+  );
+}
+
+function SkaterActivities({ header }: { header: ReactElement }): ReactElement {
   const skaterId = useSelectedSkater().id;
   const activities = useLog((log) => selectActivitiesOfSkater(log, skaterId));
-  const isDownloaded = useLog((log) => log.isDownloaded);
+
+  if (activities.length === 0) {
+    return (
+      <Screen header={header}>
+        <BackupSummary />
+        <NoActivities />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} layout="fill">
+      <ActivityList skaterId={skaterId} activities={activities} header={<BackupSummary />} />
+    </Screen>
+  );
+}
+
+function AddMedia(): ReactElement {
+  const navigation = useRootNavigation();
   const [isAdding, setIsAdding] = useState(false);
 
   // An import is filed under its day of filming, which may be far down the list.
@@ -37,40 +80,8 @@ export function LogTab(): ReactElement {
     });
   }
 
-  const summary = (
-    <View style={styles.summary}>
-      <StorageMeter onPress={() => navigation.navigate('Storage')} />
-      <BackupNotice />
-    </View>
-  );
-  const emptyState = isDownloaded ? (
-    <EmptyState icon="videocam" title="No sessions yet. Record your first one.">
-      <Button
-        label="Start recording"
-        variant="secondary"
-        icon="videocam"
-        onPress={() => navigation.navigate('Record')}
-      />
-    </EmptyState>
-  ) : (
-    <LoadingState label="Getting your log…" />
-  );
-
   return (
-    <View style={styles.tab}>
-      <Screen
-        header={<ScreenHeader title="Log" action={<SkaterSwitcherButton />} />}
-        layout={activities.length > 0 ? 'fill' : 'scroll'}
-      >
-        {activities.length > 0 ? (
-          <ActivityList activities={activities} header={summary} />
-        ) : (
-          <>
-            {summary}
-            {emptyState}
-          </>
-        )}
-      </Screen>
+    <>
       <AddButton onPress={() => setIsAdding(true)} />
       <AddMediaSheet
         isVisible={isAdding}
@@ -78,6 +89,15 @@ export function LogTab(): ReactElement {
         onImported={announceImport}
         onClose={() => setIsAdding(false)}
       />
+    </>
+  );
+}
+
+export function LogTab(): ReactElement {
+  return (
+    <View style={styles.tab}>
+      <SkaterActivities header={<ScreenHeader title="Log" action={<SkaterSwitcherButton />} />} />
+      <AddMedia />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import { buildAttempt, buildAttemptRecords } from '@/dev/testing/attemptFactories';
-import { buildActivity } from '@/dev/testing/factories';
+import { buildActivity, buildSkater, TEST_SKATER_ID } from '@/dev/testing/factories';
 import { renderScreen } from '@/dev/testing/renderScreen';
 import { toCalendarDate } from '@/domain/calendarDates';
 import type { Attempt } from '@/lib/progress/attempts';
@@ -81,6 +81,33 @@ test('shows an attempt that another device labelled', async () => {
   await act(async () => cloud.putRecords(buildAttemptRecords([buildAttempt()])));
 
   expect(await screen.findByLabelText('Attempts: 1')).toBeOnTheScreen();
+});
+
+describe('on returning from another tab', () => {
+  const selectTab = (name: string) => fireEvent.press(screen.getByRole('tab', { name }));
+
+  test('shows an attempt that was labelled in the meantime', async () => {
+    const { cloud } = await renderProgress([]);
+    selectTab('Log');
+    await act(async () => cloud.putRecords(buildAttemptRecords([buildAttempt()])));
+    await screen.findByText('1 attempt');
+
+    selectTab('Progress');
+
+    expect(await screen.findByLabelText('Attempts: 1')).toBeOnTheScreen();
+  });
+
+  test('shows the skater who was selected in the meantime', async () => {
+    const skaterProfiles = [buildSkater({ id: TEST_SKATER_ID }), buildSkater({ name: 'Ben' })];
+    await renderScreen({ name: 'Progress' }, { records: { ...buildAttemptRecords([buildAttempt()]), skaterProfiles } });
+    selectTab('Log');
+    fireEvent.press(await screen.findByRole('button', { name: 'Skater: Anna' }));
+    fireEvent.press(screen.getByRole('radio', { name: 'Ben' }));
+
+    selectTab('Progress');
+
+    expect(await screen.findByText('No attempts yet')).toBeOnTheScreen();
+  });
 });
 
 test('offers to record when the log is empty', async () => {

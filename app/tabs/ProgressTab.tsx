@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ProgressDashboard } from '@/components/progress/ProgressDashboard';
 import { SkaterSwitcherButton } from '@/components/skaters/SkaterSwitcherButton';
@@ -38,7 +38,7 @@ function NoAttempts({ skaterId }: { skaterId: string }): ReactElement {
 }
 
 export function ProgressTab(): ReactElement {
-  const skaterId = useDeferredValue(useSelectedSkater().id);
+  const skaterId = useSelectedSkater().id;
   const attempts = useAttempts(skaterId);
   const hasAttempts = attempts.length > 0;
   return (
@@ -46,7 +46,7 @@ export function ProgressTab(): ReactElement {
       header={<ScreenHeader title="Progress" action={<SkaterSwitcherButton />} />}
       layout={hasAttempts ? 'fill' : 'scroll'}
     >
-      {hasAttempts ? <ProgressDashboard key={skaterId} attempts={attempts} /> : <NoAttempts skaterId={skaterId} />}
+      {hasAttempts ? <ProgressDashboard attempts={attempts} /> : <NoAttempts skaterId={skaterId} />}
     </Screen>
   );
 }

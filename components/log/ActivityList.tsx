@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { useBottomInset } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -17,14 +17,19 @@ import { DayHeader } from './DayHeader';
 /** FlashList's default would keep a new session out of sight above the first visible row. */
 const SCROLL_ANCHORING = { disabled: true };
 
+/** About one row. A change of skater renders every mounted row again, so few are mounted off screen. */
+const DRAW_DISTANCE = 125;
+
 interface ActivityListProps {
+  skaterId: string;
   activities: readonly Activity[];
   header: ReactElement;
 }
 
-export function ActivityList({ activities, header }: ActivityListProps): ReactElement {
+export function ActivityList({ skaterId, activities, header }: ActivityListProps): ReactElement {
   const list = useRef<FlashListRef<LogItem>>(null);
   useScrollToTop(list);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [skaterId]);
   const paddingBottom = useBottomInset() + ADD_BUTTON_SIZE + spacing.xl;
   const items = useMemo(() => buildLogItems(activities), [activities]);
   const [menu, setMenu] = useState<{ activity: Activity; isVisible: boolean } | null>(null);
@@ -52,6 +57,7 @@ export function ActivityList({ activities, header }: ActivityListProps): ReactEl
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={header}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom }}

@@ -1,25 +1,24 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ElementBadge } from '@/components/elements/ElementBadge';
 import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { getUploadStatusLabel, UploadStatusChip } from '@/components/uploads/UploadStatusChip';
 import { colors, radii, spacing } from '@/constants/theme';
-import { formatCount } from '@/domain/formatting';
 import type { Activity } from '@/domain/records/log';
-import { useElementResolver } from '@/hooks/elements/useElementResolver';
 import { useLog } from '@/hooks/session/useLog';
 import { useUploadStatus } from '@/hooks/session/useUploadStatus';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { formatMediaCount, getActivityTitle } from '@/lib/activities/activityText';
-import { rankElementIds } from '@/lib/activities/logItems';
+import { formatMediaCount, getActivityTitle, summarizeAttempts } from '@/lib/activities/activityText';
 import { selectMediaOfActivity, selectSegmentsOfMedia } from '@/lib/log/selectors';
 
-const MAX_BADGE_COUNT = 3;
+import { ActivityBadges } from './ActivityBadges';
+
+/** From this font scale, the text needs the row's full width, so the picture moves above it. */
+const STACKED_FONT_SCALE = 1.4;
 
 interface ActivityRowProps {
   activity: Activity;
@@ -28,59 +27,42 @@ interface ActivityRowProps {
 
 export const ActivityRow = memo(function ActivityRow({ activity, onOpenMenu }: ActivityRowProps): ReactElement {
   const navigation = useRootNavigation();
-  const resolveElement = useElementResolver();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const mediaList = useLog((log) => selectMediaOfActivity(log, activity.id));
   const segments = useLog(useShallow((log) => mediaList.flatMap((media) => selectSegmentsOfMedia(log, media.id))));
   const uploadStatus = useUploadStatus(mediaList.map((media) => media.id));
 
   const title = getActivityTitle(activity);
-  const elementIds = rankElementIds(segments);
-  const attemptCount = segments.filter((segment) => segment.elementId !== null).length;
-  const attemptText = attemptCount > 0 ? formatCount(attemptCount, 'attempt') : 'Not labelled yet';
-  const summary = `${formatMediaCount(mediaList)} · ${attemptText}`;
+  const attemptText = summarizeAttempts(segments);
   const [firstMedia] = mediaList;
+  const pictureStyle = [styles.picture, isStacked ? styles.pictureAbove : styles.pictureBeside];
 
   return (
     <View style={styles.row}>
       <Touchable
-        accessibilityLabel={`${title}, ${summary}, ${getUploadStatusLabel(uploadStatus)}`}
+        accessibilityLabel={`${title}, ${formatMediaCount(mediaList)} · ${attemptText}, ${getUploadStatusLabel(uploadStatus)}`}
         onPress={() => navigation.navigate('ActivityDetails', { activityId: activity.id })}
-        style={styles.content}
+        style={isStacked ? styles.stackedContent : styles.content}
       >
-        <View style={styles.picture}>
-          {firstMedia && <MediaThumbnail media={firstMedia} style={StyleSheet.absoluteFill} />}
-        </View>
-        <View style={styles.details}>
-          <View style={styles.titles}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-              {title}
-            </AppText>
-          </View>
-          <AppText variant="secondary" color={colors.textMuted}>
-            {summary}
+        {firstMedia ? <MediaThumbnail media={firstMedia} style={pictureStyle} /> : <View style={pictureStyle} />}
+        <View style={[styles.details, !isStacked && styles.detailsBeside]}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={!isStacked && styles.titleBesideMenu}>
+            {title}
           </AppText>
-          {elementIds.length > 0 && (
-            <View style={styles.badges}>
-              {elementIds.slice(0, MAX_BADGE_COUNT).map((elementId) => (
-                <ElementBadge key={elementId} element={resolveElement(elementId)} size="small" />
-              ))}
-              {elementIds.length > MAX_BADGE_COUNT && (
-                <AppText variant="secondaryStrong" color={colors.textMuted}>
-                  +{elementIds.length - MAX_BADGE_COUNT}
-                </AppText>
-              )}
-            </View>
-          )}
+          <AppText variant="secondary" color={colors.textMuted}>
+            {attemptText}
+          </AppText>
+          <ActivityBadges segments={segments} />
           <UploadStatusChip status={uploadStatus} />
         </View>
       </Touchable>
       <IconButton
         icon="ellipsis-horizontal"
-        variant="plain"
-        color={colors.textSecondary}
+        variant={isStacked ? 'overlay' : 'plain'}
+        color={isStacked ? colors.text : colors.textSecondary}
         accessibilityLabel={`Options for ${title}`}
         onPress={() => onOpenMenu(activity)}
-        style={styles.menu}
+        style={isStacked ? styles.menuOverPicture : styles.menu}
       />
     </View>
   );
@@ -95,15 +77,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { flexDirection: 'row', gap: spacing.md, padding: spacing.sm },
-  picture: {
-    width: '36%',
-    minHeight: 88,
-    overflow: 'hidden',
-    borderRadius: radii.row,
-    backgroundColor: colors.surfaceRaised,
-  },
-  details: { flex: 1, justifyContent: 'center', gap: 5, paddingVertical: spacing.xs },
-  titles: { paddingRight: spacing.xxl },
-  badges: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  stackedContent: { gap: spacing.xs, padding: spacing.md },
+  picture: { borderRadius: radii.row, backgroundColor: colors.surfaceRaised },
+  pictureBeside: { width: '36%', minHeight: 88 },
+  pictureAbove: { aspectRatio: 2 },
+  details: { justifyContent: 'center', gap: 5, paddingVertical: spacing.xs },
+  detailsBeside: { flex: 1 },
+  titleBesideMenu: { marginRight: spacing.xxl },
   menu: { position: 'absolute', top: 0, right: 0 },
+  menuOverPicture: { position: 'absolute', top: spacing.lg, right: spacing.lg },
 });

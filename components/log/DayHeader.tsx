@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,9 +9,14 @@ import { formatMediaCount } from '@/lib/activities/activityText';
 import { formatDayTitle } from '@/lib/activities/logItems';
 import { selectMediaOfActivity } from '@/lib/log/selectors';
 
-export function DayHeader({ date, activityIds }: { date: string; activityIds: readonly string[] }): ReactElement {
+const DayTitle = memo(function DayTitle({
+  date,
+  mediaCountText,
+}: {
+  date: string;
+  mediaCountText: string;
+}): ReactElement {
   const today = useToday();
-  const mediaCountText = useLog((log) => formatMediaCount(activityIds.flatMap((id) => selectMediaOfActivity(log, id))));
   return (
     <View style={styles.header}>
       <View style={[styles.bar, date === today && styles.todayBar]} />
@@ -23,6 +28,11 @@ export function DayHeader({ date, activityIds }: { date: string; activityIds: re
       </AppText>
     </View>
   );
+});
+
+export function DayHeader({ date, activityIds }: { date: string; activityIds: readonly string[] }): ReactElement {
+  const mediaCountText = useLog((log) => formatMediaCount(activityIds.flatMap((id) => selectMediaOfActivity(log, id))));
+  return <DayTitle date={date} mediaCountText={mediaCountText} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { selectionAsync } from 'expo-haptics';
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -21,10 +21,15 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 /** The iOS inset includes empty space above the home indicator. Android's navigation bar covers all of its inset. */
 const BOTTOM_INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
+  isSelected: boolean;
+}
 
-  function selectTab(route: BottomTabBarProps['state']['routes'][number]): void {
+const TabButton = memo(function TabButton({ navigation, route, isSelected }: TabButtonProps): ReactElement {
+  const color = isSelected ? colors.text : colors.textMuted;
+
+  function selectTab(): void {
     void selectionAsync();
     // Lists scroll to the top on this event.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -32,33 +37,35 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
+    <Touchable
+      role="tab"
+      accessibilityLabel={route.name}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <View style={[styles.icon, isSelected && styles.selectedIcon]}>
+        <Icon name={TAB_ICONS[route.name as keyof TabParamList]} size={22} color={color} />
+      </View>
+      <AppText variant="secondaryStrong" color={color} maxFontSizeMultiplier={1.1} style={styles.label}>
+        {route.name}
+      </AppText>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
     <View
       role="tablist"
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - BOTTOM_INSET_OVERLAP, spacing.xs) }]}
     >
       {Platform.OS === 'ios' && <BlurView tint="dark" intensity={80} style={StyleSheet.absoluteFill} />}
-      {state.routes.map((route, routeIndex) => {
-        const isSelected = routeIndex === state.index;
-        const color = isSelected ? colors.text : colors.textMuted;
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            accessibilityLabel={route.name}
-            aria-selected={isSelected}
-            onPress={() => selectTab(route)}
-            style={styles.tab}
-          >
-            <View style={[styles.icon, isSelected && styles.selectedIcon]}>
-              <Icon name={TAB_ICONS[route.name as keyof TabParamList]} size={22} color={color} />
-            </View>
-            <AppText variant="secondaryStrong" color={color} maxFontSizeMultiplier={1.1} style={styles.label}>
-              {route.name}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, routeIndex) => (
+        <TabButton key={route.key} navigation={navigation} route={route} isSelected={routeIndex === state.index} />
+      ))}
     </View>
   );
 }

@@ -8,6 +8,7 @@ export type PreviewSwitch =
   | 'isDiskFull'
   | 'isCameraPermissionBlocked'
   | 'isCameraPermissionUndetermined'
+  | 'isCameraInUse'
   | 'isCameraTextureUnavailable';
 
 export function isSwitchOn(name: PreviewSwitch): boolean {

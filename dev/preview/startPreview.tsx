@@ -6,12 +6,14 @@ import { connectToEmulators } from '@/dev/connectToEmulators';
 import { createNavigationState } from '@/dev/screenTarget';
 import { deriveStackAddresses } from '@/dev/stack/stackAddresses';
 
+import { skipPaintingHiddenTabs } from './hiddenTabs';
 import { takeLaunchOptions } from './launchOptions';
 import { createPreviewServices } from './previewServices';
 import { registerSystemFont } from './systemFont';
 
 async function startPreview(): Promise<void> {
   registerSystemFont();
+  skipPaintingHiddenTabs();
   const { signInToken, screen } = takeLaunchOptions();
   const addresses = deriveStackAddresses(location.origin);
   const services = connectToEmulators(createPreviewServices(addresses), addresses, indexedDBLocalPersistence);

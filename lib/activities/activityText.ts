@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { formatCount } from '@/domain/formatting';
-import type { Activity, Media } from '@/domain/records/log';
+import type { Activity, Media, Segment } from '@/domain/records/log';
 
 export const DEFAULT_ACTIVITY_TITLE = 'Practice';
 
@@ -16,6 +16,14 @@ export function formatMediaCount(mediaList: readonly Pick<Media, 'kind'>[]): str
   if (photoCount === 0) return formatCount(clipCount, 'clip');
   if (clipCount === 0) return formatCount(photoCount, 'photo');
   return `${formatCount(clipCount, 'clip')}, ${formatCount(photoCount, 'photo')}`;
+}
+
+/** Returns, for example, "3 attempts" or "10 attempts · 7 clean". Only a labelled segment is an attempt. */
+export function summarizeAttempts(segments: readonly Segment[]): string {
+  const attempts = segments.filter(({ elementId }) => elementId !== null);
+  if (attempts.length === 0) return 'Not labelled yet';
+  const cleanCount = attempts.filter(({ outcome }) => outcome === 'clean').length;
+  return formatCount(attempts.length, 'attempt') + (cleanCount > 0 ? ` · ${cleanCount} clean` : '');
 }
 
 /** Names a clip for the user: by its file name if it was imported, otherwise by when it was filmed. */

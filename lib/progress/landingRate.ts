@@ -20,10 +20,13 @@ function listScores(attempts: readonly Attempt[]): number[] {
 
 /** Returns null when no attempt has an outcome. */
 export function computeLandingRate(attempts: readonly Attempt[]): LandingRate | null {
-  const scores = listScores(attempts);
-  if (scores.length === 0) return null;
-  const cleanCount = scores.filter((score) => score === 1).length;
-  return { cleanCount, ratedCount: scores.length, fraction: cleanCount / scores.length };
+  let ratedCount = 0;
+  let cleanCount = 0;
+  for (const { segment } of attempts) {
+    if (segment.outcome !== null) ratedCount += 1;
+    if (segment.outcome === 'clean') cleanCount += 1;
+  }
+  return ratedCount === 0 ? null : { cleanCount, ratedCount, fraction: cleanCount / ratedCount };
 }
 
 /** `attempts` must be newest first. */

@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getErrorCode } from '@/domain/errors';
 import type { Media } from '@/domain/records/log';
@@ -35,6 +35,8 @@ export interface AccountSession extends LogEditor {
   settings: SettingsStore;
   drafts: DraftStore;
   mediaFiles: MediaFiles;
+  /** The thumbnails located so far, by Media id. With them, a recycled row shows its picture in its first render. */
+  thumbnailUris: StoreApi<Readonly<Record<string, string | undefined>>>;
   localFiles: StoreApi<LocalFileState>;
   uploads: StoreApi<UploadQueueState>;
   outbox: StoreApi<{ entries: readonly OutboxEntry[] }>;
@@ -112,6 +114,7 @@ export async function openAccountSession(accountId: string, services: SessionSer
     settings,
     drafts,
     mediaFiles,
+    thumbnailUris: createStore(() => ({})),
     localFiles: index.store,
     uploads: uploadQueue.store,
     outbox: replica.outbox.store,
