@@ -7,7 +7,11 @@ import { createTestAccount, putRecord, type TestAccount } from '@/dev/testing/em
 import { uploadObject } from '@/dev/testing/emulator/testUploads';
 import { buildPhoto, buildVideo } from '@/dev/testing/factories';
 import { createTestDirectory, generateMedia } from '@/dev/testing/generatedMedia';
-import { autoSegmentContract } from '@/domain/api/segmentation';
+import {
+  AUTO_SEGMENT_TIMEOUT_MS,
+  autoSegmentContract,
+  getAutoSegmentDeadlineContract,
+} from '@/domain/api/segmentation';
 import { buildObjectKey } from '@/domain/objectKeys';
 import type { Media } from '@/domain/records/log';
 import { containsPoint, getBoxCenter } from '@/domain/tracking/geometry';
@@ -92,6 +96,29 @@ test.each([
 
   await expect(account.call(autoSegmentContract, { mediaId })).rejects.toMatchObject({
     userMessage: "Couldn't split automatically. Add segments by hand.",
+  });
+  expect((await getAccountCollection(account.id, 'segments').get()).size).toBe(0);
+});
+
+test("issues a deadline that is earlier than the app's timeout", async () => {
+  const { deadline } = await account.call(getAutoSegmentDeadlineContract, {});
+
+  expect(Date.parse(deadline)).toBeLessThan(Date.now() + AUTO_SEGMENT_TIMEOUT_MS);
+});
+
+test('accepts a request with a newly issued deadline', async () => {
+  const mediaId = await uploadEmptyRink();
+  const { deadline } = await account.call(getAutoSegmentDeadlineContract, {});
+
+  await expect(account.call(autoSegmentContract, { mediaId, deadline })).resolves.toMatchObject({ detectedCount: 0 });
+});
+
+test('fails without writing a segment when the request starts after its deadline', async () => {
+  const mediaId = await uploadVideo(await readFile((await createSampleClip('axel')).file));
+  const deadline = new Date(Date.now() - 1000).toISOString();
+
+  await expect(account.call(autoSegmentContract, { mediaId, deadline })).rejects.toMatchObject({
+    code: 'autoSegmentFailed',
   });
   expect((await getAccountCollection(account.id, 'segments').get()).size).toBe(0);
 });
