@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { build, type BuildOptions, context } from 'esbuild';
 
+import { writeLockFile } from './scripts/writeLockFile';
+
 const SOURCE_DIRECTORY = path.join(__dirname, 'src');
 const WORKER_SUFFIX = 'Worker.ts';
 
@@ -50,6 +52,7 @@ async function buildProductionFunctions(): Promise<void> {
   const outputDirectory = path.join(__dirname, 'dist');
   await rm(outputDirectory, { recursive: true, force: true });
   await buildFunctions({ entryPoint: path.join(SOURCE_DIRECTORY, 'index.ts'), outputDirectory });
+  await writeLockFile(__dirname);
 }
 
 if (require.main === module) void buildProductionFunctions();
