@@ -29,13 +29,16 @@ export async function generateMedia(path: string, sources: string[], outputArgum
   return path;
 }
 
-/** Encodes one second of the SDR `color`, converted to 10-bit HLG as a phone records it. */
-export function generateHlgVideo(path: string, color: string): Promise<string> {
-  const conversion = 'zscale=tin=bt709:pin=bt709:min=bt470bg:t=arib-std-b67:p=bt2020:m=bt2020nc';
+/** Encodes one second of 10-bit BT.2020 video in which every pixel has the given Y, Cb and Cr code values. */
+export function generateHdrVideo(
+  path: string,
+  colorTransfer: 'arib-std-b67' | 'smpte2084',
+  [y, cb, cr]: readonly number[],
+): Promise<string> {
   return generateMedia(
     path,
-    [`color=${color}:size=128x72:duration=1,format=yuv420p,${conversion},format=yuv420p10le`],
-    ['-color_primaries', 'bt2020', '-color_trc', 'arib-std-b67', '-colorspace', 'bt2020nc'],
+    [`color=size=128x72:duration=1,format=yuv420p10le,lutyuv=y=${y}:u=${cb}:v=${cr}`],
+    ['-crf', '1', '-color_primaries', 'bt2020', '-color_trc', colorTransfer, '-colorspace', 'bt2020nc'],
   );
 }
 

@@ -1,6 +1,7 @@
 import type { StudioFormat } from '@/domain/records/studio';
 import { type CropOptions, MAX_CROP_ZOOM } from '@/domain/tracking/crop';
 import { clamp, type Size } from '@/domain/tracking/geometry';
+import type { TrackingSample } from '@/domain/tracking/trackingPath';
 
 export const OUTPUT_SIZES: Record<StudioFormat, Size> = {
   vertical: { width: 1080, height: 1920 },
@@ -28,4 +29,12 @@ export function getStudioCropOptions(sourceSize: Size, format: StudioFormat): Cr
     outputAspectRatio: getOutputAspectRatio(format),
     maxZoom: clamp(MAX_UPSCALE_FACTOR / baseUpscaleFactor, MIN_ZOOM_LIMIT, MAX_CROP_ZOOM),
   };
+}
+
+/** Studio follows the skater in a clip for which this holds, and shows the whole picture of any other. */
+export function isSkaterTracked(
+  samples: readonly TrackingSample[],
+  { startMs, endMs }: { startMs: number; endMs: number },
+): boolean {
+  return samples.some(({ timeMs, box }) => box && startMs <= timeMs && timeMs <= endMs);
 }

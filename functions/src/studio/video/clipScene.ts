@@ -1,9 +1,5 @@
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
 import type { StudioFormat } from '@/domain/records/studio';
-import { getStudioCropOptions, OUTPUT_SIZES } from '@/domain/studio/videoLayout';
-import { createCropPath } from '@/domain/tracking/cropPath';
+import { OUTPUT_SIZES } from '@/domain/studio/videoLayout';
 import { buildInputArguments } from '@/functions/src/ffmpeg/inputArguments';
 import { type AudioStreamInfo, probeMedia, type VideoStreamInfo } from '@/functions/src/ffmpeg/probeMedia';
 import { streamFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
@@ -11,9 +7,8 @@ import { drawCaption, getCaptionPosition } from '@/functions/src/studio/artwork/
 
 import { writeArtworkInput } from './artworkLayers';
 import { buildPictureGraph, buildSoundChain } from './clipFilterGraph';
-import { buildCropCommands } from './cropCommands';
+import { prepareFramingFilters } from './clipFraming';
 import { convertFramesToMs, convertMsToFrames, DROP_METADATA_ARGUMENTS, VIDEO_ENCODER_ARGUMENTS } from './encoding';
-import { buildFitFilters, buildFollowFilters } from './framingFilters';
 import type { HighlightClip, RenderContext, Scene } from './highlightVideo';
 import { attributeFailureTo, createUnreadableSourceError } from './sourceErrors';
 import { TITLE_FILE_NAME } from './stillScenes';
@@ -52,21 +47,6 @@ export async function probeClipScene(clip: HighlightClip, fileStem: string, sign
     fileName: `${fileStem}.mp4`,
     soundFileName: `${fileStem}.wav`,
   };
-}
-
-async function prepareFramingFilters(scene: ClipScene, format: StudioFormat, directory: string): Promise<string> {
-  const { clip, video, frameCount } = scene;
-  const outputSize = OUTPUT_SIZES[format];
-  const isTracked = clip.trackingSamples.some(
-    ({ timeMs, box }) => box && clip.startMs <= timeMs && timeMs <= clip.endMs,
-  );
-  if (!isTracked) return buildFitFilters(video, outputSize);
-
-  const cropPath = createCropPath(clip.trackingSamples, getStudioCropOptions(video, format));
-  const commands = buildCropCommands({ cropPath, startMs: clip.startMs, frameCount, sourceSize: video, outputSize });
-  const commandFileName = `${scene.fileName}.commands`;
-  await writeFile(join(directory, commandFileName), commands);
-  return buildFollowFilters(video, outputSize, commandFileName);
 }
 
 async function prepareArguments(scene: ClipScene, options: ClipSceneOptions): Promise<string[]> {

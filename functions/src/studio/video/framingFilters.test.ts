@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { createTestDirectory, generateHlgVideo, generateMedia } from '@/dev/testing/generatedMedia';
+import { createTestDirectory, generateHdrVideo, generateMedia } from '@/dev/testing/generatedMedia';
 import { createCropPath, getCropAt } from '@/domain/tracking/cropPath';
 import { probeMedia } from '@/functions/src/ffmpeg/probeMedia';
 import { runFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
@@ -9,6 +9,7 @@ import { runFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
 import { buildCropCommands } from './cropCommands';
 import { convertFramesToMs } from './encoding';
 import { buildFollowFilters } from './framingFilters';
+import { buildToneMappingTable } from './toneMapping';
 
 const SIZE = { width: 128, height: 72 };
 const FRAME_COUNT = 30;
@@ -27,7 +28,10 @@ const directory = createTestDirectory();
 async function readFollowedRows(path: string): Promise<Buffer[]> {
   const options = { cropPath: CROP_PATH, startMs: 0, frameCount: FRAME_COUNT, sourceSize: SIZE, outputSize: SIZE };
   await writeFile(join(directory, 'commands'), buildCropCommands(options));
-  const filters = `fps=30,${buildFollowFilters((await probeMedia(path)).video!, SIZE, 'commands')}`;
+  const video = (await probeMedia(path)).video!;
+  await writeFile(join(directory, 'table.cube'), buildToneMappingTable(video.colorTransfer));
+  const source = { ...video, toneMappingFileName: video.isHdr ? 'table.cube' : null };
+  const filters = `fps=30,${buildFollowFilters(source, SIZE, 'commands')}`;
   const frames = await runFfmpeg(['-i', path, '-vf', filters, '-pix_fmt', 'rgb24', '-f', 'rawvideo', 'pipe:1'], {
     workingDirectory: directory,
   });
@@ -48,8 +52,29 @@ test("every frame shows the crop path's region, to a pixel and a half", async ()
   });
 });
 
-test('a followed HDR clip keeps its color in every frame', async () => {
-  const rows = await readFollowedRows(await generateHlgVideo(join(directory, 'hlg.mp4'), '0x808080'));
+// The code values are zimg's conversions of the expected SDR colors, so they are independent of the table.
+test.each([
+  ['HLG gray', 'arib-std-b67', [356, 512, 512], [0x80, 0x80, 0x80]],
+  ['HLG blue', 'arib-std-b67', [255, 618, 495], [0x30, 0x50, 0xb0]],
+  ['PQ gray', 'smpte2084', [373, 512, 512], [0x80, 0x80, 0x80]],
+  ['PQ red', 'smpte2084', [315, 473, 581], [0xc0, 0x30, 0x30]],
+] as const)(
+  'a followed clip of %s keeps its color in every frame',
+  async (_name, colorTransfer, codeValues, expectedColor) => {
+    const rows = await readFollowedRows(await generateHdrVideo(join(directory, 'hdr.mp4'), colorTransfer, codeValues));
 
-  expect(Math.max(...rows.flatMap((row) => [...row]).map((value) => Math.abs(value - 0x80)))).toBeLessThan(12);
+    const errors = rows.flatMap((row) => [...row]).map((value, index) => Math.abs(value - expectedColor[index % 3]!));
+    expect(Math.max(...errors)).toBeLessThan(12);
+  },
+);
+
+test('HDR ice above SDR white stays bright without clipping', async () => {
+  const hlgReferenceWhite = [721, 512, 512];
+
+  const [row] = await readFollowedRows(
+    await generateHdrVideo(join(directory, 'ice.mp4'), 'arib-std-b67', hlgReferenceWhite),
+  );
+
+  expect(Math.min(...row!)).toBeGreaterThan(235);
+  expect(Math.max(...row!)).toBeLessThan(252);
 });

@@ -5,25 +5,28 @@ import type { VideoStreamInfo } from '@/functions/src/ffmpeg/probeMedia';
 const FILL_TOLERANCE = 0.02;
 const BACKDROP_DOWNSCALE_FACTOR = 12;
 const BACKDROP_BRIGHTNESS = 0.7;
+const OUTPUT_COLOR_OPTIONS = 'out_color_matrix=bt709:out_range=tv';
+const OUTPUT_COLOR_TAG_FILTER = 'setparams=colorspace=bt709:color_primaries=bt709:color_trc=bt709:range=tv';
 
-/** Returns the options of a `scale` filter that convert SDR color. HDR color passes through to the tone mapper. */
-function buildScaleColorOptions({ isHdr, colorSpace, width, height }: VideoStreamInfo): string {
-  if (isHdr) return '';
+export interface FramingSource extends Pick<VideoStreamInfo, 'width' | 'height' | 'colorSpace'> {
+  /** For HDR video, the file that holds the result of `buildToneMappingTable`. Null for SDR video. */
+  toneMappingFileName: string | null;
+}
+
+/** Returns the color options of the `scale` filter. It converts SDR video to BT.709, and HDR video to RGB. */
+function buildScaleColorOptions({ toneMappingFileName, colorSpace, width, height }: FramingSource): string {
+  if (toneMappingFileName) return 'in_color_matrix=bt2020';
   // Players assume BT.709 for untagged HD video, whereas ffmpeg assumes BT.601.
   const inputMatrix = colorSpace === null && Math.min(width, height) >= 720 ? 'bt709' : 'auto';
-  return `:in_color_matrix=${inputMatrix}:out_color_matrix=bt709:out_range=tv`;
+  return `in_color_matrix=${inputMatrix}:${OUTPUT_COLOR_OPTIONS}`;
 }
 
 /** Returns the filters that follow scaling, and leave 8-bit BT.709 frames without the source's side data. */
-function buildColorFilters({ isHdr, colorTransfer }: VideoStreamInfo): string {
-  const toneMappingFilters = [
-    `zscale=tin=${colorTransfer}:min=bt2020nc:pin=bt2020:t=linear:p=bt709:npl=100`,
-    'format=gbrpf32le',
-    // Mobius leaves tones below `param` unchanged and compresses the rest, so ice stays bright and keeps its texture.
-    'tonemap=mobius:param=0.6:desat=0',
-    'zscale=t=bt709:m=bt709:r=tv',
-  ];
-  return [...(isHdr ? toneMappingFilters : []), 'format=yuv420p', 'setsar=1', 'sidedata=delete'].join(',');
+function buildColorFilters({ toneMappingFileName }: FramingSource): string {
+  const toneMappingFilters = toneMappingFileName
+    ? ['format=gbrp16le', `lut3d=${toneMappingFileName}`, `scale=${OUTPUT_COLOR_OPTIONS}`]
+    : [];
+  return [...toneMappingFilters, 'format=yuv420p', OUTPUT_COLOR_TAG_FILTER, 'setsar=1', 'sidedata=delete'].join(',');
 }
 
 function scaleToEvenSize({ width, height }: Size, factor: number): Size {
@@ -32,11 +35,11 @@ function scaleToEvenSize({ width, height }: Size, factor: number): Size {
 }
 
 /** Returns filters that show the whole picture at `output` size, over a blurred copy if the shapes differ. */
-export function buildFitFilters(video: VideoStreamInfo, output: Size): string {
+export function buildFitFilters(video: FramingSource, output: Size): string {
   const factors = [output.width / video.width, output.height / video.height];
   const isFilling = Math.min(...factors) / Math.max(...factors) >= 1 - FILL_TOLERANCE;
   const picture = scaleToEvenSize(video, isFilling ? Math.max(...factors) : Math.min(...factors));
-  const pictureFilters = `scale=${picture.width}:${picture.height}${buildScaleColorOptions(video)},${buildColorFilters(video)}`;
+  const pictureFilters = `scale=${picture.width}:${picture.height}:${buildScaleColorOptions(video)},${buildColorFilters(video)}`;
   if (isFilling) return `${pictureFilters},crop=${output.width}:${output.height}`;
 
   const backdrop = scaleToEvenSize(output, 1 / BACKDROP_DOWNSCALE_FACTOR);
@@ -56,17 +59,27 @@ export function buildFitFilters(video: VideoStreamInfo, output: Size): string {
   ].join(';');
 }
 
-/** Returns filters that crop as the script in `commandFileName` directs; see `buildCropCommands`. */
-export function buildFollowFilters(video: VideoStreamInfo, output: Size, commandFileName: string): string {
+/**
+ * Returns the size to which a followed crop is scaled before its colors are converted. Tone mapping costs almost as much
+ * per pixel as encoding, so HDR video is enlarged beyond its own resolution only afterwards.
+ */
+export function getFollowSize(video: FramingSource, output: Size): Size {
+  if (!video.toneMappingFileName) return output;
+  return scaleToEvenSize(output, Math.min(1, video.width / output.width, video.height / output.height));
+}
+
+/** Returns filters that crop as `commandFileName` directs: a result of `buildCropCommands` for `getFollowSize`. */
+export function buildFollowFilters(video: FramingSource, output: Size, commandFileName: string): string {
+  const { width, height } = getFollowSize(video, output);
   return [
-    // The commands count square pixels. For video that has them, this filter passes frames through.
+    // The commands count square pixels. A `scale` filter passes frames through when they already have its size.
     `scale=${video.width}:${video.height}`,
     `sendcmd=filename=${commandFileName}`,
     'crop@coarse=x=0:y=0',
-    `scale@zoom=${output.width}:${output.height}${buildScaleColorOptions(video)}`,
-    `crop@fine=${output.width}:${output.height}:0:0:exact=1`,
-    // At an odd offset, `crop` misaligns subsampled chroma of more than 8 bits. This makes it receive full chroma.
-    ...(video.isHdr ? ['format=yuv444p10le'] : []),
+    `scale@zoom=${width}:${height}:${buildScaleColorOptions(video)}`,
+    `crop@fine=${width}:${height}:0:0:exact=1`,
     buildColorFilters(video),
+    `scale=${output.width}:${output.height}`,
+    'setsar=1',
   ].join(',');
 }

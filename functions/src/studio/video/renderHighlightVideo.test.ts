@@ -8,7 +8,7 @@ import express from 'express';
 import {
   copyWithRotation,
   createTestDirectory,
-  generateHlgVideo,
+  generateHdrVideo,
   generateMedia,
   measurePeakAmplitude,
   readColorName,
@@ -21,6 +21,8 @@ import { renderHighlightVideo } from './renderHighlightVideo';
 
 const CENTER = { x: 960, y: 540 };
 const TONE = 'aevalsrc=0.5*sin(2*PI*440*t)';
+/** The SDR color #C03030, as zimg converts it to HLG. */
+const HLG_RED = [282, 463, 613];
 const directory = createTestDirectory();
 const getPath = (fileName: string): string => join(directory, fileName);
 
@@ -53,7 +55,7 @@ describe('a mix of phone formats, one second each from 2 s', () => {
         ['color=red:size=128x72:duration=1', `${TONE}*gte(t\\,0.5):sample_rate=22050:duration=1`],
         ['-metadata', 'location=+10.0000+020.0000/', '-metadata', 'title=private-title'],
       ),
-      generateHlgVideo(getPath('hlg.mp4'), '0xC03030'),
+      generateHdrVideo(getPath('hlg.mp4'), 'arib-std-b67', HLG_RED),
     ]);
     await render('mix.mp4', { clips: sources.map((source) => buildClip(source)) });
   });
@@ -130,10 +132,13 @@ describe('music of 2 s whose first second is silent, started at 1 s', () => {
   });
 });
 
-test('keeps a tracked skater in the middle of a vertical video', async () => {
+test.each([
+  ['SDR', []],
+  ['HDR', ['-pix_fmt', 'yuv420p10le', '-color_trc', 'arib-std-b67']],
+])('keeps a tracked skater in the middle of a vertical video from %s', async (name, encoderArguments) => {
   const movingBox =
     'color=white:size=640x360:duration=2[ice];color=blue:size=60x90[box];[ice][box]overlay=100+100*t:140:shortest=1';
-  const source = await generateMedia(getPath('moving.mp4'), [movingBox]);
+  const source = await generateMedia(getPath(`moving${name}.mp4`), [movingBox], encoderArguments);
   const trackingSamples = [0, 500, 1000, 1500, 2000].map((timeMs) => ({
     timeMs,
     box: { x: (100 + timeMs / 10) / 640, y: 140 / 360, width: 60 / 640, height: 90 / 360 },
