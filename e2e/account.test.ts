@@ -1,16 +1,17 @@
 import { createSampleClip } from '@/dev/seed/sampleClips';
+import { FREE_QUOTA_BYTES } from '@/domain/limits';
 import { createSkaterAccount } from '@/e2e/support/accounts';
-import { openPhone } from '@/e2e/support/phone';
+import { openPhone, type Phone } from '@/e2e/support/phone';
 import { enterFirstSkaterName, importFiles, signInWithMailedCode } from '@/e2e/support/userActions';
 
-async function sendFeedback(phone, text) {
+async function sendFeedback(phone: Phone, text: string): Promise<void> {
   await phone.tapButton('Feedback');
   await phone.fillField('Your feedback', text);
   await phone.tapButton('Send feedback');
   await phone.tapButton('Done');
 }
 
-async function deleteAccount(phone) {
+async function deleteAccount(phone: Phone): Promise<void> {
   await phone.tapTab('More');
   await phone.tapButton('Delete account');
   await phone.tapButton('Delete my account');
@@ -28,6 +29,19 @@ test('acceptance 8: the first feedback raises the quota to 1.5 GB, and the secon
   await phone.launch({ screen: { name: 'More' } });
 
   expect(await phone.getByRole('button', /^Storage/).getAttribute('aria-label')).toBe('Storage: 0 MB / 1.5 GB');
+});
+
+test('feedback from the "Storage full" notice starts the refused upload', async () => {
+  const phone = await openPhone({ account: await createSkaterAccount({ usedBytes: FREE_QUOTA_BYTES }) });
+  await importFiles(phone, [(await createSampleClip('axel')).file]);
+
+  await phone.tapButton(/^1 clip not backed up. Storage full/);
+  await phone.tapButton('Get 1 GB for feedback');
+  await phone.fillField('Your feedback', 'We need room for the whole season.');
+  await phone.tapButton('Send feedback');
+  await phone.tapButton('Done');
+
+  await expect(phone.waitForText('Everything is backed up')).resolves.toBeUndefined();
 });
 
 test('acceptance 12: deleting the account signs out, and signing in again starts an empty log', async () => {

@@ -1,15 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { CloudUsageCard } from '@/components/storage/CloudUsageCard';
+import { FreeSpaceSheet } from '@/components/storage/FreeSpaceSheet';
 import { PhoneUsageCard } from '@/components/storage/PhoneUsageCard';
-import { StoredClipMenu } from '@/components/storage/StoredClipMenu';
-import { StoredClipRow } from '@/components/storage/StoredClipRow';
+import { MAX_LISTED_CLIP_COUNT, StoredClipList } from '@/components/storage/StoredClipList';
+import { StoredClipMenu, type ClipMenuState } from '@/components/storage/StoredClipMenu';
+import { WifiWaitNotice } from '@/components/storage/WifiWaitNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListGroup } from '@/components/ui/ListRow';
 import { OfflineNote } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Media } from '@/domain/records/log';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useLog } from '@/hooks/session/useLog';
@@ -17,38 +17,23 @@ import { useUnsentMedia } from '@/hooks/session/useUnsentWork';
 import { listLargestMedia } from '@/lib/localMedia/phoneUsage';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
-const MAX_SECTION_ROW_COUNT = 20;
-
 export function StorageScreen({ navigation }: RootScreenProps<'Storage'>): ReactElement {
   const isOnline = useIsOnline();
   const mediaById = useLog((log) => log.media);
   const unsentMedia = useUnsentMedia();
-  const largestMedia = useMemo(() => listLargestMedia(mediaById, MAX_SECTION_ROW_COUNT), [mediaById]);
-  // The clip outlives `isOpen`, so that the menu keeps its content while it closes.
-  const [menu, setMenu] = useState<{ media: Media; isOpen: boolean } | null>(null);
-
-  function renderSection(title: string, mediaList: readonly Media[]): ReactElement | false {
-    return (
-      mediaList.length > 0 && (
-        <>
-          <SectionHeader title={title} />
-          <ListGroup>
-            {mediaList.slice(0, MAX_SECTION_ROW_COUNT).map((media) => (
-              <StoredClipRow key={media.id} media={media} onPress={() => setMenu({ media, isOpen: true })} />
-            ))}
-          </ListGroup>
-        </>
-      )
-    );
-  }
+  const largestMedia = useMemo(() => listLargestMedia(mediaById, MAX_LISTED_CLIP_COUNT), [mediaById]);
+  const [isFreeingSpace, setIsFreeingSpace] = useState(false);
+  const [menu, setMenu] = useState<ClipMenuState | null>(null);
+  const openMenu = (media: Media): void => setMenu({ media, isVisible: true });
 
   return (
     <Screen header={<ScreenHeader title="Storage" onBack={navigation.goBack} />}>
       {!isOnline && <OfflineNote message="Uploads continue when you have a connection." />}
-      <CloudUsageCard />
+      <WifiWaitNotice />
+      <CloudUsageCard onFreeSpace={() => setIsFreeingSpace(true)} />
       <PhoneUsageCard />
-      {renderSection(`Not backed up yet · ${unsentMedia.length}`, unsentMedia)}
-      {renderSection('Largest clips', largestMedia)}
+      <StoredClipList title={`Not backed up yet · ${unsentMedia.length}`} mediaList={unsentMedia} onSelect={openMenu} />
+      <StoredClipList title="Largest clips" mediaList={largestMedia} onSelect={openMenu} />
       {mediaById.size === 0 && (
         <EmptyState
           icon="film"
@@ -56,13 +41,8 @@ export function StorageScreen({ navigation }: RootScreenProps<'Storage'>): React
           message="Record or import one from the Log, and its size shows here."
         />
       )}
-      {menu && (
-        <StoredClipMenu
-          media={menu.media}
-          isVisible={menu.isOpen}
-          onClose={() => setMenu({ ...menu, isOpen: false })}
-        />
-      )}
+      <FreeSpaceSheet isVisible={isFreeingSpace} onClose={() => setIsFreeingSpace(false)} />
+      {menu && <StoredClipMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />}
     </Screen>
   );
 }

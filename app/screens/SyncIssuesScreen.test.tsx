@@ -3,8 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildActivity, buildVideo, TEST_ACCOUNT_ID, TEST_ACTIVITY_ID } from '@/dev/testing/factories';
 import { openTestSession } from '@/dev/testing/memory/testSession';
 import { renderScreen } from '@/dev/testing/renderScreen';
+import { pressButton } from '@/dev/testing/reviewActions';
 import type { TestServices } from '@/dev/testing/testServices';
-import { FREE_QUOTA_BYTES } from '@/domain/limits';
+import { BYTES_PER_MB, FREE_QUOTA_BYTES } from '@/domain/limits';
 
 const records = { activities: [buildActivity({ id: TEST_ACTIVITY_ID })] };
 
@@ -45,15 +46,44 @@ test('Discard withdraws the edit after a confirmation', async () => {
   expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
 });
 
-test('shows an upload that the quota refused', async () => {
-  const media = [buildVideo({ uploadState: 'pending' })];
+describe('a full quota', () => {
+  /** Two clips of 3 MB wait for the quota, of which 1 MB is available. */
+  function renderFullAccount() {
+    const unsentMedia = [1, 2].map(() => buildVideo({ uploadState: 'pending', bytes: 3 * BYTES_PER_MB }));
+    const media = [...unsentMedia, buildVideo({ bytes: 4 * BYTES_PER_MB })];
+    const account = { usedBytes: FREE_QUOTA_BYTES - BYTES_PER_MB };
+    return renderScreen({ name: 'SyncIssues' }, { records: { ...records, media }, localMedia: unsentMedia, account });
+  }
 
-  await renderScreen(
-    { name: 'SyncIssues' },
-    { records: { ...records, media }, localMedia: media, account: { usedBytes: FREE_QUOTA_BYTES } },
-  );
+  test('shows the message once for all refused uploads', async () => {
+    await renderFullAccount();
+    await screen.findByText(/^2 clips are waiting/);
 
-  expect(await screen.findByText('Storage full, free space or send feedback.')).toBeOnTheScreen();
+    expect(screen.getAllByText('Storage full, free space or send feedback.')).toHaveLength(1);
+  });
+
+  test('says how much space is missing', async () => {
+    await renderFullAccount();
+
+    expect(await screen.findByText(/once there is 5 MB more room/)).toBeOnTheScreen();
+  });
+
+  test('leads to the feedback form in one tap', async () => {
+    await renderFullAccount();
+
+    await pressButton('Get 1 GB for feedback');
+
+    expect(await screen.findByLabelText('Your feedback')).toBeOnTheScreen();
+  });
+
+  test('subtracts the clips that are selected for deletion from the missing space', async () => {
+    await renderFullAccount();
+    await pressButton('Free cloud space');
+
+    fireEvent.press(await screen.findByRole('checkbox'));
+
+    expect(await screen.findByText('Choose 1 MB more to back everything up.')).toBeOnTheScreen();
+  });
 });
 
 test('says what is waiting while offline', async () => {

@@ -58,7 +58,7 @@ export function PhoneUsageCard(): ReactElement {
       </AppText>
       {usage.removableBytes > 0 && (
         <Button
-          label={`Free up ${formatBytes(usage.removableBytes)}`}
+          label={`Free ${formatBytes(usage.removableBytes)} on this phone`}
           variant="secondary"
           isBusy={freeSpace.isRunning}
           onPress={freeSpace.run}

@@ -1,40 +1,30 @@
 import { useState, type ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { formatBytes } from '@/domain/formatting';
 import type { Media } from '@/domain/records/log';
 import { useKeepOnPhoneAction } from '@/hooks/session/useKeepOnPhoneAction';
 import { useLog } from '@/hooks/session/useLog';
-import { useSession } from '@/hooks/session/useSession';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useMediaExport } from '@/hooks/sharing/useMediaExport';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { describeMedia } from '@/lib/activities/activityText';
-import { describeMediaDeletion } from '@/lib/activities/describeDeletion';
-import { selectMediaOfActivity } from '@/lib/log/selectors';
+import { isOnlyMediaOfActivity } from '@/lib/storage/clipDeletion';
 
-interface StoredClipMenuProps {
+import { DeleteClipsSheet } from './DeleteClipsSheet';
+
+/** `media` outlives `isVisible`, so that the menu keeps its content while it closes. */
+export interface ClipMenuState {
   media: Media;
   isVisible: boolean;
-  onClose: () => void;
 }
 
-/** The actions on one clip of the Storage screen. Deleting the only clip of a session deletes the session. */
-export function StoredClipMenu({ media, isVisible, onClose }: StoredClipMenuProps): ReactElement {
+export function StoredClipMenu({ media, isVisible, onClose }: ClipMenuState & { onClose: () => void }): ReactElement {
   const navigation = useRootNavigation();
-  const session = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
-  const isOnlyMedia = useLog((log) => selectMediaOfActivity(log, media.activityId).every(({ id }) => id === media.id));
-  const deletionMessage = useLog((log) => describeMediaDeletion(log, [media]));
+  const isOnlyMedia = useLog((log) => isOnlyMediaOfActivity(log, media));
   const keepAction = useKeepOnPhoneAction(media.id);
-  const deletion = useAsyncAction(async () => {
-    await (isOnlyMedia
-      ? session.deleteRecord('activities', media.activityId)
-      : session.deleteRecord('media', media.id));
-    setIsConfirming(false);
-  });
+  const { saveToPhotos, runningAction } = useMediaExport(media);
 
-  const deleteLabel = isOnlyMedia ? 'Delete session' : 'Delete clip';
   const actions: SheetAction[] = [
     {
       title: 'Open session',
@@ -42,8 +32,9 @@ export function StoredClipMenu({ media, isVisible, onClose }: StoredClipMenuProp
       onPress: () => navigation.navigate('ActivityDetails', { activityId: media.activityId, mediaId: media.id }),
     },
     keepAction,
+    { title: 'Save to Photos', icon: 'download', isDisabled: runningAction !== null, onPress: saveToPhotos },
     {
-      title: deleteLabel,
+      title: isOnlyMedia ? 'Delete session' : 'Delete clip',
       subtitle: `Frees ${formatBytes(media.bytes)}`,
       icon: 'trash',
       isDestructive: true,
@@ -54,16 +45,7 @@ export function StoredClipMenu({ media, isVisible, onClose }: StoredClipMenuProp
   return (
     <>
       <ActionSheet isVisible={isVisible} title={describeMedia(media)} actions={actions} onClose={onClose} />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title={`${deleteLabel}?`}
-        message={deletionMessage}
-        confirmLabel="Delete"
-        isBusy={deletion.isRunning}
-        errorMessage={deletion.errorMessage}
-        onConfirm={deletion.run}
-        onCancel={() => setIsConfirming(false)}
-      />
+      <DeleteClipsSheet mediaList={[media]} isVisible={isConfirming} onClose={() => setIsConfirming(false)} />
     </>
   );
 }

@@ -18,7 +18,7 @@ interface UsageCardProps {
 
 export function UsageCard({ icon, title, usedBytes, caption, children }: UsageCardProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.heading}>
         <Icon name={icon} size={16} color={colors.accent} />
         <AppText variant="label" color={colors.textSecondary} role="heading">
@@ -37,7 +37,6 @@ export function UsageCard({ icon, title, usedBytes, caption, children }: UsageCa
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   amount: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

@@ -8,22 +8,17 @@ import { spacing } from '@/constants/theme';
 import type { Media } from '@/domain/records/log';
 import { useSession } from '@/hooks/session/useSession';
 import { useUploadStatus } from '@/hooks/session/useUploadStatus';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 import { IssueActions } from './IssueActions';
 
-export function FailedUploadCard({ media }: { media: Media }): ReactNode {
-  const navigation = useRootNavigation();
+export function FailedUploadCard({ media, onOpenMenu }: { media: Media; onOpenMenu: () => void }): ReactNode {
   const { retryUpload } = useSession();
   const status = useUploadStatus(media.id);
   if (status.state !== 'failed') return null;
 
   return (
     <Card style={styles.card}>
-      <StoredClipRow
-        media={media}
-        onPress={() => navigation.navigate('ActivityDetails', { activityId: media.activityId, mediaId: media.id })}
-      />
+      <StoredClipRow media={media} onPress={onOpenMenu} />
       <View style={styles.actions}>
         <IssueActions reason={status.message}>
           <Button
@@ -34,14 +29,7 @@ export function FailedUploadCard({ media }: { media: Media }): ReactNode {
             shape="pill"
             onPress={() => retryUpload(media.id)}
           />
-          {status.code === 'quotaExceeded' && (
-            <Button
-              label="Manage storage"
-              variant="secondary"
-              shape="pill"
-              onPress={() => navigation.navigate('Storage')}
-            />
-          )}
+          <Button label="More options" variant="secondary" shape="pill" onPress={onOpenMenu} />
         </IssueActions>
       </View>
     </Card>

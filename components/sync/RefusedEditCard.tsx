@@ -29,7 +29,7 @@ export function RefusedEditCard({ entry }: { entry: OutboxEntry }): ReactElement
     <Card style={styles.card}>
       <AppText variant="bodyStrong">{title}</AppText>
       {typedText !== undefined && (
-        <AppText selectable color={colors.textSecondary} numberOfLines={4}>
+        <AppText selectable color={colors.textSecondary}>
           “{typedText}”
         </AppText>
       )}

@@ -1,8 +1,11 @@
+import { addSession } from '@/dev/seed/demoLog';
 import { createSampleClip } from '@/dev/seed/sampleClips';
 import { FREE_QUOTA_BYTES } from '@/domain/limits';
 import { createSkaterAccount, getSharedDemoAccount } from '@/e2e/support/accounts';
 import { openPhone, type Phone } from '@/e2e/support/phone';
 import { importFiles } from '@/e2e/support/userActions';
+import { withUpdatedAt } from '@/functions/src/database/records';
+import { getAccountReference } from '@/functions/src/database/references';
 
 import type { Scenes } from './scene';
 
@@ -23,6 +26,13 @@ async function storeOutboxIssues({ page }: Phone, accountId: string, skaterId: s
     },
     [`accounts/${accountId}/outbox/`, values] as const,
   );
+}
+
+/** Also waits for the import's toast to close, so that it covers nothing in a screenshot. */
+async function importClip(phone: Phone): Promise<void> {
+  await importFiles(phone, [(await createSampleClip('axel')).file]);
+  await phone.waitForText('Imported 1 clip');
+  await phone.getByText('Imported 1 clip').waitFor({ state: 'hidden' });
 }
 
 export const scenes: Scenes = {
@@ -51,26 +61,64 @@ export const scenes: Scenes = {
     await phone.goOffline();
     await phone.waitForText('Offline');
     await capture(phone, 'storage-empty-offline');
+  },
 
-    await phone.goOnline();
-    await phone.launch({ screen: { name: 'SyncIssues' } });
+  async full(capture) {
+    const account = await createSkaterAccount({}, LONG_SKATER_NAME);
+    const clips = await Promise.all([createSampleClip('program'), createSampleClip('spins')]);
+    await addSession(account.writer, account.skater, { daysAgo: 9, title: 'Doubles and combinations' }, clips);
+    await addSession(account.writer, account.skater, { daysAgo: 2, title: 'Lesson' }, [
+      await createSampleClip('axelsLate'),
+    ]);
+    await getAccountReference(account.id).update(withUpdatedAt({ usedBytes: FREE_QUOTA_BYTES }));
+    const phone = await openPhone({ account });
+    await importClip(phone);
+    await phone.tapButton(/^1 clip not backed up. Storage full/);
+    await phone.waitForText('Waiting for space');
+    await capture(phone, 'storage-full');
+
+    await phone.tapButton('Free cloud space');
+    await phone.getByRole('checkbox', /^Lesson/).click();
+    await capture(phone, 'free-space');
+    await phone.tapButton('Delete 1 clip');
+    await capture(phone, 'free-space-confirmation');
+    await phone.setSwitch('isPhotosPermissionDenied', true);
+    await phone.tapButton('Save to Photos, then delete');
+    await phone.waitForText('Settings');
+    await capture(phone, 'free-space-photos-denied');
+
+    await phone.tapButton('Delete without saving');
     await phone.waitForText('Everything is backed up');
-    await capture(phone, 'sync-issues-none');
+    await capture(phone, 'free-space-done');
+  },
+
+  async waitingForWifi(capture) {
+    const phone = await openPhone({ account: await createSkaterAccount() });
+    await phone.setSwitch('isConnectionCellular', true);
+    await phone.launch({ screen: { name: 'More' } });
+    await phone.getByRole('switch', 'Upload on Wi-Fi only').click();
+    await phone.tapTab('Log');
+    await importClip(phone);
+    await phone.tapButton(/^Storage: /);
+    await phone.waitForText('Uploads are waiting for Wi-Fi');
+    await capture(phone, 'storage-waiting-for-wifi');
   },
 
   async issues(capture) {
-    const account = await createSkaterAccount({ usedBytes: FREE_QUOTA_BYTES });
+    const account = await createSkaterAccount();
+    const error = { status: 'INVALID_ARGUMENT', message: 'Arranged refusal', details: { code: 'unreadableMedia' } };
     const phone = await openPhone({ account });
-    await importFiles(phone, [(await createSampleClip('axel')).file]);
+    await phone.page.route('**/createUpload', (route) => route.fulfill({ status: 400, json: { error } }));
+    await importClip(phone);
     await phone.waitForText('Only on this phone');
     await storeOutboxIssues(phone, account.id, account.skater.id);
 
     await phone.launch({ screen: { name: 'SyncIssues' } });
-    await phone.waitForText('Storage full, free space or send feedback.');
+    await phone.waitForText('Clips not uploaded');
     await capture(phone, 'sync-issues');
-
-    await phone.tapButton('Manage storage');
-    await phone.waitForText('Not backed up');
-    await capture(phone, 'storage-full');
+    await phone.tapButton('Got it');
+    await phone.goOffline();
+    await phone.waitForText('Offline');
+    await capture(phone, 'sync-issues-offline');
   },
 };
