@@ -51,9 +51,9 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
         Every video and record leaves our servers within 30 days.
       </AppText>
       <StatTileRow>
-        <StatTile label="Skaters" value={String(skaterProfiles.size)} />
-        <StatTile label="Sessions" value={String(activities.size)} />
-        <StatTile label="Clips" value={String(media.size)} />
+        <StatTile label={skaterProfiles.size === 1 ? 'Skater' : 'Skaters'} value={String(skaterProfiles.size)} />
+        <StatTile label={activities.size === 1 ? 'Session' : 'Sessions'} value={String(activities.size)} />
+        <StatTile label={media.size === 1 ? 'Clip' : 'Clips'} value={String(media.size)} />
       </StatTileRow>
       <ListGroup>
         <ListRow

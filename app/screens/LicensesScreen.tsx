@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import licenseData from '@/assets/licenses.json';
 import { AppText } from '@/components/ui/AppText';
@@ -7,22 +8,22 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen, useBottomInset } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Sheet } from '@/components/ui/Sheet';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import type { RootScreenProps } from '@/lib/navigation/routes';
+
+function Separator(): ReactElement {
+  return <View style={styles.separator} />;
+}
 
 export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): ReactElement {
   const paddingBottom = useBottomInset();
   const [sheet, setSheet] = useState({ isVisible: false, title: '', text: '' });
   return (
-    <Screen
-      layout="fill"
-      header={
-        <ScreenHeader title="Open-source notices" subtitle="Rinkreel is built with these" onBack={navigation.goBack} />
-      }
-    >
+    <Screen layout="fill" header={<ScreenHeader title="Open-source notices" onBack={navigation.goBack} />}>
       <FlashList
         data={licenseData.packages}
         keyExtractor={({ name }) => name}
+        ItemSeparatorComponent={Separator}
         contentContainerStyle={{ paddingBottom }}
         renderItem={({ item: { name, license, textIndex } }) => (
           <ListRow
@@ -40,3 +41,7 @@ export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): Rea
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  separator: { height: StyleSheet.hairlineWidth, marginHorizontal: spacing.lg, backgroundColor: colors.border },
+});

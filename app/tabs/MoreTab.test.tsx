@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildActivity, buildVideo, TEST_ACTIVITY_ID } from '@/dev/testing/factories';
-import { renderScreen } from '@/dev/testing/renderScreen';
+import { renderApp, renderScreen } from '@/dev/testing/renderScreen';
+import { pressButton, typeText } from '@/dev/testing/reviewActions';
 import {
   deleteAccountContract,
   exportDataContract,
@@ -26,10 +27,6 @@ const FINISHED_ARCHIVE = {
   expiresAt: '2026-10-12T16:00:00.000Z',
 };
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('plans', () => {
   test('announces Plus to a free account', async () => {
     await renderScreen({ name: 'More' });
@@ -44,11 +41,49 @@ describe('plans', () => {
   });
 });
 
+test.each(['Upload on Wi-Fi only', 'Storage saver'])('the setting "%s" stays on after a restart', async (name) => {
+  const services = await renderScreen({ name: 'More' });
+
+  await act(async () => fireEvent.press(screen.getByRole('switch', { name })));
+  screen.unmount();
+  await renderApp(services, { name: 'More' });
+
+  expect(await screen.findByRole('switch', { name })).toBeChecked();
+});
+
 describe('feedback', () => {
+  test('counts the characters that are missing for the bonus', async () => {
+    await renderScreen({ name: 'Feedback' });
+
+    typeText('Your feedback', 'Great ');
+
+    expect(screen.getByText('5 more characters for the extra 1 GB.')).toBeOnTheScreen();
+  });
+
+  test('says why a short text earned no bonus', async () => {
+    const { cloud } = await renderScreen({ name: 'Feedback' });
+    cloud.handleFunction(grantFeedbackBonusContract, () => ({ isBonusGranted: false, account: cloud.getAccount() }));
+    typeText('Your feedback', 'Great');
+
+    await pressButton('Send feedback');
+
+    expect(await screen.findByText(/The extra 1 GB needs 10 characters or more/)).toBeOnTheScreen();
+  });
+
+  test('accepts no typing while it is being sent', async () => {
+    const { cloud } = await renderScreen({ name: 'Feedback' });
+    cloud.handleFunction(grantFeedbackBonusContract, () => new Promise(() => undefined));
+    typeText('Your feedback', 'More spins, please');
+
+    await pressButton('Send feedback');
+
+    expect(screen.getByLabelText('Your feedback')).toHaveProp('readOnly', true);
+  });
+
   test('keeps the draft after a failure, also when the screen is left', async () => {
     const { cloud } = await renderScreen({ name: 'Feedback' });
     cloud.handleFunction(grantFeedbackBonusContract, () => Promise.reject(new AppError('timeout', 'Arranged failure')));
-    fireEvent.changeText(screen.getByLabelText('Your feedback'), 'More spins, please');
+    typeText('Your feedback', 'More spins, please');
 
     await pressButton('Send feedback');
     await screen.findByText('That took too long. Try again.');

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { colors, spacing, withOpacity } from '@/constants/theme';
 import { formatBytes, formatCount } from '@/domain/formatting';
 import { FREE_PROGRAM_LIMIT, FREE_QUOTA_BYTES, PLUS_QUOTA_BYTES } from '@/domain/limits';
+
+/** Two cards fit a sheet on a 320 dp screen. With larger text they wrap. */
+const MIN_CARD_WIDTH = 120;
 
 interface PlanCardProps {
   name: string;
@@ -16,8 +19,10 @@ interface PlanCardProps {
 }
 
 function PlanCard({ name, status, color, features }: PlanCardProps): ReactElement {
+  const minWidth = MIN_CARD_WIDTH * Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
+  const tintStyle = { borderColor: withOpacity(color, 0.3), backgroundColor: withOpacity(color, 0.07) };
   return (
-    <Card style={[styles.card, { borderColor: withOpacity(color, 0.3), backgroundColor: withOpacity(color, 0.07) }]}>
+    <Card style={[styles.card, tintStyle, { minWidth }]}>
       <View style={styles.heading}>
         <AppText variant="title" color={color}>
           {name}
@@ -59,9 +64,9 @@ export function PlanComparison(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: { flex: 1, gap: spacing.sm, padding: 14 },
   heading: { gap: 2, marginBottom: spacing.xs },
-  feature: { flexDirection: 'row', gap: 6 },
+  feature: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   featureText: { flex: 1 },
 });
