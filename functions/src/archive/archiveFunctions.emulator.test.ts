@@ -165,6 +165,25 @@ describe('the task', () => {
     expect(await exportData(account)).toMatchObject({ state: 'done' });
   });
 
+  test('keeps the earlier archive when it fails', async () => {
+    const objectStorage = await openStackObjectStorage();
+    await buildArchive(objectStorage, account.id, archiveId);
+    jest.spyOn(objectStorage, 'putObject').mockRejectedValue(new Error('storage is unreachable'));
+
+    await buildArchive(objectStorage, account.id, (await queueArchive(account.id))!);
+
+    expect((await listStorage(account.id)).objects).toMatchObject([{ path: expect.stringContaining(archiveId) }]);
+  });
+
+  test('keeps its successor when it is dispatched after its deadline', async () => {
+    await getRecordReference(account.id, 'archives', archiveId).update({ deadlineAt: new Date(0).toISOString() });
+    const successorId = await queueArchive(account.id);
+
+    await buildArchive(await openStackObjectStorage(), account.id, archiveId);
+
+    expect(await listDocumentIds(account.id, 'archives')).toContain(successorId);
+  });
+
   test('leaves no object when its document is purged while it runs', async () => {
     const objectStorage = await openStackObjectStorage();
     const putObject = objectStorage.putObject.bind(objectStorage);

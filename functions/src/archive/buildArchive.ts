@@ -11,6 +11,19 @@ import { storeZip } from './storeZip';
 
 const PROGRESS_INTERVAL_MS = 2000;
 
+/** A task that was dispatched after its deadline can have a successor, which must stay. */
+async function deleteEarlierArchives(
+  objectStorage: ObjectStorage,
+  accountId: string,
+  archiveId: string,
+): Promise<void> {
+  const archives = await listArchives(accountId);
+  const currentArchive = archives.find(({ id }) => id === archiveId);
+  for (const { id, createdAt } of archives) {
+    if (currentArchive && createdAt < currentArchive.createdAt) await deleteArchive(objectStorage, accountId, id);
+  }
+}
+
 async function writeArchive(objectStorage: ObjectStorage, accountId: string, archiveId: string): Promise<void> {
   const files = await listArchiveFiles(accountId);
   const expectedBytes = files.reduce((sum, file) => sum + file.bytes, 1);
@@ -28,19 +41,18 @@ async function writeArchive(objectStorage: ObjectStorage, accountId: string, arc
   const entries = generateArchiveEntries(objectStorage, accountId, files);
   const bytes = await storeZip(objectStorage, toStoragePath(accountId, outputKey), entries, reportProgress);
 
+  await deleteEarlierArchives(objectStorage, accountId, archiveId);
   const changes = { state: 'done', progressFraction: 1, outputKey, bytes } as const;
   const isCommitted = await advanceArchive(accountId, archiveId, 'running', changes);
   if (!isCommitted) await deleteArchive(objectStorage, accountId, archiveId);
 }
 
-/** Builds a queued archive, which replaces the account's earlier ones. A duplicate dispatch does nothing. */
+/** Builds a queued archive, which replaces the earlier ones once it is stored. A duplicate dispatch does nothing. */
 export async function buildArchive(objectStorage: ObjectStorage, accountId: string, archiveId: string): Promise<void> {
   const isClaimed = await advanceArchive(accountId, archiveId, 'queued', { state: 'running' });
   if (!isClaimed) return;
 
   try {
-    const earlierArchives = (await listArchives(accountId)).filter(({ id }) => id !== archiveId);
-    for (const { id } of earlierArchives) await deleteArchive(objectStorage, accountId, id);
     await writeArchive(objectStorage, accountId, archiveId);
   } catch (error) {
     logError('buildArchive', error, { accountId, archiveId });
