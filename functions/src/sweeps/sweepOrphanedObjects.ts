@@ -1,6 +1,8 @@
 import { subHours } from 'date-fns/subHours';
 
-import { getRootCollection } from '@/functions/src/database/references';
+import { AppError } from '@/domain/errors';
+import { isAccountDeleted } from '@/functions/src/account/deleteAccount';
+import { getAccountReference, getRootCollection } from '@/functions/src/database/references';
 import { logError } from '@/functions/src/logging';
 import { getOwnerReference, requireObjectKey } from '@/functions/src/storage/objectOwners';
 import type { ObjectStorage, StoredObject } from '@/functions/src/storage/objectStorage';
@@ -30,11 +32,19 @@ async function isOrphaned({ accountId, key }: ObjectAddress, storedBytes: number
   return !entry || !hasOwner;
 }
 
+/** To a project that is given another project's bucket, or whose database was emptied, every object looks orphaned. */
+async function assertKnownAccount(accountId: string): Promise<void> {
+  if ((await getAccountReference(accountId).get()).exists || (await isAccountDeleted(accountId))) return;
+  throw new AppError('notFound', `S3_BUCKET holds objects of account ${accountId}, which this database does not know`);
+}
+
 async function deleteIfOrphaned(objectStorage: ObjectStorage, object: StoredObject, now: Date): Promise<void> {
   const address = parseStoragePath(object.path);
   if (!address || object.modifiedAt > subHours(now, MIN_ORPHAN_AGE_HOURS)) return;
   try {
-    if (await isOrphaned(address, object.bytes)) await deleteObject(objectStorage, address.accountId, address.key);
+    if (!(await isOrphaned(address, object.bytes))) return;
+    await assertKnownAccount(address.accountId);
+    await deleteObject(objectStorage, address.accountId, address.key);
   } catch (error) {
     logError('sweepOrphanedObjects', error, { objectPath: object.path });
   }

@@ -10,12 +10,14 @@ import { createUploadContract } from '@/domain/api/uploads';
 import { buildObjectKey } from '@/domain/objectKeys';
 import { queueArchive } from '@/functions/src/archive/archiveRecords';
 import { findRecord } from '@/functions/src/database/records';
-import { getAccountCollection, getRecordReference } from '@/functions/src/database/references';
+import { getAccountCollection, getAccountReference, getRecordReference } from '@/functions/src/database/references';
 import type { ObjectStorage } from '@/functions/src/storage/objectStorage';
 import { getAccountPrefixes } from '@/functions/src/storage/storagePaths';
 
 import { sweepExpiredData } from './sweepExpiredData';
 import { sweepOrphanedObjects } from './sweepOrphanedObjects';
+
+jest.mock('firebase-functions/logger');
 
 const CONTENT = Buffer.from('video bytes');
 const PAST = new Date('2020-01-01T00:00:00Z');
@@ -149,6 +151,13 @@ describe('sweepOrphanedObjects', () => {
     await putObject(account.id, buildObjectKey('archive', (await queueArchive(account.id))!), CONTENT);
 
     expect(await sweep()).toBe(4);
+  });
+
+  test('keeps the objects of an account that this database does not know', async () => {
+    await putObject(account.id, buildObjectKey('original', 'clip'), CONTENT);
+    await getAccountReference(account.id).delete();
+
+    expect(await sweep()).toBe(1);
   });
 
   test('keeps an orphan that was written a moment ago', async () => {
