@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { AppError } from '@/domain/errors';
 
+import { FfmpegError } from './ffmpeg/runFfmpeg';
 import { logError, withErrorLogging } from './logging';
 
 jest.mock('firebase-functions/logger');
@@ -25,6 +26,12 @@ test('logs the operation, the code and the stack of an error', () => {
       stackFrames: expect.arrayContaining([expect.stringContaining('logging.test.ts')]),
     }),
   );
+});
+
+test('logs why ffmpeg failed', () => {
+  logError('renderStudio', new AppError('unreadableMedia', 'refused', { cause: new FfmpegError('No such filter') }));
+
+  expect(readLogText()).toContain('No such filter');
 });
 
 test.each([

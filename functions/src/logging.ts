@@ -3,6 +3,8 @@ import * as logger from 'firebase-functions/logger';
 import { AppError } from '@/domain/errors';
 import { extractStackFrames } from '@/domain/stackFrames';
 
+import { FfmpegError } from './ffmpeg/runFfmpeg';
+
 interface ErrorSummary {
   errorName: string;
   errorCode?: string;
@@ -10,13 +12,13 @@ interface ErrorSummary {
   stackFrames: string[];
 }
 
-/** Omits a library's message, which can quote an e-mail address, user text or a signed URL. */
+/** Omits a library's message, which can quote an e-mail address, user text or a signed URL. ffmpeg's has no URLs. */
 function summarizeError(error: unknown): ErrorSummary {
   if (!(error instanceof Error)) return { errorName: typeof error, stackFrames: [] };
   return {
     errorName: error.name,
     ...('code' in error && { errorCode: String(error.code) }),
-    ...(error instanceof AppError && { errorMessage: error.message }),
+    ...((error instanceof AppError || error instanceof FfmpegError) && { errorMessage: error.message }),
     stackFrames: extractStackFrames(error.stack ?? ''),
   };
 }
