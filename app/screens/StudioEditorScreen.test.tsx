@@ -14,9 +14,11 @@ import { renderScreen } from '@/dev/testing/renderScreen';
 import type { TestServices } from '@/dev/testing/testServices';
 import { createStudioExportContract } from '@/domain/api/studio';
 import { MAX_MUSIC_BYTES } from '@/domain/api/uploads';
+import { getToday } from '@/domain/calendarDates';
 import { AppError } from '@/domain/errors';
 import type { Media } from '@/domain/records/log';
 
+const SESSION_DATE = '2020-10-05';
 const MUSIC_FILE = buildMusicFile({ name: 'Bolero.mp3' });
 
 const getButton = (name: string | RegExp): ReturnType<typeof screen.getByRole> => screen.getByRole('button', { name });
@@ -28,7 +30,7 @@ async function openEditor(videoFields: Partial<Media> = {}): Promise<TestService
     { name: 'StudioClips' },
     {
       records: {
-        activities: [buildActivity({ id: TEST_ACTIVITY_ID })],
+        activities: [buildActivity({ id: TEST_ACTIVITY_ID, date: SESSION_DATE })],
         media: [buildVideo({ id: TEST_MEDIA_ID, ...videoFields })],
         segments: [
           buildSegment({ id: 'axel', elementId: '1A', startMs: 1000, endMs: 4000 }),
@@ -76,6 +78,35 @@ test('exports with a suggested title and the rink sound, without any typing', as
     format: 'vertical',
     musicKey: null,
   });
+});
+
+test('dates the video by its clips when the user chose no range', async () => {
+  const services = await openEditor();
+
+  expect(await exportVideo(services)).toMatchObject({ dateFrom: SESSION_DATE, dateTo: SESSION_DATE });
+});
+
+test('dates the video by the range that the user chose', async () => {
+  const services = await openEditor();
+
+  pressButton('Back');
+  pressButton(/^Dates:/);
+  pressButton('All time');
+  pressButton('Done');
+  pressButton('Next');
+
+  expect(await exportVideo(services)).toMatchObject({ dateFrom: SESSION_DATE, dateTo: getToday() });
+});
+
+test.each([
+  ['Vertical', true],
+  ['Landscape', false],
+])('in %s, the hint on wide clips without a tracking path is shown: %s', async (formatName, isShown) => {
+  await openEditor({ width: 1920, height: 1080 });
+
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: formatName })));
+
+  expect(screen.queryByText("Clips 1, 2 won't fill the screen") !== null).toBe(isShown);
 });
 
 test('exports the chosen title, format and order', async () => {

@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 import { ClipOrderList } from '@/components/studio/ClipOrderList';
 import { DraftPreview } from '@/components/studio/DraftPreview';
 import { ExportFooter } from '@/components/studio/ExportFooter';
+import { FramingHint } from '@/components/studio/FramingHint';
 import { MusicList } from '@/components/studio/MusicList';
 import { MusicStartControl } from '@/components/studio/MusicStartControl';
 import { AppText } from '@/components/ui/AppText';
@@ -40,7 +41,7 @@ export function StudioEditorScreen({ navigation }: RootScreenProps<'StudioEditor
   const draft = useStudioDraft();
   const { fields, updateDraft } = draft;
   const { format, musicStartMs } = fields;
-  const { dateRange, selectedClips: clips, selectClips } = useClipSelection(draft);
+  const { titleDateRange: dateRange, selectedClips: clips, selectClips } = useClipSelection(draft);
   const musicFile = useLog((log) => log.musicFiles.get(fields.musicFileId ?? ''));
   const playback = usePreviewPlayback();
   const musicUpload = useMusicUpload(selectMusic);
@@ -66,7 +67,11 @@ export function StudioEditorScreen({ navigation }: RootScreenProps<'StudioEditor
   if (clips.length === 0) {
     return (
       <Screen header={<ScreenHeader title="Finish your video" onBack={navigation.goBack} />}>
-        <EmptyState icon="film" title="No clips picked">
+        <EmptyState
+          icon="film"
+          title="No clips picked"
+          message="Your title and music are saved. Pick at least one clip."
+        >
           <Button label="Pick clips" variant="secondary" onPress={() => navigation.popTo('StudioClips')} />
         </EmptyState>
       </Screen>
@@ -112,6 +117,7 @@ export function StudioEditorScreen({ navigation }: RootScreenProps<'StudioEditor
         playingIndex={playback.clipIndex}
         onPlayingIndexChange={playback.playClip}
       />
+      <FramingHint clips={clips} format={format} />
 
       <SectionHeader title="Music" />
       <MusicList selectedId={musicFile?.id ?? null} upload={musicUpload} onSelect={selectMusic} />

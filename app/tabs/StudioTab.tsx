@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { SkaterSwitcherButton } from '@/components/skaters/SkaterSwitcherButton';
 import { ExportRow } from '@/components/studio/ExportRow';
 import { NewVideoCard } from '@/components/studio/NewVideoCard';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { OfflineNote } from '@/components/ui/Notice';
 import { Screen, useBottomInset } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { EXPORT_LIFETIME_DAYS } from '@/domain/studio/limits';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useLog } from '@/hooks/session/useLog';
@@ -39,6 +39,7 @@ export function StudioTab(): ReactElement {
   if (!hasActivities && studioExports.length === 0) {
     return (
       <Screen header={header}>
+        {!isDownloaded && !isOnline && <OfflineNote message="Your clips will load when you reconnect." />}
         {isDownloaded ? (
           <EmptyState
             icon="film"
@@ -74,9 +75,13 @@ export function StudioTab(): ReactElement {
           </View>
         }
         ListEmptyComponent={
-          <AppText variant="secondary" color={colors.textMuted} style={styles.emptyText}>
-            Your exports stay here for {EXPORT_LIFETIME_DAYS} days.
-          </AppText>
+          <ListGroup>
+            <ListRow
+              icon="film"
+              title="No videos yet"
+              subtitle={`Each one you export stays here for ${EXPORT_LIFETIME_DAYS} days.`}
+            />
+          </ListGroup>
         }
         renderItem={({ item }) => (
           <ExportRow studioExport={item} onPress={() => navigation.navigate('StudioExport', { exportId: item.id })} />
@@ -88,6 +93,5 @@ export function StudioTab(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  introduction: { gap: spacing.md },
-  emptyText: { marginTop: spacing.sm },
+  introduction: { gap: spacing.md, marginBottom: spacing.sm },
 });

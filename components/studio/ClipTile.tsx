@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { formatDate } from '@/domain/calendarDates';
+import { formatCount } from '@/domain/formatting';
 import type { StudioClip } from '@/domain/studio/studioClip';
 import { OUTCOME_LABELS } from '@/lib/playback/outcomes';
 import { formatTime } from '@/lib/playback/timeText';
@@ -29,8 +30,15 @@ export function ClipTile({ clip, position, onPress }: ClipTileProps): ReactEleme
   const outcomeStyle = outcome && getOutcomeStyle(outcome);
   const isUploaded = clip.media.uploadState === 'uploaded';
   const name = clip.element?.name ?? (clip.segment ? 'Unlabelled' : 'Full video');
-  const durationText = formatTime(Math.max(1000, clip.endMs - clip.startMs), 0);
-  const details = [name, formatDate(clip.date), outcome && OUTCOME_LABELS[outcome], !isUploaded && 'not backed up'];
+  const durationMs = 1000 * Math.max(1, Math.round((clip.endMs - clip.startMs) / 1000));
+  const spokenDuration = formatCount(durationMs / 1000, 'second');
+  const details = [
+    name,
+    formatDate(clip.date),
+    spokenDuration,
+    outcome && OUTCOME_LABELS[outcome],
+    !isUploaded && 'not backed up',
+  ];
 
   return (
     <Touchable
@@ -42,13 +50,17 @@ export function ClipTile({ clip, position, onPress }: ClipTileProps): ReactEleme
       style={styles.tile}
     >
       <SkaterThumbnail aspectRatio={0.8} media={clip.media} timeMs={getPosterTimeMs(clip)} style={styles.picture}>
-        <LinearGradient colors={[colors.transparent, colors.overlayPanel, colors.background]} style={styles.caption}>
+        <LinearGradient
+          colors={[colors.transparent, colors.overlayPanel, colors.background]}
+          locations={[0, 0.35, 1]}
+          style={styles.caption}
+        >
           <View style={styles.nameRow}>
             {outcomeStyle && <Icon name={outcomeStyle.icon} size={14} color={outcomeStyle.color} />}
             <OverlayText style={styles.name}>{clip.element?.hasIsuCode ? clip.element.code : name}</OverlayText>
           </View>
           <OverlayText variant="secondary" color={colors.textSecondary} style={styles.details}>
-            {formatDate(clip.date, 'MMM d')} · {durationText}
+            {formatDate(clip.date, 'MMM d')} · {formatTime(durationMs, 0)}
           </OverlayText>
         </LinearGradient>
         <View style={[styles.outline, position !== null && styles.selectedOutline]} />

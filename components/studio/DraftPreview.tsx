@@ -11,8 +11,11 @@ import type { DateRange } from '@/domain/studio/dateRange';
 import type { StudioClip } from '@/domain/studio/studioClip';
 import { useClipPlayer } from '@/hooks/playback/useClipPlayer';
 
+import { BlurredBackdrop } from './BlurredBackdrop';
 import { TitlePoster } from './TitlePoster';
 import { VideoFrame } from './VideoFrame';
+
+const HEIGHT_FRACTION = 0.42;
 
 interface DraftPreviewProps {
   clips: readonly StudioClip[];
@@ -39,7 +42,7 @@ function PlayingClip({
   return (
     <ClipView clip={playback} isFollowingSkater style={StyleSheet.absoluteFill}>
       <View style={styles.caption}>
-        <OverlayText>{clip.name}</OverlayText>
+        <OverlayText numberOfLines={2}>{clip.name}</OverlayText>
         <OverlayText variant="secondary" color={colors.textSecondary}>
           {formatDate(clip.date)}
         </OverlayText>
@@ -55,14 +58,8 @@ export function DraftPreview(props: DraftPreviewProps): ReactElement {
 
   if (playingIndex === null || !playingClip) {
     return (
-      <VideoFrame format={format} heightFraction={0.42}>
-        <TitlePoster
-          title={title}
-          format={format}
-          dateRange={dateRange}
-          media={clips[0]?.media}
-          timeMs={clips[0]?.startMs}
-        />
+      <VideoFrame format={format} heightFraction={HEIGHT_FRACTION}>
+        <TitlePoster title={title} format={format} dateRange={dateRange} firstClip={clips[0]} />
         <IconButton
           icon="play"
           variant="overlay"
@@ -76,7 +73,8 @@ export function DraftPreview(props: DraftPreviewProps): ReactElement {
 
   const playNextClip = (): void => onPlayingIndexChange(playingIndex + 1 < clips.length ? playingIndex + 1 : null);
   return (
-    <VideoFrame format={format} heightFraction={0.42}>
+    <VideoFrame format={format} heightFraction={HEIGHT_FRACTION}>
+      <BlurredBackdrop mediaId={playingClip.media.id} />
       <PlayingClip key={playingClip.id} clip={playingClip} isMuted={isMuted} onEnd={playNextClip} />
       <View accessible accessibilityLabel={`Playing clip ${playingIndex + 1} of ${clips.length}`} style={styles.steps}>
         {clips.map((clip, index) => (

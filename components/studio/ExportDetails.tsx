@@ -1,28 +1,23 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { ExportButtons } from '@/components/playback/ExportButtons';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { Notice, OfflineNote } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { OfflineNote } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { colors } from '@/constants/theme';
 import { renderStudioContract } from '@/domain/api/studio';
 import type { StudioExport } from '@/domain/records/studio';
 import { formatDateRange } from '@/domain/studio/dateRange';
-import { isInProgress, RENDER_FAILED_MESSAGE } from '@/domain/studio/exportStatus';
-import { EXPORT_LIFETIME_DAYS } from '@/domain/studio/limits';
+import { isInProgress } from '@/domain/studio/exportStatus';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useSession } from '@/hooks/session/useSession';
 import { useFileExport } from '@/hooks/sharing/useFileExport';
-import { useExportPoster } from '@/hooks/studio/useExportPoster';
 import { useExportStatus } from '@/hooks/studio/useExportStatus';
+import { useFirstClip } from '@/hooks/studio/useFirstClip';
 import { useStudioDraft } from '@/hooks/studio/useStudioDraft';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -32,22 +27,24 @@ import { createDraftFromExport } from '@/lib/studio/studioDraft';
 import { downloadExport, getExportDirectory } from '@/lib/studio/studioFiles';
 
 import { ExportPlayer } from './ExportPlayer';
-import { describeExportStatus } from './ExportStatusChip';
+import { ExportStatusCard } from './ExportStatusCard';
 import { TitlePoster } from './TitlePoster';
 import { VideoFrame } from './VideoFrame';
 
+/** Without a video to play, the frame leaves room for the message and the next actions. */
+const FRAME_HEIGHT_FRACTIONS = { done: 0.54, queued: 0.5, rendering: 0.5, failed: 0.34, expired: 0.34 };
+
 export function ExportDetails({ studioExport }: { studioExport: StudioExport }): ReactElement {
-  const { id, title, format, outputKey, progressFraction, failureMessage } = studioExport;
+  const { id, title, format, outputKey } = studioExport;
   const navigation = useRootNavigation();
   const services = useServices();
   const { accountId, deleteRecord, pull } = useSession();
   const { fields: draftFields, updateDraft } = useStudioDraft();
   const isOnline = useIsOnline();
   const status = useExportStatus(studioExport);
-  const poster = useExportPoster(studioExport);
+  const firstClip = useFirstClip(studioExport);
   const fileExport = useFileExport(() => downloadExport(services, accountId, id), 'video/mp4');
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const statusText = describeExportStatus(studioExport, status);
   const rerender = useAsyncAction(async () => {
     await services.callFunction(renderStudioContract, { exportId: id });
     await pull(['studioExports']);
@@ -74,30 +71,6 @@ export function ExportDetails({ studioExport }: { studioExport: StudioExport }):
     setIsConfirmingDeletion(false);
     navigation.goBack();
     deleteRecord('studioExports', id).catch(showErrorToast);
-  }
-
-  function renderStatus(): ReactNode {
-    if (status === 'failed') {
-      return <Notice tone="error" title="Export failed" message={failureMessage ?? RENDER_FAILED_MESSAGE} />;
-    }
-    if (status === 'expired') {
-      const message = `Videos are kept for ${EXPORT_LIFETIME_DAYS} days. Export it again to save or share it.`;
-      return <Notice tone="neutral" icon="time" title="This video has expired" message={message} />;
-    }
-    if (status === 'done') {
-      return <Notice tone="success" title={statusText} message="Save it to Photos to keep it for good." />;
-    }
-    return (
-      <Card>
-        <AppText variant="heading" isTabular>
-          {statusText}
-        </AppText>
-        <ProgressBar fraction={progressFraction} accessibilityLabel="Export progress" />
-        <AppText variant="secondary" color={colors.textSecondary}>
-          You can leave or close the app. Your video will be waiting in Studio.
-        </AppText>
-      </Card>
-    );
   }
 
   function renderFooter(): ReactNode {
@@ -140,14 +113,14 @@ export function ExportDetails({ studioExport }: { studioExport: StudioExport }):
       }
       footer={renderFooter()}
     >
-      <VideoFrame format={format} heightFraction={status === 'done' ? 0.54 : 0.42}>
+      <VideoFrame format={format} heightFraction={FRAME_HEIGHT_FRACTIONS[status]}>
         {status === 'done' ? (
           <ExportPlayer outputKey={outputKey} />
         ) : (
-          <TitlePoster title={title} format={format} dateRange={studioExport} {...poster} />
+          <TitlePoster title={title} format={format} dateRange={studioExport} firstClip={firstClip} />
         )}
       </VideoFrame>
-      {renderStatus()}
+      <ExportStatusCard studioExport={studioExport} status={status} />
       {!isInProgress(status) && (
         <ListGroup>
           <ListRow icon="create" title="Edit a copy" subtitle="Change clips, music or format" onPress={editCopy} />

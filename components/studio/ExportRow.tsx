@@ -8,7 +8,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/formatting';
 import type { StudioExport } from '@/domain/records/studio';
 import { formatDateRange } from '@/domain/studio/dateRange';
-import { useExportPoster } from '@/hooks/studio/useExportPoster';
+import { useFirstClip } from '@/hooks/studio/useFirstClip';
 import { useExportStatus } from '@/hooks/studio/useExportStatus';
 
 import { describeExportStatus, ExportStatusChip } from './ExportStatusChip';
@@ -24,15 +24,22 @@ export function ExportRow({
   onPress: () => void;
 }): ReactElement {
   const status = useExportStatus(studioExport);
-  const { media, timeMs } = useExportPoster(studioExport);
+  const firstClip = useFirstClip(studioExport);
+  const details = `${formatCount(studioExport.segmentIds.length, 'clip')} · ${formatDateRange(studioExport)}`;
   return (
     <Touchable
       accessibilityLabel={`${studioExport.title}, ${describeExportStatus(studioExport, status)}`}
+      aria-valuetext={details}
       onPress={onPress}
       style={styles.row}
     >
-      {media ? (
-        <SkaterThumbnail aspectRatio={PICTURE_ASPECT_RATIO} media={media} timeMs={timeMs} style={styles.picture} />
+      {firstClip ? (
+        <SkaterThumbnail
+          aspectRatio={PICTURE_ASPECT_RATIO}
+          media={firstClip.media}
+          timeMs={firstClip.startMs}
+          style={styles.picture}
+        />
       ) : (
         <View style={[styles.picture, styles.placeholder]}>
           <Icon name="film" color={colors.borderStrong} />
@@ -43,7 +50,7 @@ export function ExportRow({
           {studioExport.title}
         </AppText>
         <AppText variant="secondary" color={colors.textMuted}>
-          {formatCount(studioExport.segmentIds.length, 'clip')} · {formatDateRange(studioExport)}
+          {details}
         </AppText>
         <ExportStatusChip studioExport={studioExport} status={status} />
       </View>
@@ -57,7 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginTop: spacing.sm,
+    marginBottom: spacing.sm,
     padding: 10,
     borderRadius: radii.card,
     borderWidth: 1,

@@ -35,6 +35,7 @@ function SoundOption({ title, subtitle, isSelected, onSelect, action }: SoundOpt
         role="radio"
         aria-checked={isSelected}
         accessibilityLabel={title}
+        accessibilityHint={subtitle}
         onPress={onSelect}
         style={styles.option}
       >
@@ -142,6 +143,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingLeft: 14,
+    paddingRight: spacing.sm,
     paddingVertical: 10,
   },
   radio: { width: 36, alignItems: 'center' },

@@ -57,7 +57,13 @@ export function NewVideoCard({ coverClips }: { coverClips: readonly StudioClip[]
       </View>
       {draftClipCount > 0 ? (
         <View style={styles.actions}>
-          <Button label="Discard" accessibilityLabel="Discard draft" variant="secondary" onPress={discardDraft} />
+          <Button
+            label="Discard"
+            accessibilityLabel="Discard draft"
+            variant="secondary"
+            onPress={discardDraft}
+            style={styles.discard}
+          />
           <Button label="Continue" accessibilityLabel="Continue draft" onPress={openEditor} style={styles.continue} />
         </View>
       ) : (
@@ -81,8 +87,9 @@ const styles = StyleSheet.create({
   leftCover: { transform: [{ translateX: -72 }, { translateY: 6 }, { rotate: '-9deg' }, { scale: 0.88 }] },
   rightCover: { transform: [{ translateX: 72 }, { translateY: 6 }, { rotate: '9deg' }, { scale: 0.88 }] },
   text: { gap: spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  continue: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  discard: { flexGrow: 1 },
+  continue: { flexGrow: 3 },
 });
 
 const COVER_STYLES = [styles.centerCover, styles.leftCover, styles.rightCover];

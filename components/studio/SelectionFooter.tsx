@@ -37,6 +37,6 @@ export function SelectionFooter({ clips, onNext }: { clips: readonly StudioClip[
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  summary: { flex: 1, gap: 2 },
-  next: { flex: 1 },
+  summary: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  next: { minWidth: '36%' },
 });

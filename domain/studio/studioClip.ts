@@ -18,6 +18,8 @@ export interface StudioClip {
   date: string;
 }
 
+export type ClipRange = Pick<StudioClip, 'media' | 'startMs' | 'endMs'>;
+
 export function createStudioClip(
   activity: Activity,
   media: Media,

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { addDays } from 'date-fns/addDays';
 
 import { createSampleClip } from '@/dev/seed/sampleClips';
-import { buildStudioExport } from '@/dev/testing/factories';
+import { buildStudioExport, buildVideo } from '@/dev/testing/factories';
 import { generateMedia } from '@/dev/testing/generatedMedia';
 import { getToday } from '@/domain/calendarDates';
 import { buildObjectKey } from '@/domain/objectKeys';
@@ -37,6 +37,38 @@ export const scenes: Scenes = {
     const phone = await openPhone({ account: await createSkaterAccount(), screen: { name: 'Studio' } });
     await phone.waitForText('Your highlights start here');
     await capture(phone, 'studio-empty');
+
+    await phone.launch({ screen: { name: 'StudioClips' } });
+    await phone.waitForText('No clips yet');
+    await capture(phone, 'studio-clips-empty');
+  },
+
+  async limits(capture) {
+    const account = await createSkaterAccount({}, 'Anastasia Alexandrovna Konstantinopolskaya');
+    const { writer, skater } = account;
+    const { id: activityId } = await writer.addActivity(skater, { date: getToday() });
+    const video = await writer.addRecord(
+      'media',
+      buildVideo({ activityId, uploadState: 'pending', durationMs: 240_000 }),
+    );
+    await writer.addSegment(video, { startMs: 0, endMs: 3000, elementId: '1A' });
+    await writer.addSegment(video, { startMs: 10_000, endMs: 200_000 });
+    const phone = await openPhone({ account, screen: { name: 'StudioClips' } });
+    await phone.getByRole('checkbox', /^Single Axel/).click();
+    await phone.getByRole('checkbox', /^Unlabelled/).click();
+    await capture(phone, 'studio-clips-too-long');
+
+    await phone.getByRole('checkbox', /^Unlabelled/).click();
+    await phone.tapButton('Outcome: Any');
+    await phone.tapButton('Fall');
+    await capture(phone, 'studio-clips-no-match');
+
+    await phone.tapButton('Next');
+    await phone.fillField('Title', 'My first Axel 𓀀');
+    await capture(phone, 'studio-editor-blocked');
+
+    await phone.tapButton('Remove clip 1');
+    await capture(phone, 'studio-editor-no-clips');
   },
 
   async editor(capture) {
@@ -71,6 +103,10 @@ export const scenes: Scenes = {
     await phone.goOffline();
     await phone.waitForText(/Your draft is saved/);
     await capture(phone, 'studio-editor-offline');
+    await phone.tapButton('Back');
+    await phone.waitForText('Pick clips');
+    await phone.tapButton('Back');
+    await capture(phone, 'studio-draft-offline');
   },
 
   async exports(capture) {
@@ -90,7 +126,8 @@ export const scenes: Scenes = {
     await addExport({
       title: 'Everything I landed between the summer camp and the regional championships',
       state: 'failed',
-      failureMessage: "We couldn't read “Clip 1: IMG_0042.MOV”. It may be damaged. Try again without it.",
+      failureMessage:
+        "We couldn't read “Clip 1: IMG_0042.MOV”. It may be damaged. Try again, or make the video without it.",
     });
     await addExport({
       title: 'My Axel',
@@ -105,6 +142,7 @@ export const scenes: Scenes = {
     for (const [name, screenshotName] of [
       [/Rendering/, 'studio-export-rendering'],
       [/Failed$/, 'studio-export-failed'],
+      [/^Autumn jumps/, 'studio-export-unplayable'],
     ] as const) {
       await phone.tapButton(name);
       await capture(phone, screenshotName);
@@ -112,6 +150,8 @@ export const scenes: Scenes = {
     }
     await phone.tapButton(/Expired$/);
     await capture(phone, 'studio-export-expired');
+    await phone.tapButton('Delete video');
+    await capture(phone, 'studio-export-delete');
   },
 
   async result(capture) {
@@ -122,5 +162,8 @@ export const scenes: Scenes = {
     await phone.getByRole('button', 'Save to Photos').waitFor({ timeout: RENDER_TIMEOUT_MS });
     await phone.page.getByLabel('Loading video').waitFor({ state: 'hidden' });
     await capture(phone, 'studio-export-done');
+    await phone.goOffline();
+    await phone.waitForText('Saving and sharing need a connection.');
+    await capture(phone, 'studio-export-offline');
   },
 };

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { type DateRange, isInDateRange } from '@/domain/studio/dateRange';
+import { type DateRange, getEnclosingDateRange, isInDateRange } from '@/domain/studio/dateRange';
 import type { StudioClip } from '@/domain/studio/studioClip';
 import { useToday } from '@/hooks/useToday';
 import { getDefaultDateRange } from '@/lib/studio/studioDraft';
@@ -10,29 +10,39 @@ import type { StudioDraft } from './useStudioDraft';
 
 export interface ClipSelection {
   allClips: StudioClip[];
+  /** Filters the clips on offer. */
   dateRange: DateRange;
+  /** The dates below the video's title: the range that the user chose, or else that of the selected clips. */
+  titleDateRange: DateRange;
   clipsInRange: StudioClip[];
   /** In playback order, without clips that were deleted or are outside `dateRange`. */
   selectedClips: StudioClip[];
   selectClips(clips: readonly StudioClip[]): void;
 }
 
+function useClipsInRange(clips: StudioClip[], { dateFrom, dateTo }: DateRange): StudioClip[] {
+  return useMemo(
+    () => clips.filter((clip) => isInDateRange(clip.date, { dateFrom, dateTo })),
+    [clips, dateFrom, dateTo],
+  );
+}
+
 export function useClipSelection({ fields, updateDraft }: StudioDraft): ClipSelection {
   const allClips = useStudioClips();
   const today = useToday();
   const defaultRange = useMemo(() => getDefaultDateRange(allClips, today), [allClips, today]);
-  const { dateFrom, dateTo } = fields.dateRange ?? defaultRange;
-  const clipsInRange = useMemo(
-    () => allClips.filter((clip) => isInDateRange(clip.date, { dateFrom, dateTo })),
-    [allClips, dateFrom, dateTo],
-  );
-  const dateRange = { dateFrom, dateTo };
+  const draftClips = fields.clipIds.flatMap((clipId) => allClips.find((clip) => clip.id === clipId) ?? []);
+  const draftDates = draftClips.map((clip) => clip.date);
+  // The default moves on with the calendar, so it is extended to the clips that were selected earlier.
+  const dateRange =
+    fields.dateRange ?? getEnclosingDateRange([defaultRange.dateFrom, defaultRange.dateTo, ...draftDates]);
+  const clipsInRange = useClipsInRange(allClips, dateRange);
   return {
     allClips,
     dateRange,
+    titleDateRange: fields.dateRange === null && draftDates.length > 0 ? getEnclosingDateRange(draftDates) : dateRange,
     clipsInRange,
-    selectedClips: fields.clipIds.flatMap((clipId) => clipsInRange.find((clip) => clip.id === clipId) ?? []),
-    // The range is saved too, so that the default moving on with the calendar never drops a selected clip.
-    selectClips: (clips) => updateDraft({ dateRange, clipIds: clips.map((clip) => clip.id) }),
+    selectedClips: draftClips.filter((clip) => isInDateRange(clip.date, dateRange)),
+    selectClips: (clips) => updateDraft({ clipIds: clips.map((clip) => clip.id) }),
   };
 }

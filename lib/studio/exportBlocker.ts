@@ -2,6 +2,8 @@ import { MAX_TOTAL_CLIP_DURATION_MS, sumClipDurationsMs, TOTAL_DURATION_MESSAGE 
 import type { StudioClip } from '@/domain/studio/studioClip';
 import type { PendingReason, UploadStatus } from '@/lib/uploads/uploadStatus';
 
+import { formatClipNumbers, listClipNumbers } from './clipNumbers';
+
 export interface ExportBlocker {
   title: string;
   message: string;
@@ -27,7 +29,7 @@ export function findExportBlocker(clips: readonly StudioClip[], uploadStatus: Up
   }
   if (uploadStatus.state === 'uploaded') return null;
 
-  const clipNumbers = clips.flatMap((clip, index) => (clip.media.uploadState === 'uploaded' ? [] : index + 1));
-  const subject = clipNumbers.length === 1 ? `Clip ${clipNumbers[0]} isn't` : `Clips ${clipNumbers.join(', ')} aren't`;
-  return { title: `${subject} backed up yet`, message: describeUpload(uploadStatus) };
+  const clipNumbers = listClipNumbers(clips, ({ media }) => media.uploadState !== 'uploaded');
+  const verb = clipNumbers.length === 1 ? "isn't" : "aren't";
+  return { title: `${formatClipNumbers(clipNumbers)} ${verb} backed up yet`, message: describeUpload(uploadStatus) };
 }

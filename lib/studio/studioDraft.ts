@@ -12,7 +12,7 @@ import type { StudioClip } from '@/domain/studio/studioClip';
 export const studioDraftSchema = z.object({
   /** Changes with every edit, so that a repeated request creates one export and a changed one creates another. */
   exportId: idSchema,
-  /** Null until the user chooses a range or a clip. */
+  /** Null until the user chooses a range. */
   dateRange: z.object({ dateFrom: calendarDateSchema, dateTo: calendarDateSchema }).nullable(),
   clipIds: z.array(idSchema),
   /** Null until the user edits the suggested title. */

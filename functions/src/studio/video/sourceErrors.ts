@@ -6,7 +6,7 @@ import type { SourceFile } from './highlightVideo';
 export function createUnreadableSourceError(file: SourceFile, message: string, cause?: unknown): AppError {
   return new AppError('unreadableMedia', message, {
     cause,
-    userMessage: `We couldn't read “${file.displayName}”. It may be damaged. Try again without it.`,
+    userMessage: `We couldn't read “${file.displayName}”. It may be damaged. Try again, or make the video without it.`,
   });
 }
 
