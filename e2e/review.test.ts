@@ -16,8 +16,12 @@ const PICTURE_WIDTH_PX = 2160;
 const directory = createTestDirectory();
 
 /** Imports a frame index video, which gives the app its frame rate, and opens its session. */
-async function openImportedVideo(frameRate: string): Promise<Phone> {
-  const file = await generateFrameIndexVideo(join(directory, `${parseInt(frameRate, 10)}.mp4`), frameRate);
+async function openImportedVideo(frameRate: string, hasVariableRate = false): Promise<Phone> {
+  const file = await generateFrameIndexVideo(
+    join(directory, `${parseInt(frameRate, 10)}.mp4`),
+    frameRate,
+    hasVariableRate,
+  );
   const phone = await openPhone({ account: await createSkaterAccount() });
   await importFiles(phone, [file]);
   await phone.waitForText('Uploaded');
@@ -59,18 +63,20 @@ async function saveSequencePicture(phone: Phone): Promise<number[]> {
   });
 }
 
-test.each(['24', '30000/1001', '240'])(
-  '30 steps forward and back show every frame once at %s fps',
-  async (frameRate) => {
-    const phone = await openImportedVideo(frameRate);
+test.each([
+  ['24', 'constant'],
+  ['30000/1001', 'constant'],
+  ['240', 'constant'],
+  ['60', 'variable'],
+])('30 steps forward and back show every frame once at %s fps, %s', async (frameRate, rateKind) => {
+  const phone = await openImportedVideo(frameRate, rateKind === 'variable');
 
-    const forwardIndexes = await stepFrames(phone, 'Next frame');
-    const backwardIndexes = await stepFrames(phone, 'Previous frame');
+  const forwardIndexes = await stepFrames(phone, 'Next frame');
+  const backwardIndexes = await stepFrames(phone, 'Previous frame');
 
-    expect(forwardIndexes).toEqual(Array.from({ length: STEP_COUNT }, (_, index) => index + 1));
-    expect(backwardIndexes).toEqual(Array.from({ length: STEP_COUNT }, (_, index) => STEP_COUNT - 1 - index));
-  },
-);
+  expect(forwardIndexes).toEqual(Array.from({ length: STEP_COUNT }, (_, index) => index + 1));
+  expect(backwardIndexes).toEqual(Array.from({ length: STEP_COUNT }, (_, index) => STEP_COUNT - 1 - index));
+});
 
 test('acceptance 11: a sequence picture of a streamed clip saves one image with its 6 frames', async () => {
   const account = await createSkaterAccount();

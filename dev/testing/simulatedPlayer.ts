@@ -15,7 +15,7 @@ export class SimulatedPlayer {
   private readonly events = new EventEmitter();
 
   constructor(
-    private readonly frameRate: number,
+    private readonly frameTimesMs: readonly number[],
     private readonly seekRounding: SeekRounding,
   ) {}
 
@@ -26,22 +26,23 @@ export class SimulatedPlayer {
   /** AVPlayer starts playing when its rate is assigned. */
   set playbackRate(rate: number) {
     this.rate = rate;
-    this.isPlaying = true;
+    this.play();
   }
 
   /** ExoPlayer truncates to milliseconds and shows the next frame. AVPlayer shows the containing frame. */
   get displayedFrameIndex(): number {
+    const positionMs = this.currentTime * 1000;
     return this.seekRounding === 'nextFrame'
-      ? Math.ceil((Math.trunc(this.currentTime * 1000) * this.frameRate) / 1000)
-      : Math.floor(this.currentTime * this.frameRate);
+      ? this.frameTimesMs.findIndex((timeMs) => timeMs >= Math.trunc(positionMs))
+      : this.frameTimesMs.findLastIndex((timeMs) => timeMs <= positionMs);
   }
 
   play(): void {
-    this.isPlaying = true;
+    this.changePlaying(true);
   }
 
   pause(): void {
-    this.isPlaying = false;
+    this.changePlaying(false);
   }
 
   addListener(eventName: string, listener: (...payload: never[]) => void): { remove: () => void } {
@@ -61,13 +62,27 @@ export class SimulatedPlayer {
   }
 
   reachEnd(): void {
-    this.isPlaying = false;
+    this.pause();
     this.events.emit('playToEnd');
   }
+
+  private changePlaying(isPlaying: boolean): void {
+    if (isPlaying === this.isPlaying) return;
+    this.isPlaying = isPlaying;
+    this.events.emit('playingChange', { isPlaying });
+  }
+}
+
+const DURATION_MS = 10_000;
+
+export function listConstantFrameTimesMs(frameRate: number): number[] {
+  return Array.from({ length: (DURATION_MS * frameRate) / 1000 }, (_, index) => (index * 1000) / frameRate);
 }
 
 interface SimulatedClipOptions extends Partial<Omit<ClipSettings, 'timing'>> {
   frameRate?: number;
+  /** The frames of a variable-rate video, which the controller is given too. */
+  frameTimesMs?: readonly number[];
   seekRounding?: SeekRounding;
   isLoaded?: boolean;
 }
@@ -75,14 +90,15 @@ interface SimulatedClipOptions extends Partial<Omit<ClipSettings, 'timing'>> {
 /** Returns a controller attached to a simulated 10-second video. */
 export function createSimulatedClip({
   frameRate = 30,
+  frameTimesMs,
   seekRounding = 'containingFrame',
   isLoaded = true,
   ...settings
 }: SimulatedClipOptions = {}): { controller: ClipController; player: SimulatedPlayer } {
-  const timing = { durationMs: 10_000, frameRate };
+  const timing = { durationMs: DURATION_MS, frameRate, frameTimesMs };
   const range = { startMs: 0, endMs: timing.durationMs };
   const controller = new ClipController({ timing, range, isLooping: false, isMuted: false, ...settings }, seekRounding);
-  const player = new SimulatedPlayer(frameRate, seekRounding);
+  const player = new SimulatedPlayer(frameTimesMs ?? listConstantFrameTimesMs(frameRate), seekRounding);
   controller.attach(player);
   if (isLoaded) player.changeStatus('readyToPlay');
   return { controller, player };

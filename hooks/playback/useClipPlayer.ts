@@ -8,7 +8,9 @@ import type { TimeRange } from '@/domain/segments';
 import { useMediaSource, type MediaSource } from '@/hooks/session/useMediaSource';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { ClipController, type ClipSettings } from '@/lib/playback/clipController';
-import { getClipTiming, type ClipTiming, type SeekRounding } from '@/lib/playback/frames';
+import type { ClipTiming, SeekRounding } from '@/lib/playback/frames';
+
+import { useClipTiming } from './useClipTiming';
 
 const SEEK_ROUNDING = Platform.select<SeekRounding>({ android: 'nextFrame', default: 'containingFrame' });
 
@@ -22,9 +24,11 @@ export interface Clip {
   source: MediaSource;
 }
 
-interface ClipOptions extends Partial<Pick<ClipSettings, 'isLooping' | 'isMuted' | 'onEnd'>> {
-  /** The span that plays, and whose start is the first position. It defaults to the whole video. */
+interface ClipOptions extends Partial<Omit<ClipSettings, 'timing' | 'range'>> {
+  /** The span that plays. It defaults to the whole video. */
   range?: TimeRange | null;
+  /** It defaults to the start of `range`. */
+  initialPositionMs?: number;
   shouldAutoPlay?: boolean;
 }
 
@@ -33,18 +37,31 @@ interface ClipOptions extends Partial<Pick<ClipSettings, 'isLooping' | 'isMuted'
  * The position belongs to one video: give the calling component `key={media.id}`.
  */
 export function useClipPlayer(media: Media, options: ClipOptions = {}): Clip {
-  const { range, isLooping = false, isMuted = false, shouldAutoPlay = false, onEnd } = options;
+  const {
+    range,
+    initialPositionMs,
+    isLooping = false,
+    isMuted = false,
+    shouldAutoPlay = false,
+    ...listeners
+  } = options;
   const navigation = useRootNavigation();
-  const { durationMs, frameRate } = media;
-  const timing = useMemo(() => getClipTiming({ durationMs, frameRate }), [durationMs, frameRate]);
-  const settings = { timing, range: range ?? { startMs: 0, endMs: timing.durationMs }, isLooping, isMuted, onEnd };
+  const source = useMediaSource(media.id);
+  const timing = useClipTiming(media, source);
+  const settings = {
+    timing,
+    range: range ?? { startMs: 0, endMs: timing.durationMs },
+    isLooping,
+    isMuted,
+    ...listeners,
+  };
 
   const [controller] = useState(() => {
     const newController = new ClipController(settings, SEEK_ROUNDING);
+    if (initialPositionMs !== undefined) newController.seekTo(initialPositionMs);
     if (shouldAutoPlay) newController.play();
     return newController;
   });
-  const source = useMediaSource(media.id);
   // A paused Android player keeps its hardware decoder, and a phone has too few for a stack of screens with 4K videos.
   const isFocused = useIsFocused();
   const shouldLoad = isFocused || Platform.OS !== 'android';
@@ -53,6 +70,13 @@ export function useClipPlayer(media: Media, options: ClipOptions = {}): Clip {
   useLayoutEffect(() => controller.configure(settings));
   // A layout effect detaches before useVideoPlayer's effect releases the player, which throws on any later use.
   useLayoutEffect(() => controller.attach(player), [controller, player]);
+
+  // A video that is unavailable stays paused.
+  useEffect(() => {
+    if (source.state !== 'unavailable') return;
+    controller.pause();
+    return controller.store.subscribe(controller.pause);
+  }, [controller, source.state]);
 
   // A signed URL can expire while its video is open, so the first error of a stream requests a new one.
   const hasReloaded = useRef(false);

@@ -1,7 +1,7 @@
 import type { SkatingElement } from '@/domain/elements/element';
 import type { Segment } from '@/domain/records/log';
 
-import { type ClipTiming, getFrameTimeMs, snapToFrame } from './frames';
+import { type ClipTiming, getNominalFrameDurationMs } from './frames';
 
 const GRAVITY_CM_PER_SECOND_SQUARED = 981;
 
@@ -34,25 +34,24 @@ function getBounds(element: SkatingElement | undefined, outcome: Segment['outcom
   return bounds && outcome !== 'popped' ? bounds : ANY_JUMP_BOUNDS;
 }
 
-/** Returns the air time between the marks of `segment`, or null unless the landing is on a later frame. */
+/** Returns the air time between the marks of `segment`, or null unless the landing is later. */
 export function computeAirTime(
   { takeoffMs, landingMs, outcome }: Pick<Segment, 'takeoffMs' | 'landingMs' | 'outcome'>,
   timing: ClipTiming,
   element?: SkatingElement,
 ): AirTime | null {
   if (takeoffMs === null || landingMs === null) return null;
-  const airTimeMs = snapToFrame(landingMs, timing) - snapToFrame(takeoffMs, timing);
+  const airTimeMs = landingMs - takeoffMs;
   if (airTimeMs <= 0) return null;
 
-  const uncertaintyMs = getFrameTimeMs(1, timing);
+  const uncertaintyMs = getNominalFrameDurationMs(timing);
   const heightCm = (GRAVITY_CM_PER_SECOND_SQUARED * (airTimeMs / 1000) ** 2) / 8;
   const { minMs, maxMs } = getBounds(element, outcome);
-  const roundedMs = Math.round(airTimeMs);
   return {
     airTimeMs,
     uncertaintyMs,
     heightCm,
     heightUncertaintyCm: (2 * heightCm * uncertaintyMs) / airTimeMs,
-    plausibility: roundedMs < minMs ? 'tooShort' : roundedMs > maxMs ? 'tooLong' : 'plausible',
+    plausibility: airTimeMs < minMs ? 'tooShort' : airTimeMs > maxMs ? 'tooLong' : 'plausible',
   };
 }

@@ -1,6 +1,8 @@
-import { createSimulatedClip, SimulatedPlayer } from '@/dev/testing/simulatedPlayer';
+import { createSimulatedClip, listConstantFrameTimesMs, SimulatedPlayer } from '@/dev/testing/simulatedPlayer';
 
 const RANGE = { startMs: 2000, endMs: 3000 };
+/** A nominal 30 fps, with jitter, a dropped frame and a burst. */
+const VARIABLE_FRAME_TIMES_MS = [0, 31, 68, 133, 150, 167, 184, 226, 268];
 
 describe.each(['containingFrame', 'nextFrame'] as const)('with a player that seeks to the %s', (seekRounding) => {
   test.each([23.976, 24, 29.97, 30, 59.94, 120, 240])('shows every frame once at %s fps', (frameRate) => {
@@ -13,6 +15,17 @@ describe.each(['containingFrame', 'nextFrame'] as const)('with a player that see
 
     expect(stepRepeatedly(1)).toEqual(Array.from({ length: 200 }, (_, index) => index + 1));
     expect(stepRepeatedly(-1)).toEqual(Array.from({ length: 200 }, (_, index) => 199 - index));
+  });
+
+  test('shows every frame of a variable-rate video once', () => {
+    const { controller, player } = createSimulatedClip({ frameTimesMs: VARIABLE_FRAME_TIMES_MS, seekRounding });
+
+    const frameIndexes = Array.from({ length: 8 }, () => {
+      controller.stepFrames(1);
+      return player.displayedFrameIndex;
+    });
+
+    expect(frameIndexes).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
   });
 
   test('steps from the frame on which playback was paused', () => {
@@ -121,7 +134,7 @@ test('plays from the start of the range when the position is outside it', () => 
 test('resumes at the same frame on a replacement player', () => {
   const { controller } = createSimulatedClip();
   controller.seekTo(4000);
-  const replacement = new SimulatedPlayer(30, 'containingFrame');
+  const replacement = new SimulatedPlayer(listConstantFrameTimesMs(30), 'containingFrame');
 
   controller.attach(replacement);
   replacement.changeStatus('readyToPlay');
@@ -147,6 +160,67 @@ test('plays an earlier range although the player still reports the position befo
   player.advanceTo(8033);
 
   expect(controller.store.getState()).toMatchObject({ isPlaying: true, positionMs: RANGE.startMs });
+});
+
+test('pauses at the target of a seek that the player has not completed', () => {
+  const { controller, player } = createSimulatedClip();
+  controller.playOnce(RANGE);
+  player.currentTime = 0;
+
+  controller.pause();
+
+  expect(controller.getPositionMs()).toBe(RANGE.startMs);
+});
+
+test('shows the requested frame once the frame times are known', () => {
+  const { controller } = createSimulatedClip();
+  controller.seekTo(150);
+
+  const timing = { ...controller.getTiming(), frameTimesMs: VARIABLE_FRAME_TIMES_MS };
+  controller.configure({ timing, range: RANGE, isLooping: false, isMuted: false });
+
+  expect(controller.getPositionMs()).toBe(150);
+});
+
+describe('when the player stops by itself', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  function createPlayingClip() {
+    const clip = createSimulatedClip();
+    clip.controller.play();
+    clip.player.advanceTo(1020);
+    return clip;
+  }
+
+  test('pauses on the displayed frame', () => {
+    const { controller, player } = createPlayingClip();
+
+    player.pause();
+    jest.runAllTimers();
+
+    expect(controller.store.getState()).toMatchObject({ isPlaying: false, positionMs: 1000 });
+  });
+
+  test('keeps playing if the player resumes at once', () => {
+    const { controller, player } = createPlayingClip();
+
+    player.pause();
+    player.play();
+    jest.runAllTimers();
+
+    expect(controller.store.getState().isPlaying).toBe(true);
+  });
+
+  test('keeps playing while the player is buffering', () => {
+    const { controller, player } = createPlayingClip();
+
+    player.changeStatus('loading');
+    player.pause();
+    jest.runAllTimers();
+
+    expect(controller.store.getState().isPlaying).toBe(true);
+  });
 });
 
 test('does not assign an unchanged muted value, which would reset the iOS audio session', () => {

@@ -16,6 +16,8 @@ import {
 export const POSITION_UPDATE_INTERVAL_MS = 33;
 export const PLAYBACK_SPEEDS = [0.1, 0.25, 0.5, 1, 1.5, 2] as const;
 const STALE_POSITION_TOLERANCE_MS = 4 * POSITION_UPDATE_INTERVAL_MS;
+/** Players also stop for a moment at a seek and at the end of the file. A longer stop is a pause by the system. */
+const SYSTEM_PAUSE_DELAY_MS = 300;
 
 /** The part of expo-video's player that the controller drives. */
 export type ControlledPlayer = Pick<
@@ -49,6 +51,8 @@ export interface ClipSettings {
   isMuted: boolean;
   /** Called when playback stops at the end of `range`. */
   onEnd?: () => void;
+  /** Called when the system has paused playback, for example for a call or for unplugged headphones. */
+  onSystemPause?: () => void;
 }
 
 /** `range.endMs` is exclusive. */
@@ -67,11 +71,15 @@ export class ClipController {
   private oneTimeRange: TimeRange | null = null;
   /** Time updates arrive asynchronously, so the first ones after a seek can still report this position. */
   private positionBeforeSeekMs: number | null = null;
+  /** The time of the last seek, before it was snapped to a frame. */
+  private requestedTimeMs: number;
+  private systemPauseTimeout: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private settings: ClipSettings,
     private readonly seekRounding: SeekRounding,
   ) {
+    this.requestedTimeMs = settings.range.startMs;
     this.store = createStore<ClipState>(() => ({
       status: 'loading',
       isBuffering: false,
@@ -82,8 +90,10 @@ export class ClipController {
   }
 
   configure(settings: ClipSettings): void {
+    const hasNewTiming = settings.timing !== this.settings.timing;
     this.settings = settings;
     this.applyMuting();
+    if (hasNewTiming && !this.store.getState().isPlaying) this.showFrameAt(this.requestedTimeMs);
   }
 
   /** Drives `player` until the returned function is called. A new player resumes at the current position. */
@@ -93,6 +103,7 @@ export class ClipController {
     this.store.setState({ status: 'loading', isBuffering: false });
     const subscriptions = [
       player.addListener('statusChange', ({ status }) => this.handleStatus(status)),
+      player.addListener('playingChange', ({ isPlaying }) => this.handlePlayingChange(isPlaying)),
       player.addListener('timeUpdate', ({ currentTime }) => this.handleProgress(currentTime * 1000)),
       player.addListener('playToEnd', () => this.handleProgress(Infinity)),
     ];
@@ -106,6 +117,11 @@ export class ClipController {
   }
 
   getPositionMs = (): number => this.store.getState().positionMs;
+
+  getTiming = (): ClipTiming => this.settings.timing;
+
+  /** True while the player has stopped by itself and may still resume. Setting the speed would restart it. */
+  isSuspended = (): boolean => this.systemPauseTimeout !== undefined;
 
   play = (): void => {
     const { range, timing } = this.settings;
@@ -127,8 +143,9 @@ export class ClipController {
 
   pause = (): void => {
     if (!this.store.getState().isPlaying) return;
-    const playerTime = this.getReadyPlayer()?.currentTime;
-    this.pauseAt(playerTime === undefined ? this.getPositionMs() : playerTime * 1000);
+    const player = this.getReadyPlayer();
+    const playerTimeMs = player && player.currentTime * 1000;
+    this.pauseAt(playerTimeMs === null || this.isStalePosition(playerTimeMs) ? this.getPositionMs() : playerTimeMs);
   };
 
   togglePlayback = (): void => (this.store.getState().isPlaying ? this.pause() : this.play());
@@ -182,6 +199,7 @@ export class ClipController {
   private showFrameAt(timeMs: number): void {
     const { timing } = this.settings;
     const frameIndex = getFrameIndex(timeMs, timing);
+    this.requestedTimeMs = timeMs;
     this.store.setState({ positionMs: getFrameTimeMs(frameIndex, timing) });
     const player = this.getReadyPlayer();
     if (player) player.currentTime = getSeekTimeMs(frameIndex, timing, this.seekRounding) / 1000;
@@ -200,18 +218,37 @@ export class ClipController {
     if (!this.player) return;
     this.player.timeUpdateEventInterval = 0;
     this.player.pause();
+    this.cancelSystemPause();
+  }
+
+  private cancelSystemPause(): void {
+    clearTimeout(this.systemPauseTimeout);
+    this.systemPauseTimeout = undefined;
+  }
+
+  /** Both native players report buffering before the stop that it causes. */
+  private handlePlayingChange(isPlayerRunning: boolean): void {
+    this.cancelSystemPause();
+    const { isPlaying, isBuffering } = this.store.getState();
+    if (isPlayerRunning || !isPlaying || isBuffering) return;
+    this.systemPauseTimeout = setTimeout(() => {
+      this.pause();
+      this.settings.onSystemPause?.();
+    }, SYSTEM_PAUSE_DELAY_MS);
   }
 
   private handleStatus(playerStatus: ControlledPlayer['status']): void {
     const { status, isPlaying, positionMs } = this.store.getState();
     if (playerStatus === 'error') {
       this.stopPlayer();
+      this.requestedTimeMs = positionMs;
       this.store.setState({ status: 'error', isPlaying: false, isBuffering: false });
     } else if (status === 'ready') {
+      if (playerStatus === 'loading') this.cancelSystemPause();
       this.store.setState({ isBuffering: playerStatus === 'loading' });
     } else if (playerStatus === 'readyToPlay') {
       this.store.setState({ status: 'ready' });
-      this.showFrameAt(positionMs);
+      this.showFrameAt(isPlaying ? positionMs : this.requestedTimeMs);
       if (isPlaying) this.startPlayer();
     }
   }

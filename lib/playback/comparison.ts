@@ -23,7 +23,7 @@ export interface Alignment {
 export function alignAttempts(first: ComparedAttempt, second: ComparedAttempt): Alignment {
   const anchor = first.segment.takeoffMs !== null && second.segment.takeoffMs !== null ? 'takeoff' : 'start';
   const getAnchorMs = ({ segment, timing }: ComparedAttempt): number =>
-    snapToFrame((anchor === 'takeoff' ? segment.takeoffMs : null) ?? segment.startMs, timing);
+    (anchor === 'takeoff' ? segment.takeoffMs : null) ?? snapToFrame(segment.startMs, timing);
   return { offsetMs: getAnchorMs(second) - getAnchorMs(first), anchor };
 }
 

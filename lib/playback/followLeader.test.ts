@@ -2,6 +2,8 @@ import { createSimulatedClip } from '@/dev/testing/simulatedPlayer';
 
 import { followLeader } from './followLeader';
 
+jest.useFakeTimers();
+
 function createPair({ leaderFrameRate = 30, offsetMs = 1000 } = {}) {
   const leader = createSimulatedClip({
     frameRate: leaderFrameRate,
@@ -30,6 +32,24 @@ test('steps both clips by one frame at equal frame rates, whatever the offset', 
 
 test('steps a 30 fps follower on every fourth step of a 120 fps leader', () => {
   expect(collectFollowerFrames(createPair({ leaderFrameRate: 120 }), 8)).toEqual([90, 90, 90, 91, 91, 91, 91, 92]);
+});
+
+test('steps both clips by one frame although their frame times jitter', () => {
+  const leader = createSimulatedClip({ frameTimesMs: [0, 32, 68, 99, 134] });
+  const follower = createSimulatedClip({ frameTimesMs: [0, 35, 66, 101, 133] });
+  followLeader(leader.controller, follower.controller, 0);
+
+  expect(collectFollowerFrames({ leader, follower }, 4)).toEqual([1, 2, 3, 4]);
+});
+
+test('does not restart a follower that the system has stopped', () => {
+  const { leader, follower } = createPair();
+  leader.controller.play();
+  follower.player.pause();
+
+  leader.player.advanceTo(2200);
+
+  expect(follower.player.isPlaying).toBe(false);
 });
 
 test('plays the follower at the speed of the leader', () => {

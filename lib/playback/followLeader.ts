@@ -1,4 +1,5 @@
 import type { ClipController, ClipState } from './clipController';
+import { getJitterToleranceMs } from './frames';
 
 /** The two players report their positions at different moments, so a smaller difference is noise. */
 const DRIFT_TOLERANCE_MS = 60;
@@ -13,7 +14,7 @@ const SPEED_CORRECTION_FRACTION = 0.3;
 export function followLeader(leader: ClipController, follower: ClipController, offsetMs: number): () => void {
   function synchronize(state: ClipState, previousState: ClipState): void {
     const targetMs = state.positionMs + offsetMs;
-    if (!state.isPlaying) return follower.pauseAt(targetMs);
+    if (!state.isPlaying) return follower.pauseAt(targetMs + getJitterToleranceMs(leader.getTiming()));
 
     const hasJumpedBack = state.positionMs < previousState.positionMs - DRIFT_TOLERANCE_MS;
     const isRestarting = hasJumpedBack || !previousState.isPlaying;
@@ -22,7 +23,7 @@ export function followLeader(leader: ClipController, follower: ClipController, o
 
     const correction = Math.abs(getLagMs()) > DRIFT_TOLERANCE_MS ? Math.sign(getLagMs()) : 0;
     const speed = state.speed * (1 + correction * SPEED_CORRECTION_FRACTION);
-    if (follower.store.getState().speed !== speed) follower.setSpeed(speed);
+    if (follower.store.getState().speed !== speed && !follower.isSuspended()) follower.setSpeed(speed);
     // A follower that stopped at the end of its own clip waits there for the restart.
     if (isRestarting) follower.play();
   }
