@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ActivityEditorSheet } from '@/components/activity/ActivityEditorSheet';
 import { MediaOptions } from '@/components/activity/MediaOptions';
@@ -29,14 +30,19 @@ export function ActivityDetailsScreen({ navigation, route }: RootScreenProps<'Ac
   const activity = useLog((log) => log.activities.get(activityId));
   const skaterName = useLog((log) => log.skaterProfiles.get(activity?.skaterId ?? '')?.name);
   const mediaList = useLog((log) => selectMediaOfActivity(log, activityId));
-  const [openSheet, setOpenSheet] = useState<'editor' | 'addMedia' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'editor' | 'notes' | 'addMedia' | null>(null);
   const bottomInset = useBottomInset();
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollToPlayer = useCallback(() => scrollViewRef.current?.scrollTo({ y: MEDIA_STRIP_HEIGHT + spacing.sm }), []);
+  const isMotionReduced = useReducedMotion();
+  const scrollToPlayer = useCallback(
+    () => scrollViewRef.current?.scrollTo({ y: MEDIA_STRIP_HEIGHT + spacing.sm, animated: !isMotionReduced }),
+    [isMotionReduced],
+  );
 
   if (!activity) return <MissingRecordScreen noun="session" />;
 
   const media = mediaList.find(({ id }) => id === mediaId) ?? mediaList[0];
+  const nextVideo = media && mediaList.slice(mediaList.indexOf(media) + 1).find(({ kind }) => kind === 'video');
   const selectMedia = (id: string | undefined): void => navigation.setParams({ mediaId: id });
   const openEditor = (): void => setOpenSheet('editor');
   const openAddMedia = (): void => setOpenSheet('addMedia');
@@ -64,7 +70,12 @@ export function ActivityDetailsScreen({ navigation, route }: RootScreenProps<'Ac
             <MediaStrip mediaList={mediaList} selectedMediaId={media.id} onSelect={selectMedia} onAdd={openAddMedia} />
             <View key={media.id} style={styles.section}>
               {media.kind === 'video' ? (
-                <VideoReview media={media} skaterId={activity.skaterId} onShowPlayer={scrollToPlayer} />
+                <VideoReview
+                  media={media}
+                  skaterId={activity.skaterId}
+                  onShowPlayer={scrollToPlayer}
+                  onShowNextClip={nextVideo && (() => selectMedia(nextVideo.id))}
+                />
               ) : (
                 <PhotoPreview media={media} />
               )}
@@ -76,16 +87,29 @@ export function ActivityDetailsScreen({ navigation, route }: RootScreenProps<'Ac
           </EmptyState>
         )}
         <SectionHeader title="Session notes" />
-        <Touchable accessibilityLabel="Edit notes" accessibilityHint={activity.notes || undefined} onPress={openEditor}>
+        <Touchable
+          accessibilityLabel="Edit notes"
+          aria-valuetext={activity.notes}
+          onPress={() => setOpenSheet('notes')}
+        >
           <Card>
             <AppText color={activity.notes ? colors.text : colors.textMuted}>
               {activity.notes || 'Add what went well, and what to work on.'}
             </AppText>
           </Card>
         </Touchable>
-        {media && <MediaOptions key={`options ${media.id}`} media={media} canDelete={mediaList.length > 1} />}
+        {media && (
+          <MediaOptions
+            key={`options ${media.id}`}
+            media={media}
+            activity={activity}
+            hasSiblings={mediaList.length > 1}
+          />
+        )}
       </ScrollView>
-      {openSheet === 'editor' && <ActivityEditorSheet activity={activity} onClose={closeSheet} />}
+      {(openSheet === 'editor' || openSheet === 'notes') && (
+        <ActivityEditorSheet activity={activity} shouldFocusNotes={openSheet === 'notes'} onClose={closeSheet} />
+      )}
       <AddMediaSheet
         isVisible={openSheet === 'addMedia'}
         title="Add to this session"

@@ -1,18 +1,19 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 
 import { buildActivity, buildSegment, buildVideo, TEST_ACTIVITY_ID, TEST_MEDIA_ID } from '@/dev/testing/factories';
 import { getNewestVideoPlayer, getVideoPlayers } from '@/dev/testing/fakeExpoVideo';
-import { renderScreen } from '@/dev/testing/renderScreen';
-import { loadVideos, pauseVideoAt, pressButton } from '@/dev/testing/reviewActions';
+import { renderScreen, type RenderOptions } from '@/dev/testing/renderScreen';
+import { loadVideos, pauseVideoAt, pressButton, typeText } from '@/dev/testing/reviewActions';
 import type { Segment } from '@/domain/records/log';
 
 /** Opens a 30 fps video, on a segment from 1 s to 4 s unless `segmentFields` is null. */
-async function renderPlayer(segmentFields: Partial<Segment> | null = {}) {
+async function renderPlayer(segmentFields: Partial<Segment> | null = {}, options: RenderOptions = {}) {
   const segments = segmentFields ? [buildSegment({ elementId: '1A', ...segmentFields })] : [];
   const services = await renderScreen(
     { name: 'ClipPlayer', params: { mediaId: TEST_MEDIA_ID, segmentId: segments[0]?.id } },
     {
+      ...options,
       records: {
         activities: [buildActivity({ id: TEST_ACTIVITY_ID })],
         media: [buildVideo({ id: TEST_MEDIA_ID })],
@@ -20,7 +21,7 @@ async function renderPlayer(segmentFields: Partial<Segment> | null = {}) {
       },
     },
   );
-  await loadVideos();
+  if (options.isOnline !== false) await loadVideos();
   return services;
 }
 
@@ -102,6 +103,28 @@ test('creates one segment for both marks in a video without segments', async () 
   await waitFor(() => expect(cloud.listRecords('segments')).toMatchObject([{ takeoffMs: 8000, landingMs: 8400 }]));
 });
 
+test('saves a comment and an outcome for the opened attempt', async () => {
+  const { cloud } = await renderPlayer();
+
+  await pressButton('Add a comment');
+  typeText('Comment', 'Late arms ');
+  await pressButton('Step-out');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(cloud.listRecords('segments')).toMatchObject([{ comment: 'Late arms', outcome: 'stepOut' }]),
+  );
+});
+
+test('opens the session of the attempt', async () => {
+  await renderPlayer();
+
+  await pressButton(/^Edit attempt/);
+  await pressButton('Open session');
+
+  expect(await screen.findByText('Session notes')).toBeOnTheScreen();
+});
+
 test('explains Follow skater for a video without a tracking path', async () => {
   await renderPlayer();
 
@@ -117,6 +140,39 @@ test('pauses when another screen opens above it', async () => {
   await pressButton('Compare');
 
   expect(player.playing).toBe(false);
+});
+
+test('pauses when the app goes to the background', async () => {
+  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+  await renderPlayer();
+
+  await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+
+  expect(getNewestVideoPlayer().playing).toBe(false);
+});
+
+test('offers Play after the system has paused the player', async () => {
+  await renderPlayer();
+
+  act(() => getNewestVideoPlayer().pause());
+
+  expect(await screen.findByLabelText('Play')).toBeOnTheScreen();
+});
+
+test('hides the controls during playback', async () => {
+  await renderPlayer();
+
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('Close'));
+
+  expect(screen.queryByLabelText('Pause')).toBeNull();
+});
+
+test('stays paused, and so keeps its controls, while the video needs a connection', async () => {
+  await renderPlayer({}, { isOnline: false });
+
+  await screen.findByText('This clip is in the cloud and needs a connection.');
+
+  expect(screen.getByLabelText('Play')).toBeOnTheScreen();
 });
 
 test('pauses when the export menu opens, so that the menu is not hidden with the controls', async () => {

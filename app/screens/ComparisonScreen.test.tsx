@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildActivity, buildSegment, buildVideo, TEST_ACTIVITY_ID } from '@/dev/testing/factories';
 import { getVideoPlayers } from '@/dev/testing/fakeExpoVideo';
@@ -63,9 +63,34 @@ test('plays both videos with one sound', async () => {
   expect(getVideoPlayers().filter((player) => !player.muted)).toHaveLength(1);
 });
 
+test('pauses both videos when the system pauses the audible one', async () => {
+  await renderBothAxels();
+  await pressButton('Play');
+
+  act(() =>
+    getVideoPlayers()
+      .find((player) => !player.muted)
+      .pause(),
+  );
+
+  await waitFor(() => expect(getVideoPlayers().map((player) => player.playing)).toEqual([false, false]));
+});
+
+test('labels two attempts of one video with their positions', async () => {
+  await renderComparison([firstAxel, { ...secondAxel, mediaId: firstAxel.mediaId }], secondAxel.id);
+
+  expect(screen.getByText('At 0:01 · 1A')).toBeOnTheScreen();
+  expect(screen.getByText('At 0:08 · 1A')).toBeOnTheScreen();
+});
+
 test('offers only attempts at the same element when there are some', async () => {
   await renderComparison([firstAxel, secondAxel, spin]);
+
   expect(screen.queryByRole('button', { name: /^Sit spin/ })).toBeNull();
+});
+
+test('compares with the chosen attempt, aligned at take-off', async () => {
+  await renderComparison([firstAxel, secondAxel]);
 
   await pressButton(/^Single Axel/);
 

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { MissingRecordScreen } from '@/components/activity/MissingRecordScreen';
 import { AttemptChooser } from '@/components/comparison/AttemptChooser';
 import { AttemptComparison, type ComparedSegment } from '@/components/comparison/AttemptComparison';
-import type { Segment } from '@/domain/records/log';
 import { useLog } from '@/hooks/session/useLog';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { RootScreenProps } from '@/lib/navigation/routes';
@@ -21,8 +20,8 @@ export function ComparisonScreen({ navigation, route }: RootScreenProps<'Compari
   const closeChooser = (): void => setIsChangingSecond(false);
   useAndroidBack(isChangingSecond, closeChooser);
 
-  function selectSecond({ id }: Segment): void {
-    navigation.setParams({ secondSegmentId: id });
+  function selectSecond(secondSegmentId: string): void {
+    navigation.setParams({ secondSegmentId });
     closeChooser();
   }
 

@@ -21,10 +21,11 @@ type ActivityChanges = Partial<Pick<Activity, 'title' | 'date' | 'skaterId' | 'n
 
 interface ActivityEditorSheetProps {
   activity: Activity;
+  shouldFocusNotes?: boolean;
   onClose: () => void;
 }
 
-export function ActivityEditorSheet({ activity, onClose }: ActivityEditorSheetProps): ReactElement {
+export function ActivityEditorSheet({ activity, shouldFocusNotes, onClose }: ActivityEditorSheetProps): ReactElement {
   const { updateRecord } = useSession();
   const skaters = useLog(selectSkaters);
   // Only the touched fields are saved, so an edit that arrives from another device meanwhile is kept.
@@ -62,6 +63,7 @@ export function ActivityEditorSheet({ activity, onClose }: ActivityEditorSheetPr
         value={values.notes}
         placeholder="What went well, and what to work on"
         multiline
+        autoFocus={shouldFocusNotes}
         maxLength={MAX_NOTES_LENGTH}
         onChangeText={(notes) => addChanges({ notes })}
       />

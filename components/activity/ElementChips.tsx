@@ -1,11 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ElementPickerSheet } from '@/components/elements/ElementPickerSheet';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import type { SkatingElement } from '@/domain/elements/element';
 import type { DetectedKind } from '@/domain/records/log';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
-import { useRecentElements } from '@/hooks/elements/useRecentElements';
+import { useSession } from '@/hooks/session/useSession';
+import { listSuggestedElementIds } from '@/lib/playback/recentElements';
 
 interface ElementChipsProps {
   skaterId: string;
@@ -21,6 +22,24 @@ function getChipLabel(element: SkatingElement): string {
   return element.category === 'jump' && element.hasIsuCode ? element.code : element.name;
 }
 
+interface ElementChipProps extends Pick<ElementChipsProps, 'onSelect'> {
+  elementId: string;
+  isSelected: boolean;
+}
+
+const ElementChip = memo(function ElementChip({ elementId, isSelected, onSelect }: ElementChipProps): ReactNode {
+  const element = useElementResolver()(elementId);
+  if (!element) return null;
+  return (
+    <Chip
+      label={getChipLabel(element)}
+      accessibilityLabel={`Label as ${element.name}`}
+      isSelected={isSelected}
+      onPress={() => onSelect(element)}
+    />
+  );
+});
+
 /** The skater's recent elements, one tap each, after a chip that opens the picker. */
 export function ElementChips({
   skaterId,
@@ -29,10 +48,12 @@ export function ElementChips({
   detectedKind,
   onSelect,
 }: ElementChipsProps): ReactElement {
-  const resolveElement = useElementResolver();
-  const recentElements = useRecentElements(skaterId);
+  const { log } = useSession();
+  const detectedCategory = detectedKind === 'other' ? null : detectedKind;
   // The order is fixed at mount, because labelling changes the recent elements and would move the tapped chip.
-  const [initialIds] = useState(() => [...new Set([selectedElementId, ...recentElements.map(({ id }) => id)])]);
+  const [initialIds] = useState(() => [
+    ...new Set([selectedElementId, ...listSuggestedElementIds(log.getState(), skaterId, detectedCategory)]),
+  ]);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const elementIds = initialIds.includes(selectedElementId) ? initialIds : [selectedElementId, ...initialIds];
 
@@ -40,23 +61,23 @@ export function ElementChips({
     <>
       <ChipGroup>
         <Chip label={pickerLabel} icon="search" onPress={() => setIsPickerVisible(true)} />
-        {elementIds
-          .flatMap((elementId) => resolveElement(elementId) ?? [])
-          .map((element) => (
-            <Chip
-              key={element.id}
-              label={getChipLabel(element)}
-              accessibilityLabel={`Label as ${element.name}`}
-              isSelected={element.id === selectedElementId}
-              onPress={() => onSelect(element)}
-            />
-          ))}
+        {elementIds.map(
+          (elementId) =>
+            elementId && (
+              <ElementChip
+                key={elementId}
+                elementId={elementId}
+                isSelected={elementId === selectedElementId}
+                onSelect={onSelect}
+              />
+            ),
+        )}
       </ChipGroup>
       <ElementPickerSheet
         isVisible={isPickerVisible}
         skaterId={skaterId}
         selectedElementId={selectedElementId}
-        initialCategory={detectedKind === 'other' ? null : detectedKind}
+        initialCategory={detectedCategory}
         onSelect={onSelect}
         onClose={() => setIsPickerVisible(false)}
       />

@@ -10,23 +10,28 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { UploadStatusChip } from '@/components/uploads/UploadStatusChip';
 import { colors } from '@/constants/theme';
 import { formatBytes } from '@/domain/formatting';
-import type { Media } from '@/domain/records/log';
+import type { Activity, Media } from '@/domain/records/log';
 import { useKeepOnPhoneAction } from '@/hooks/session/useKeepOnPhoneAction';
 import { useLocalCopy } from '@/hooks/session/useLocalCopy';
+import { useLog } from '@/hooks/session/useLog';
 import { useSession } from '@/hooks/session/useSession';
 import { useUploadStatus } from '@/hooks/session/useUploadStatus';
 import { useMediaExport } from '@/hooks/sharing/useMediaExport';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { describeMediaDeletion } from '@/lib/activities/describeDeletion';
 
+import { MoveMediaRow } from './MoveMediaRow';
+
 interface MediaOptionsProps {
   media: Media;
-  /** False for an Activity's only Media, which is deleted with its Activity from the Log. */
-  canDelete: boolean;
+  activity: Activity;
+  /** False for an Activity's only Media, which is moved or deleted with its Activity. */
+  hasSiblings: boolean;
 }
 
-export function MediaOptions({ media, canDelete }: MediaOptionsProps): ReactElement {
+export function MediaOptions({ media, activity, hasSiblings }: MediaOptionsProps): ReactElement {
   const { log, deleteRecord, retryUpload } = useSession();
+  const hasOtherSkaters = useLog(({ skaterProfiles }) => skaterProfiles.size > 1);
   const uploadStatus = useUploadStatus(media.id);
   const { downloadFraction } = useLocalCopy(media.id);
   const { saveToPhotos, share, runningAction } = useMediaExport(media);
@@ -58,7 +63,8 @@ export function MediaOptions({ media, canDelete }: MediaOptionsProps): ReactElem
           {...keepAction}
           trailing={downloadFraction !== null && <AppText isTabular>{Math.floor(100 * downloadFraction)}%</AppText>}
         />
-        {canDelete && (
+        {hasSiblings && hasOtherSkaters && <MoveMediaRow media={media} activity={activity} />}
+        {hasSiblings && (
           <ListRow
             title={`Delete ${media.kind}`}
             icon="trash"
@@ -69,7 +75,7 @@ export function MediaOptions({ media, canDelete }: MediaOptionsProps): ReactElem
         )}
       </ListGroup>
       <ConfirmDialog
-        isVisible={canDelete && deletionWarning !== null}
+        isVisible={hasSiblings && deletionWarning !== null}
         title={`Delete this ${media.kind}?`}
         message={deletionWarning ?? ''}
         confirmLabel="Delete"

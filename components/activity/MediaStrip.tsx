@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
 import { OverlayText } from '@/components/playback/OverlayText';
@@ -24,12 +25,14 @@ interface MediaStripProps {
 export function MediaStrip({ mediaList, selectedMediaId, onSelect, onAdd }: MediaStripProps): ReactElement {
   const listRef = useRef<FlashListRef<Media>>(null);
   const [isListLoaded, setIsListLoaded] = useState(false);
+  const isMotionReduced = useReducedMotion();
   const selectedIndex = mediaList.findIndex((media) => media.id === selectedMediaId);
 
   // Centering the selected tile also brings the next one within reach.
   useEffect(() => {
-    if (isListLoaded) void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: true });
-  }, [isListLoaded, selectedIndex]);
+    if (!isListLoaded) return;
+    void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: !isMotionReduced });
+  }, [isListLoaded, isMotionReduced, selectedIndex]);
 
   return (
     <View style={styles.strip}>
@@ -71,7 +74,7 @@ function MediaTile({ media, label, isSelected, onPress }: MediaTileProps): React
   return (
     <Touchable
       accessibilityLabel={label}
-      accessibilityHint={isLabelled ? 'Labelled' : undefined}
+      aria-valuetext={isLabelled ? 'Labelled' : undefined}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selectedTile]}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getOutcomeStyle } from '@/components/elements/OutcomeChip';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +9,8 @@ import { colors, getTintStyle, radii, sizes, spacing } from '@/constants/theme';
 import type { ElementCategory, Outcome } from '@/domain/records/log';
 import { listOutcomes, OUTCOME_LABELS } from '@/lib/playback/outcomes';
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
+
 interface OutcomeOptionsProps {
   category: ElementCategory;
   value: Outcome | null;
@@ -16,7 +18,13 @@ interface OutcomeOptionsProps {
   onChange: (outcome: Outcome | null) => void;
 }
 
-export function OutcomeOptions({ category, value, onChange }: OutcomeOptionsProps): ReactElement {
+export const OutcomeOptions = memo(function OutcomeOptions({
+  category,
+  value,
+  onChange,
+}: OutcomeOptionsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
   return (
     <View style={styles.grid}>
       {listOutcomes(category).map((outcome) => {
@@ -28,7 +36,7 @@ export function OutcomeOptions({ category, value, onChange }: OutcomeOptionsProp
             accessibilityLabel={OUTCOME_LABELS[outcome]}
             aria-selected={isSelected}
             onPress={() => onChange(isSelected ? null : outcome)}
-            style={[styles.option, isSelected && getTintStyle(color)]}
+            style={[styles.option, { flexBasis }, isSelected && getTintStyle(color)]}
           >
             {isSelected && <Icon name={icon} size={14} color={color} />}
             <AppText variant="secondaryStrong" color={isSelected ? color : colors.text} isCentered style={styles.label}>
@@ -39,19 +47,18 @@ export function OutcomeOptions({ category, value, onChange }: OutcomeOptionsProp
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   option: {
     flexGrow: 1,
-    flexBasis: '30%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.row,
     borderWidth: 1,
     borderColor: colors.transparent,

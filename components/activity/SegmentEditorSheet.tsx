@@ -13,10 +13,16 @@ import { FormSheet } from './FormSheet';
 interface SegmentEditorSheetProps {
   segment: Segment;
   durationMs: number;
+  shouldFocusComment: boolean;
   onClose: () => void;
 }
 
-export function SegmentEditorSheet({ segment, durationMs, onClose }: SegmentEditorSheetProps): ReactElement {
+export function SegmentEditorSheet({
+  segment,
+  durationMs,
+  shouldFocusComment,
+  onClose,
+}: SegmentEditorSheetProps): ReactElement {
   const { updateRecord } = useSession();
   const [editedRangeText, setEditedRangeText] = useState<RangeText | null>(null);
   const [editedComment, setEditedComment] = useState<string | null>(null);
@@ -51,6 +57,7 @@ export function SegmentEditorSheet({ segment, durationMs, onClose }: SegmentEdit
         value={editedComment ?? segment.comment}
         placeholder="Free leg late on the take-off"
         multiline
+        autoFocus={shouldFocusComment}
         maxLength={MAX_COMMENT_LENGTH}
         onChangeText={setEditedComment}
       />

@@ -17,8 +17,17 @@ interface SegmentRowProps {
   segment: Segment;
   subtitle: string;
   isSelected?: boolean;
-  onPress: (segment: Segment) => void;
+  onPress: (segmentId: string) => void;
 }
+
+interface SegmentThumbnailProps {
+  mediaId: string;
+  timeMs: number;
+}
+
+const SegmentThumbnail = memo(function SegmentThumbnail({ mediaId, timeMs }: SegmentThumbnailProps): ReactElement {
+  return <MediaThumbnail media={{ id: mediaId, kind: 'video' }} timeMs={timeMs} style={styles.thumbnail} />;
+});
 
 export const SegmentRow = memo(function SegmentRow({
   segment,
@@ -32,16 +41,12 @@ export const SegmentRow = memo(function SegmentRow({
   return (
     <Touchable
       accessibilityLabel={[title, subtitle, outcome && OUTCOME_LABELS[outcome]].filter(Boolean).join(', ')}
-      accessibilityHint={comment || undefined}
+      aria-valuetext={comment}
       aria-selected={isSelected}
-      onPress={() => onPress(segment)}
+      onPress={() => onPress(segment.id)}
       style={[styles.row, isSelected && styles.selected]}
     >
-      <MediaThumbnail
-        media={{ id: segment.mediaId, kind: 'video' }}
-        timeMs={getRepresentativeTimeMs(segment)}
-        style={styles.thumbnail}
-      />
+      <SegmentThumbnail mediaId={segment.mediaId} timeMs={getRepresentativeTimeMs(segment)} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={element ? colors.text : colors.textSecondary} numberOfLines={2}>
           {title}

@@ -24,7 +24,7 @@ const FILTER_OPTIONS = [
 
 interface AttemptChooserProps {
   firstSegment: Segment;
-  onSelect: (segment: Segment) => void;
+  onSelect: (segmentId: string) => void;
   onBack: () => void;
 }
 

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,7 +14,9 @@ import { useMediaCaption } from '@/hooks/activity/useMediaCaption';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
 import { useSafeAreaPadding } from '@/hooks/playback/useSafeAreaPadding';
 import { alignAttempts } from '@/lib/playback/comparison';
-import { getClipTiming, getFrameTimeMs } from '@/lib/playback/frames';
+import { getClipTiming, getNominalFrameDurationMs } from '@/lib/playback/frames';
+import { getSegmentTitle } from '@/lib/playback/segmentText';
+import { formatTime } from '@/lib/playback/timeText';
 
 export interface ComparedSegment {
   segment: Segment;
@@ -26,10 +29,18 @@ interface AttemptComparisonProps {
   onChangeSecond: () => void;
 }
 
-function useComparisonSide({ segment, media }: ComparedSegment): ComparisonSide {
+function useCaptions({ segment, media }: ComparedSegment): string[] {
+  const { skaterName, dateText } = useMediaCaption(media);
+  return [skaterName, dateText, format(media.capturedAt, 'p'), `At ${formatTime(segment.startMs, 0)}`];
+}
+
+/** The label names the first thing in which the attempt differs from `other`: skater, date, time of day or position. */
+function useComparisonSide({ segment, media }: ComparedSegment, other: ComparedSegment): ComparisonSide {
   const element = useElementResolver()(segment.elementId);
-  const { dateText } = useMediaCaption(media);
-  return { media, range: segment, label: element ? `${dateText} · ${getShortLabel(element)}` : dateText };
+  const otherCaptions = useCaptions(other);
+  const caption = useCaptions({ segment, media }).find((text, index) => text !== otherCaptions[index]);
+  const label = [caption, element && getShortLabel(element)].filter(Boolean).join(' · ');
+  return { media, range: segment, label: label || getSegmentTitle(segment, element) };
 }
 
 function formatNudge(frameCount: number): string {
@@ -39,8 +50,8 @@ function formatNudge(frameCount: number): string {
 export function AttemptComparison({ first, second, onChangeSecond }: AttemptComparisonProps): ReactElement {
   const window = useWindowDimensions();
   const safeAreaPadding = useSafeAreaPadding();
-  const firstSide = useComparisonSide(first);
-  const secondSide = useComparisonSide(second);
+  const firstSide = useComparisonSide(first, second);
+  const secondSide = useComparisonSide(second, first);
   const [nudgeFrameCount, setNudgeFrameCount] = useState(0);
 
   const secondTiming = getClipTiming(second.media);
@@ -62,7 +73,7 @@ export function AttemptComparison({ first, second, onChangeSecond }: AttemptComp
       <ComparisonPlayer
         first={firstSide}
         second={secondSide}
-        offsetMs={offsetMs + getFrameTimeMs(nudgeFrameCount, secondTiming)}
+        offsetMs={offsetMs + nudgeFrameCount * getNominalFrameDurationMs(secondTiming)}
         initialPositionMs={(anchor === 'takeoff' ? first.segment.takeoffMs : null) ?? first.segment.startMs}
         controlsPlacement={window.width > window.height ? 'beside' : 'below'}
         style={styles.player}

@@ -11,6 +11,9 @@ import { colors, getTintStyle, radii, spacing } from '@/constants/theme';
 import { BUILT_IN_ELEMENTS } from '@/domain/elements/catalog';
 import { createCombination, MAX_COMBINATION_PART_COUNT } from '@/domain/elements/combinations';
 import type { SkatingElement } from '@/domain/elements/element';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { PickerPageActions } from './PickerPageActions';
 
 const ROTATION_OPTIONS = [
   { value: 1, label: 'Single' },
@@ -33,27 +36,28 @@ export function CombinationBuilder({ onSelect, onCancel }: CombinationBuilderPro
   const combination = parts.length > 0 ? createCombination(parts) : undefined;
   const isFull = parts.length === MAX_COMBINATION_PART_COUNT;
   const listedJumps = JUMPS.filter((jump) => jump.listedJump?.rotationCount === rotationCount);
+  useAnnouncement(combination?.name);
 
   return (
     <>
-      <View style={styles.summary}>
-        <View aria-live="polite" style={styles.fill}>
-          <AppText variant="title" color={CATEGORY_STYLES.jump.color} numberOfLines={2}>
-            {combination?.code || combination?.name || 'First jump'}
-          </AppText>
-          <AppText variant="secondary" color={colors.textSecondary}>
-            {parts.length < 2 ? 'Tap the jumps in the order they are skated.' : combination?.name}
-          </AppText>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.summary}>
+          <View style={styles.fill}>
+            <AppText variant="title" color={CATEGORY_STYLES.jump.color} numberOfLines={2}>
+              {combination?.code || combination?.name || 'First jump'}
+            </AppText>
+            <AppText variant="secondary" color={colors.textSecondary}>
+              {parts.length < 2 ? 'Tap the jumps in the order they are skated.' : combination?.name}
+            </AppText>
+          </View>
+          <IconButton
+            icon="backspace"
+            variant="plain"
+            accessibilityLabel="Remove the last jump"
+            isDisabled={parts.length === 0}
+            onPress={() => setParts(parts.slice(0, -1))}
+          />
         </View>
-        <IconButton
-          icon="backspace"
-          variant="plain"
-          accessibilityLabel="Remove the last jump"
-          isDisabled={parts.length === 0}
-          onPress={() => setParts(parts.slice(0, -1))}
-        />
-      </View>
-      <ScrollView contentContainerStyle={styles.choices}>
         <SegmentedControl
           accessibilityLabel="Rotations"
           options={ROTATION_OPTIONS}
@@ -79,15 +83,12 @@ export function CombinationBuilder({ onSelect, onCancel }: CombinationBuilderPro
           ))}
         </ChipGroup>
       </ScrollView>
-      <View style={styles.actions}>
-        <Button label="Back" variant="secondary" onPress={onCancel} />
-        <Button
-          label="Use combination"
-          isDisabled={parts.length < 2}
-          onPress={() => combination && onSelect(combination)}
-          style={styles.fill}
-        />
-      </View>
+      <PickerPageActions
+        submitLabel="Use combination"
+        isSubmitDisabled={parts.length < 2}
+        onSubmit={() => combination && onSelect(combination)}
+        onBack={onCancel}
+      />
     </>
   );
 }
@@ -103,8 +104,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     ...getTintStyle(CATEGORY_STYLES.jump.color),
   },
-  choices: { gap: spacing.md },
+  content: { gap: spacing.md },
   keypad: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   key: { flexGrow: 1, flexBasis: '30%' },
-  actions: { flexDirection: 'row', gap: spacing.sm },
 });

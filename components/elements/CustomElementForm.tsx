@@ -17,6 +17,8 @@ import { elementCategorySchema } from '@/domain/records/log';
 import { useSession } from '@/hooks/session/useSession';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
+import { PickerPageActions } from './PickerPageActions';
+
 /** Without an `id`, the form creates the element. */
 export type CustomElementDraft = Omit<CustomElementFields, 'id'> & { id?: string };
 
@@ -40,14 +42,8 @@ export function CustomElementForm({ draft, onEdit, onCreated, onDone }: CustomEl
     const parsedName = nameSchema.safeParse(name);
     if (!parsedName.success) return setNameError(parsedName.error.issues[0]?.message ?? null);
     const otherElements = [...log.getState().elements.values()].filter((element) => element.id !== draft.id);
-    if (
-      isElementNameTaken(
-        name,
-        otherElements.filter((element) => !element.isArchived),
-      )
-    ) {
-      return setNameError('There is already an element with this name.');
-    }
+    const activeElements = otherElements.filter((element) => !element.isArchived);
+    if (isElementNameTaken(name, activeElements)) return setNameError('There is already an element with this name.');
 
     const fields = { name: parsedName.data, code: code.trim(), category, isArchived: false };
     if (draft.id !== undefined) return updateRecord('elements', draft.id, fields).then(onDone);
@@ -78,6 +74,7 @@ export function CustomElementForm({ draft, onEdit, onCreated, onDone }: CustomEl
         <TextField
           label="Name"
           value={name}
+          autoFocus={draft.name === ''}
           maxLength={MAX_NAME_LENGTH}
           errorMessage={nameError}
           onChangeText={changeName}
@@ -85,22 +82,28 @@ export function CustomElementForm({ draft, onEdit, onCreated, onDone }: CustomEl
         <TextField
           label="Short code (optional)"
           value={code}
+          placeholder="Shown on the timeline"
           maxLength={MAX_ELEMENT_CODE_LENGTH}
           autoCorrect={false}
           onChangeText={changeCode}
         />
-        <ChipGroup layout="wrap">
-          {elementCategorySchema.options.map((option) => (
-            <Chip
-              key={option}
-              label={CATEGORY_STYLES[option].singularLabel}
-              icon={CATEGORY_STYLES[option].icon}
-              iconColor={CATEGORY_STYLES[option].color}
-              isSelected={option === category}
-              onPress={() => setCategory(option)}
-            />
-          ))}
-        </ChipGroup>
+        <View>
+          <AppText variant="label" color={colors.textSecondary}>
+            Category
+          </AppText>
+          <ChipGroup layout="wrap">
+            {elementCategorySchema.options.map((option) => (
+              <Chip
+                key={option}
+                label={CATEGORY_STYLES[option].singularLabel}
+                icon={CATEGORY_STYLES[option].icon}
+                iconColor={CATEGORY_STYLES[option].color}
+                isSelected={option === category}
+                onPress={() => setCategory(option)}
+              />
+            ))}
+          </ChipGroup>
+        </View>
         <ErrorText message={saving.errorMessage ?? deleting.errorMessage} />
         {id !== undefined && (
           <>
@@ -111,16 +114,16 @@ export function CustomElementForm({ draft, onEdit, onCreated, onDone }: CustomEl
           </>
         )}
       </ScrollView>
-      <View style={styles.actions}>
-        <Button label="Back" variant="secondary" onPress={onDone} />
-        <Button label={id === undefined ? 'Add element' : 'Save element'} onPress={saving.run} style={styles.submit} />
-      </View>
+      <PickerPageActions
+        submitLabel={id === undefined ? 'Add element' : 'Save element'}
+        hasChanges={name !== draft.name || code !== draft.code}
+        onSubmit={saving.run}
+        onBack={onDone}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  submit: { flex: 1 },
 });

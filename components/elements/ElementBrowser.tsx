@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextField } from '@/components/ui/TextField';
 import { CATEGORY_STYLES } from '@/constants/categoryStyles';
 import { colors, spacing } from '@/constants/theme';
-import { BUILT_IN_ELEMENTS } from '@/domain/elements/catalog';
+import { BUILT_IN_ELEMENTS, WALTZ_JUMP_ID } from '@/domain/elements/catalog';
 import type { SkatingElement } from '@/domain/elements/element';
 import { convertCustomElement } from '@/domain/elements/resolveElement';
 import { searchElements, type SearchContext } from '@/domain/elements/searchElements';
@@ -34,13 +34,22 @@ export interface ElementBrowserProps {
   onEditCustomElement: (draft: CustomElementDraft) => void;
 }
 
+/** Most users are beginners: the waltz jump comes first, and hops and half jumps come before the triples. */
+function getBrowsingRank({ id, listedJump }: SkatingElement): number {
+  return id === WALTZ_JUMP_ID ? 0 : (listedJump?.rotationCount ?? 2.5);
+}
+
+const BROWSED_ELEMENTS = [...BUILT_IN_ELEMENTS].sort(
+  (first, second) => getBrowsingRank(first) - getBrowsingRank(second),
+);
+
 function listBrowsingItems(context: SearchContext, category: ElementCategory | null): ListItem[] {
   const sections = [
     { title: 'Recent', elements: context.recentElements },
     { title: 'Your elements', elements: context.customElements },
     ...elementCategorySchema.options.map((option) => ({
       title: CATEGORY_STYLES[option].label,
-      elements: BUILT_IN_ELEMENTS.filter((element) => element.category === option),
+      elements: BROWSED_ELEMENTS.filter((element) => element.category === option),
     })),
   ];
   return sections.flatMap(({ title, elements }) => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { CATEGORY_STYLES } from '@/constants/categoryStyles';
 import { colors, spacing } from '@/constants/theme';
 import type { SkatingElement } from '@/domain/elements/element';
 
@@ -18,14 +19,16 @@ interface ElementRowProps {
 }
 
 export function ElementRow({ element, isSelected = false, onPress, action }: ElementRowProps): ReactElement {
+  const { icon, color } = CATEGORY_STYLES[element.category];
   return (
     <View style={styles.row}>
       <Touchable accessibilityLabel={element.name} aria-selected={isSelected} onPress={onPress} style={styles.target}>
-        <ElementBadge element={element} />
+        <Icon name={icon} color={color} />
         <AppText variant="bodyStrong" color={isSelected ? colors.accent : colors.text} style={styles.name}>
           {element.name}
         </AppText>
         {isSelected && <Icon name="checkmark" color={colors.accent} />}
+        {element.code !== '' && <ElementBadge element={element} />}
       </Touchable>
       {action}
     </View>

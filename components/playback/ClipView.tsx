@@ -34,7 +34,7 @@ interface ClipViewProps {
   zoom?: { onTap?: () => void };
   /** Gives the size. The video is fitted inside. */
   style: StyleProp<ViewStyle>;
-  /** Drawn over the video. */
+  /** Drawn over the video, unless an error replaces it. */
   children?: ReactNode;
 }
 
@@ -46,18 +46,22 @@ export function ClipView({ clip, isFollowingSkater = false, zoom, style, childre
   const posterUri = useThumbnailUri(clip.media.id);
   const video = <VideoLayer clip={clip} isFollowingSkater={isFollowingSkater} />;
 
-  function renderCover(): ReactNode {
+  function renderOverlay(): ReactNode {
     if (source.state === 'unavailable') {
       return <SourceProblem code={source.code} message={source.message} onRetry={source.reload} />;
     }
     if (status === 'error') return <SourceProblem message="Couldn’t play this video." onRetry={source.reload} />;
-    if (status === 'ready' && !isStalled) return null;
     return (
-      <View pointerEvents="none" style={styles.centered}>
-        <View style={styles.spinner}>
-          <ActivityIndicator accessibilityLabel="Loading video" color={colors.text} />
-        </View>
-      </View>
+      <>
+        {children}
+        {(status === 'loading' || isStalled) && (
+          <View pointerEvents="none" style={styles.centered}>
+            <View style={styles.spinner}>
+              <ActivityIndicator accessibilityLabel="Loading video" color={colors.text} />
+            </View>
+          </View>
+        )}
+      </>
     );
   }
 
@@ -67,8 +71,7 @@ export function ClipView({ clip, isFollowingSkater = false, zoom, style, childre
       {status !== 'ready' && posterUri !== null && (
         <Image aria-hidden source={{ uri: posterUri }} contentFit="contain" style={StyleSheet.absoluteFill} />
       )}
-      {children}
-      {renderCover()}
+      {renderOverlay()}
     </View>
   );
 }

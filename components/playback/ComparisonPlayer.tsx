@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
@@ -9,7 +9,7 @@ import { useClipPlayer, type Clip } from '@/hooks/playback/useClipPlayer';
 import { useLayoutSize } from '@/hooks/playback/useLayoutSize';
 import { computeSharedRange, type ComparedClip } from '@/lib/playback/comparison';
 import { followLeader } from '@/lib/playback/followLeader';
-import { getClipTiming } from '@/lib/playback/frames';
+import { getClipTiming, getJitterToleranceMs } from '@/lib/playback/frames';
 import { computePairLayout, getAspectRatio, PAIR_GAP } from '@/lib/playback/viewport';
 
 import { ClipView } from './ClipView';
@@ -34,6 +34,8 @@ interface ComparisonPlayerProps {
   audioSide?: 'first' | 'second' | 'none';
   /** The time of the first video to open on. It defaults to the start. */
   initialPositionMs?: number;
+  /** Plays at once, and again whenever the first video's range starts somewhere else. */
+  shouldAutoPlay?: boolean;
   /** `beside` puts the controls in a column at the right, for a landscape screen. */
   controlsPlacement?: 'below' | 'beside';
   /** Gives the height, of which the controls take about 115 and the videos the rest. */
@@ -45,11 +47,15 @@ interface ComparisonPlayerProps {
 /** Two videos on one clock, with shared play, speed, scrubbing and frame steps. Both loop over their ranges. */
 export function ComparisonPlayer(props: ComparisonPlayerProps): ReactElement {
   const { first, second } = props;
-  return <PlayerPair key={[first.media.id, first.range.startMs, second.media.id].join()} {...props} />;
+  return <PlayerPair key={`${first.media.id} ${second.media.id}`} {...props} />;
 }
 
 function toComparedClip({ media, range }: ComparisonSide): ComparedClip {
   return { timing: getClipTiming(media), range };
+}
+
+function hasTrackingPath({ media }: ComparisonSide): boolean {
+  return media.trackingPathRevision !== null;
 }
 
 function PlayerPair({
@@ -58,6 +64,7 @@ function PlayerPair({
   offsetMs,
   audioSide = 'first',
   initialPositionMs,
+  shouldAutoPlay = false,
   controlsPlacement = 'below',
   style,
   children,
@@ -69,31 +76,45 @@ function PlayerPair({
   const audibleSide = { first, second, none: null }[audioSide];
   const range = computeSharedRange(toComparedClip(leaderSide), toComparedClip(followerSide), followerOffsetMs);
 
-  const leader = useClipPlayer(leaderSide.media, { range, isLooping: true, isMuted: audibleSide !== leaderSide });
-  const follower = useClipPlayer(followerSide.media, { isMuted: audibleSide !== followerSide });
-  const [firstClip, secondClip] = isFirstLeading ? [leader, follower] : [follower, leader];
-
-  const seekToInitialPosition = useEffectEvent(() => {
-    if (initialPositionMs !== undefined) leader.controller.seekTo(initialPositionMs + (isFirstLeading ? 0 : offsetMs));
+  const leader = useClipPlayer(leaderSide.media, {
+    range,
+    initialPositionMs:
+      initialPositionMs === undefined ? undefined : initialPositionMs + (isFirstLeading ? 0 : offsetMs),
+    shouldAutoPlay: shouldAutoPlay && range !== null,
+    isLooping: true,
+    isMuted: audibleSide !== leaderSide,
   });
-  useEffect(() => seekToInitialPosition(), []);
+  const follower = useClipPlayer(followerSide.media, {
+    isMuted: audibleSide !== followerSide,
+    onSystemPause: leader.controller.pause,
+  });
+  const [firstClip, secondClip] = isFirstLeading ? [leader, follower] : [follower, leader];
 
   const previousOffsetMs = useRef(offsetMs);
   useEffect(() => {
     // A new offset moves the second video and leaves the first, whichever of them is the clock.
     const changeMs = offsetMs - previousOffsetMs.current;
     previousOffsetMs.current = offsetMs;
-    if (!isFirstLeading && changeMs !== 0) leader.controller.seekTo(leader.controller.getPositionMs() + changeMs);
+    if (!isFirstLeading && changeMs !== 0) {
+      const { seekTo, getPositionMs, getTiming } = leader.controller;
+      seekTo(getPositionMs() + changeMs + getJitterToleranceMs(getTiming()));
+    }
     return followLeader(leader.controller, follower.controller, followerOffsetMs);
   }, [leader.controller, follower.controller, followerOffsetMs, isFirstLeading, offsetMs]);
 
-  const canFollow = first.media.trackingPathRevision !== null || second.media.trackingPathRevision !== null;
-  const [isFollowingSkater, setIsFollowingSkater] = useState(canFollow);
+  const previousStartMs = useRef(first.range.startMs);
+  useEffect(() => {
+    if (previousStartMs.current === first.range.startMs) return;
+    previousStartMs.current = first.range.startMs;
+    leader.controller.pauseAt(range?.startMs ?? 0);
+    if (shouldAutoPlay && range) leader.controller.play();
+  });
+
+  const canFollow = [first, second].some(hasTrackingPath);
+  const [isFollowingSkater, setIsFollowingSkater] = useState([first, second].every(hasTrackingPath));
   const [stageSize, onStageLayout] = useLayoutSize();
   const layout = computePairLayout(
-    [first, second].map(({ media }) =>
-      isFollowingSkater && media.trackingPathRevision !== null ? null : getAspectRatio(media),
-    ),
+    [first, second].map((side) => (isFollowingSkater && hasTrackingPath(side) ? null : getAspectRatio(side.media))),
     stageSize,
   );
 

@@ -36,7 +36,7 @@ export function ExportButtons({ fileExport, isDisabled }: ExportButtonsProps): R
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  save: { flex: 1 },
-  share: { minWidth: 104 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  save: { flexGrow: 4, flexShrink: 1 },
+  share: { flexGrow: 1, minWidth: 104 },
 });

@@ -8,6 +8,9 @@ import type { Media } from '@/domain/records/log';
 import { useFrameThumbnailUri } from '@/hooks/playback/useFrameThumbnailUri';
 import { useThumbnailUri } from '@/hooks/session/useThumbnailUri';
 
+/** A wide crop of an upright picture lies above its center, where the skater's head is. */
+const CROP_POSITION = { left: '50%', top: '35%' } as const;
+
 interface MediaThumbnailProps {
   media: Pick<Media, 'id' | 'kind'>;
   /** Shows a video near this time instead of its poster, once that frame is decoded. */
@@ -29,6 +32,7 @@ export function MediaThumbnail({ media, timeMs, style, children }: MediaThumbnai
         <Image
           aria-hidden
           source={{ uri }}
+          contentPosition={CROP_POSITION}
           recyclingKey={media.id}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

@@ -7,6 +7,9 @@ import { colors, radii, sizes } from '@/constants/theme';
 
 import { OverlayText } from './OverlayText';
 
+/** The buttons have a fixed size, in which a larger caption would be cut off. */
+const MAX_CAPTION_FONT_SCALE = 1.1;
+
 interface OverlayButtonProps {
   accessibilityLabel: string;
   icon?: IconName;
@@ -37,7 +40,7 @@ export function OverlayButton({
     >
       {icon && <Icon name={icon} size={caption ? 20 : 24} color={color} />}
       {caption !== undefined && (
-        <OverlayText color={color} style={icon && styles.smallCaption}>
+        <OverlayText color={color} maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE} style={icon && styles.smallCaption}>
           {caption}
         </OverlayText>
       )}

@@ -15,7 +15,7 @@ const MAX_FULL_SIZE_PIXEL_COUNT = 25_000_000;
 
 interface PhotoViewProps {
   media: Media;
-  /** Adds pinch and double-tap zoom, and reports single taps. */
+  /** Adds pinch and double-tap zoom, and reports single taps on the loaded photo. */
   zoom?: { onTap?: () => void };
 }
 
@@ -32,6 +32,7 @@ export function PhotoView({ media, zoom }: PhotoViewProps): ReactElement {
 
   const photo = source.state === 'ready' && (
     <Image
+      accessible
       accessibilityLabel="Photo"
       source={{ uri: source.uri }}
       contentFit="contain"
@@ -48,7 +49,7 @@ export function PhotoView({ media, zoom }: PhotoViewProps): ReactElement {
       {status !== 'ready' && thumbnailUri !== null && (
         <Image aria-hidden source={{ uri: thumbnailUri }} contentFit="contain" style={StyleSheet.absoluteFill} />
       )}
-      {zoom ? <ZoomableView onTap={zoom.onTap}>{photo}</ZoomableView> : photo}
+      {zoom ? <ZoomableView onTap={status === 'ready' ? zoom.onTap : undefined}>{photo}</ZoomableView> : photo}
       {source.state === 'unavailable' ? (
         <SourceProblem code={source.code} message={source.message} onRetry={retry} />
       ) : (

@@ -10,12 +10,14 @@ const REPEAT_INTERVAL_MS = 120;
 interface RepeatButtonProps {
   icon: IconName;
   accessibilityLabel: string;
+  /** The value that a step changes, which a screen reader speaks. */
+  valueText?: string;
   size: number;
   /** Called once for a tap, and repeatedly while the button is held. */
   onStep: () => void;
 }
 
-export function RepeatButton({ icon, accessibilityLabel, size, onStep }: RepeatButtonProps): ReactElement {
+export function RepeatButton({ icon, accessibilityLabel, valueText, size, onStep }: RepeatButtonProps): ReactElement {
   const [isHeld, setIsHeld] = useState(false);
   const repeatStep = useEffectEvent(onStep);
 
@@ -33,6 +35,7 @@ export function RepeatButton({ icon, accessibilityLabel, size, onStep }: RepeatB
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
+      aria-valuetext={valueText}
       delayLongPress={HOLD_DELAY_MS}
       onPress={() => onStep()}
       onLongPress={startHolding}

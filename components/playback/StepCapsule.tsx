@@ -47,7 +47,7 @@ export function StepCapsule({ controller, variant = 'surface' }: StepCapsuleProp
 }
 
 const styles = StyleSheet.create({
-  capsule: { flexGrow: 1, flexDirection: 'row', borderRadius: radii.pill },
+  capsule: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', borderRadius: radii.pill },
   surface: { backgroundColor: colors.surfaceStrong },
   overlay: { backgroundColor: colors.overlayPill, borderWidth: 1, borderColor: colors.borderStrong },
   playTarget: { padding: 4 },

@@ -18,8 +18,14 @@ export function Stepper({ valueText, caption, decrementLabel, incrementLabel, on
   const size = caption === undefined ? sizes.touchTarget : sizes.touchTargetOverVideo;
   return (
     <View style={styles.capsule}>
-      <RepeatButton icon="remove" accessibilityLabel={decrementLabel} size={size} onStep={() => onStep(-1)} />
-      <View aria-live="polite" style={styles.value}>
+      <RepeatButton
+        icon="remove"
+        accessibilityLabel={decrementLabel}
+        valueText={valueText}
+        size={size}
+        onStep={() => onStep(-1)}
+      />
+      <View style={styles.value}>
         <OverlayText variant="bodyStrong" isCentered>
           {valueText}
         </OverlayText>
@@ -29,7 +35,13 @@ export function Stepper({ valueText, caption, decrementLabel, incrementLabel, on
           </OverlayText>
         )}
       </View>
-      <RepeatButton icon="add" accessibilityLabel={incrementLabel} size={size} onStep={() => onStep(1)} />
+      <RepeatButton
+        icon="add"
+        accessibilityLabel={incrementLabel}
+        valueText={valueText}
+        size={size}
+        onStep={() => onStep(1)}
+      />
     </View>
   );
 }

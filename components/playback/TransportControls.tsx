@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { spacing } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
 import { PLAYBACK_SPEEDS, type ClipController } from '@/lib/playback/clipController';
 
 import { OverlayButton } from './OverlayButton';
@@ -34,7 +34,7 @@ export function TransportControls({ controller, trailing }: TransportControlsPro
             caption={`${speed}×`}
             isSelected={speed === currentSpeed}
             onPress={() => selectSpeed(speed)}
-            style={styles.speed}
+            style={[styles.speed, speed !== currentSpeed && styles.otherSpeed]}
           />
         ))}
       </View>
@@ -55,6 +55,13 @@ export function TransportControls({ controller, trailing }: TransportControlsPro
 
 const styles = StyleSheet.create({
   row: { minHeight: 58, flexDirection: 'row', alignItems: 'center', gap: 3 },
-  speeds: { minHeight: 58, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  speeds: {
+    flexDirection: 'row',
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.overlayPanel,
+  },
   speed: { flex: 1, minWidth: 0 },
+  otherSpeed: { borderColor: colors.transparent, backgroundColor: colors.transparent },
 });

@@ -10,6 +10,7 @@ import type { Segment } from '@/domain/records/log';
 import { useSegmentActions } from '@/hooks/activity/useSegmentActions';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
 import type { Clip } from '@/hooks/playback/useClipPlayer';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { computeAirTime, type AirTime } from '@/lib/playback/airTime';
 import { getFrameIndex } from '@/lib/playback/frames';
 import { createRangeAround } from '@/lib/playback/rangeEditing';
@@ -21,9 +22,9 @@ const MARKS: { mark: AirTimeMark; name: string; icon: 'arrow-up' | 'arrow-down' 
   { mark: 'landingMs', name: 'Landing', icon: 'arrow-down' },
 ];
 
-const DOUBTS = {
-  tooShort: 'That is very short for this jump. Check both marks.',
-  tooLong: 'That is very long for this jump. Check the marks. A slow-motion export stretches time.',
+const IMPLAUSIBILITY_MESSAGES = {
+  tooShort: 'Very short for this jump. Check both marks.',
+  tooLong: 'Very long for this jump. Check both marks. Is the clip in slow motion?',
 };
 
 interface Reading {
@@ -51,7 +52,11 @@ function describeAirTime(airTime: AirTime | null, segment: Segment | undefined):
   const { airTimeMs, uncertaintyMs, heightCm, heightUncertaintyCm, plausibility } = airTime;
   const timeText = formatSeconds(airTimeMs);
   if (plausibility !== 'plausible') {
-    return { headline: `${timeText} in the air?`, detail: DOUBTS[plausibility], color: colors.warning };
+    return {
+      headline: `${timeText} in the air?`,
+      detail: IMPLAUSIBILITY_MESSAGES[plausibility],
+      color: colors.warning,
+    };
   }
   const uncertaintyText = `±${formatSeconds(uncertaintyMs, 3)} and ±${Math.max(1, Math.round(heightUncertaintyCm))} cm (one frame)`;
   return {
@@ -76,11 +81,12 @@ export function AirTimePanel({ clip, segment, onClose }: AirTimePanelProps): Rea
     segment ? computeAirTime(segment, timing, element) : null,
     segment,
   );
+  useAnnouncement(`${headline}. ${detail}`);
 
   function markPlayhead(mark: AirTimeMark): void {
     controller.pause();
     const positionMs = controller.getPositionMs();
-    if (segment) return updateSegment(segment, buildMarkChanges(segment, mark, positionMs));
+    if (segment) return updateSegment(segment.id, (current) => buildMarkChanges(current, mark, positionMs));
     const fields = buildManualSegment(media.id, createRangeAround(positionMs, timing.durationMs));
     addSegment({ ...fields, ...buildMarkChanges(fields, mark, positionMs) });
   }
@@ -88,8 +94,8 @@ export function AirTimePanel({ clip, segment, onClose }: AirTimePanelProps): Rea
   return (
     <View style={styles.panel}>
       <View style={styles.row}>
-        <View aria-live="polite" style={styles.reading}>
-          <OverlayText variant="heading" color={color} isTabular={false}>
+        <View style={styles.reading}>
+          <OverlayText variant="heading" color={color} isTabular={false} maxFontSizeMultiplier={1.15}>
             {headline}
           </OverlayText>
           <OverlayText variant="secondary" color={colors.textSecondary} isTabular={false} numberOfLines={3}>
@@ -119,7 +125,7 @@ export function AirTimePanel({ clip, segment, onClose }: AirTimePanelProps): Rea
           variant="plain"
           accessibilityLabel="Clear marks"
           isDisabled={!segment || (segment.takeoffMs === null && segment.landingMs === null)}
-          onPress={() => segment && updateSegment(segment, NO_AIR_TIME_MARKS)}
+          onPress={() => segment && updateSegment(segment.id, () => NO_AIR_TIME_MARKS)}
         />
       </View>
     </View>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { CommentButton } from '@/components/activity/CommentButton';
 import { ClipView } from '@/components/playback/ClipView';
 import { OverlayButton } from '@/components/playback/OverlayButton';
 import { PositionLabel } from '@/components/playback/PositionLabel';
@@ -17,12 +18,14 @@ import { useControlVisibility } from '@/hooks/playback/useControlVisibility';
 import { useLayoutSize } from '@/hooks/playback/useLayoutSize';
 import { useSafeAreaPadding } from '@/hooks/playback/useSafeAreaPadding';
 import { useLog } from '@/hooks/session/useLog';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { selectSegmentsOfMedia } from '@/lib/log/selectors';
 import { OUTCOME_LABELS } from '@/lib/playback/outcomes';
 import { getMarkedRange } from '@/lib/playback/segmentEdits';
 import { getSegmentTitle } from '@/lib/playback/segmentText';
 
 import { AirTimePanel } from './AirTimePanel';
+import { AttemptSheet } from './AttemptSheet';
 import { ExportMenuButton } from './ExportMenuButton';
 import { PLAYER_HEADER_HEIGHT, PlayerHeader } from './PlayerHeader';
 import { PlayerTools } from './PlayerTools';
@@ -33,18 +36,20 @@ interface ClipPlayerProps {
   media: Media;
   /** Limits playback to this segment. Without it, the tools act on the segment under the playhead. */
   openedSegment: Segment | undefined;
+  initialPositionMs?: number;
 }
 
-export function ClipPlayer({ media, openedSegment }: ClipPlayerProps): ReactElement {
+export function ClipPlayer({ media, openedSegment, initialPositionMs }: ClipPlayerProps): ReactElement {
   const window = useWindowDimensions();
   const isLandscape = window.width > window.height;
   const safeAreaPadding = useSafeAreaPadding();
   const [isLooping, setIsLooping] = useState(true);
   const [isFollowingSkater, setIsFollowingSkater] = useState(media.trackingPathRevision !== null);
   const [isMeasuring, setIsMeasuring] = useState(false);
+  const [editedSegment, setEditedSegment] = useState<Segment>();
   const [bottomSize, onBottomLayout] = useLayoutSize();
 
-  const clip = useClipPlayer(media, { range: openedSegment, isLooping, shouldAutoPlay: true });
+  const clip = useClipPlayer(media, { range: openedSegment, initialPositionMs, isLooping, shouldAutoPlay: true });
   const { controller } = clip;
   const { areControlsVisible, toggleControls, postponeHiding } = useControlVisibility(controller);
   const segments = useLog((log) => selectSegmentsOfMedia(log, media.id));
@@ -55,6 +60,7 @@ export function ClipPlayer({ media, openedSegment }: ClipPlayerProps): ReactElem
   );
   const element = useElementResolver()(segment?.elementId);
   const { skaterName, dateText } = useMediaCaption(media);
+  useAndroidBack(isMeasuring, () => setIsMeasuring(false));
 
   function startMeasuring(): void {
     controller.pause();
@@ -62,9 +68,14 @@ export function ClipPlayer({ media, openedSegment }: ClipPlayerProps): ReactElem
     setIsMeasuring(true);
   }
 
+  function editSegment(): void {
+    controller.pause();
+    setEditedSegment(segment);
+  }
+
   const tools = (
     <PlayerTools
-      media={media}
+      clip={clip}
       segment={segment}
       isFollowingSkater={isFollowingSkater}
       onToggleFollow={() => setIsFollowingSkater(!isFollowingSkater)}
@@ -119,8 +130,9 @@ export function ClipPlayer({ media, openedSegment }: ClipPlayerProps): ReactElem
           <PlayerHeader
             title={segment ? getSegmentTitle(segment, element) : skaterName}
             subtitle={segment?.outcome ? `${OUTCOME_LABELS[segment.outcome]} · ${dateText}` : dateText}
+            onEdit={segment && editSegment}
           >
-            {isLandscape && <View style={styles.landscapeColumn}>{tools}</View>}
+            {isLandscape && !isMeasuring && <View style={styles.landscapeColumn}>{tools}</View>}
             {/* Playback hides the controls, which would unmount the open menu. */}
             <ExportMenuButton media={media} onOpen={controller.pause} />
           </PlayerHeader>
@@ -147,9 +159,20 @@ export function ClipPlayer({ media, openedSegment }: ClipPlayerProps): ReactElem
                 {transport}
               </View>
               {airTimePanel || tools}
+              {openedSegment && !isMeasuring && (
+                <CommentButton
+                  comment={openedSegment.comment}
+                  numberOfLines={1}
+                  onPress={editSegment}
+                  style={styles.comment}
+                />
+              )}
             </View>
           )}
         </View>
+      )}
+      {editedSegment && (
+        <AttemptSheet media={media} segment={editedSegment} onClose={() => setEditedSegment(undefined)} />
       )}
     </View>
   );
@@ -160,6 +183,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: { ...StyleSheet.absoluteFill, justifyContent: 'space-between' },
   stack: { gap: spacing.sm },
+  comment: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 0,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
   portraitPosition: { alignItems: 'center', marginBottom: -spacing.sm },
   landscapeBottom: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   landscapeColumn: { width: LANDSCAPE_COLUMN_WIDTH },

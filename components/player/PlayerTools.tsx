@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { OverlayButton } from '@/components/playback/OverlayButton';
 import { radii, spacing } from '@/constants/theme';
-import type { Media, Segment } from '@/domain/records/log';
+import type { Segment } from '@/domain/records/log';
+import type { Clip } from '@/hooks/playback/useClipPlayer';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { showToast } from '@/hooks/useToast';
 
@@ -11,7 +12,7 @@ const NO_PATH_MESSAGE = 'The skater wasn’t tracked in this video. Auto-segment
 const NO_SEGMENT_MESSAGE = 'Comparing needs a segment. Mark the take-off under Air time to add one here.';
 
 interface PlayerToolsProps {
-  media: Media;
+  clip: Clip;
   segment: Segment | undefined;
   isFollowingSkater: boolean;
   onToggleFollow: () => void;
@@ -20,7 +21,7 @@ interface PlayerToolsProps {
 
 /** A tool that does not apply stays enabled, and says what it needs. */
 export function PlayerTools({
-  media,
+  clip: { media, controller },
   segment,
   isFollowingSkater,
   onToggleFollow,
@@ -31,6 +32,11 @@ export function PlayerTools({
   function toggleFollow(): void {
     if (media.trackingPathRevision === null) showToast({ message: NO_PATH_MESSAGE, isError: true });
     else onToggleFollow();
+  }
+
+  function openSequencePicture(): void {
+    const positionMs = controller.getPositionMs();
+    navigation.push('SequencePicture', { mediaId: media.id, segmentId: segment?.id, positionMs });
   }
 
   function openComparison(): void {
@@ -59,7 +65,7 @@ export function PlayerTools({
         icon="grid"
         caption="Sequence"
         accessibilityLabel="Sequence picture"
-        onPress={() => navigation.push('SequencePicture', { mediaId: media.id, segmentId: segment?.id })}
+        onPress={openSequencePicture}
         style={styles.tool}
       />
       <OverlayButton

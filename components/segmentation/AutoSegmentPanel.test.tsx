@@ -1,16 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildActivity, buildSegment, buildVideo, TEST_ACTIVITY_ID, TEST_MEDIA_ID } from '@/dev/testing/factories';
-import { renderScreen, type RenderOptions } from '@/dev/testing/renderScreen';
-import { layOutViews, loadVideos, pauseVideoAt, pressButton } from '@/dev/testing/reviewActions';
+import { buildSegment, TEST_MEDIA_ID } from '@/dev/testing/factories';
+import { getNewestVideoPlayer } from '@/dev/testing/fakeExpoVideo';
+import { renderActivityDetails, TEST_VIDEO } from '@/dev/testing/renderActivityDetails';
+import type { RenderOptions } from '@/dev/testing/renderScreen';
+import { layOutViews, loadVideos, pauseVideoAt, pressButton, tapAt, typeText } from '@/dev/testing/reviewActions';
 import type { TestServices } from '@/dev/testing/testServices';
-import { autoSegmentContract } from '@/domain/api/segmentation';
+import { autoSegmentContract, getAutoSegmentDeadlineContract } from '@/domain/api/segmentation';
 import { AppError } from '@/domain/errors';
 import type { Media, Segment } from '@/domain/records/log';
 
 const FAILURE_TEXT = "Couldn't split automatically. Add segments by hand.";
+const DEADLINE = '2026-10-01T10:00:56.000Z';
 const JUMP = buildSegment({ startMs: 1000, endMs: 4500, source: 'auto', detectedKind: 'jump' });
 const SPIN = buildSegment({ startMs: 8000, endMs: 15_000, source: 'auto', detectedKind: 'spin' });
 
@@ -19,13 +20,10 @@ interface PanelOptions extends RenderOptions {
   segments?: Segment[];
 }
 
-function renderPanel({ video, segments = [], ...options }: PanelOptions = {}): Promise<TestServices> {
-  const records = {
-    activities: [buildActivity({ id: TEST_ACTIVITY_ID })],
-    media: [buildVideo({ id: TEST_MEDIA_ID, ...video })],
-    segments,
-  };
-  return renderScreen({ name: 'ActivityDetails', params: { activityId: TEST_ACTIVITY_ID } }, { ...options, records });
+async function renderPanel({ video, segments = [], ...options }: PanelOptions = {}): Promise<TestServices> {
+  const services = await renderActivityDetails({ media: [{ ...TEST_VIDEO, ...video }], segments }, options);
+  services.cloud.handleFunction(getAutoSegmentDeadlineContract, () => ({ deadline: DEADLINE }));
+  return services;
 }
 
 function stubSuccess({ cloud }: TestServices, segments: Segment[], detectedCount = segments.length): void {
@@ -58,6 +56,19 @@ describe('a run', () => {
     expect(await screen.findByText(FAILURE_TEXT)).toBeOnTheScreen();
   });
 
+  test("sends the server's deadline, so that a request which starts late writes nothing", async () => {
+    const services = await renderPanel();
+    stubSuccess(services, [JUMP]);
+
+    await pressButton('Auto-segment');
+
+    await screen.findByText('Found 1 jump');
+    expect(services.cloud.calls).toContainEqual({
+      name: 'autoSegment',
+      request: expect.objectContaining({ deadline: DEADLINE }),
+    });
+  });
+
   test("shows the server's reason for a refusal", async () => {
     stubFailure(await renderPanel(), new AppError('rateLimited', 'Limit reached', { userMessage: 'Try again later.' }));
 
@@ -72,7 +83,7 @@ describe('a run', () => {
     await pressButton('Auto-segment');
 
     await pressButton('Back');
-    layOutViews({ width: 390, height: 844 });
+    await layOutViews({ width: 390, height: 844 });
     await pressButton(/^Practice, /);
 
     expect(await screen.findByRole('progressbar', { name: 'Auto-segment progress' })).toBeOnTheScreen();
@@ -125,6 +136,45 @@ describe('a run', () => {
   });
 });
 
+describe('a result that arrives later', () => {
+  /** Returns the function that finishes the run. */
+  async function startDeferredRun({ cloud }: TestServices): Promise<() => Promise<void>> {
+    let sendResponse = () => {};
+    cloud.handleFunction(autoSegmentContract, async () => {
+      await new Promise<void>((resolve) => (sendResponse = resolve));
+      cloud.putRecords({ segments: [SPIN] });
+      return { segmentIds: [SPIN.id], detectedCount: 1 };
+    });
+    await pressButton('Auto-segment');
+    return async () => {
+      await act(async () => sendResponse());
+      await screen.findByText('Found 1 spin', { includeHiddenElements: true });
+    };
+  }
+
+  test('keeps a comment that is being typed', async () => {
+    const finishRun = await startDeferredRun(await renderPanel({ segments: [JUMP] }));
+    await pressButton(/^Unlabelled jump/);
+    await pressButton('Add a comment');
+    typeText('Comment', 'Late arms');
+
+    await finishRun();
+
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Late arms');
+  });
+
+  test('does not start playback under another screen', async () => {
+    const finishRun = await startDeferredRun(await renderPanel());
+    await loadVideos();
+    const coveredPlayer = getNewestVideoPlayer();
+    await pressButton('Open full screen');
+
+    await finishRun();
+
+    expect(coveredPlayer.playing).toBe(false);
+  });
+});
+
 describe('availability', () => {
   test.each<[string, PanelOptions, RegExp]>([
     ['offline', { isOnline: false }, /^Auto-segment needs a connection/],
@@ -145,7 +195,7 @@ describe('the wrong skater', () => {
     await pauseVideoAt(2);
     await pressButton('Wrong skater?');
     await loadVideos();
-    await act(async () => layOutViews({ width: 320, height: 180 }));
+    await layOutViews({ width: 320, height: 180 });
     return services;
   }
 
@@ -159,19 +209,13 @@ describe('the wrong skater', () => {
     const services = await openPicker();
     stubSuccess(services, [SPIN]);
 
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('skaterTap'), [
-        { state: State.BEGAN, x: 80, y: 90 },
-        { state: State.ACTIVE, x: 80, y: 90 },
-        { state: State.END },
-      ]),
-    );
+    await tapAt('skaterTap', { x: 80, y: 90 });
     await pressButton('Follow this skater');
 
     await screen.findByText('Found 1 spin');
     expect(services.cloud.calls).toContainEqual({
       name: 'autoSegment',
-      request: { mediaId: TEST_MEDIA_ID, tap: { timeMs: 2000, x: 0.25, y: 0.5 } },
+      request: { mediaId: TEST_MEDIA_ID, tap: { timeMs: 2000, x: 0.25, y: 0.5 }, deadline: DEADLINE },
     });
   });
 });
@@ -181,6 +225,7 @@ describe('dismissal', () => {
     const keptSegments = [
       buildSegment({ source: 'auto', elementId: '1A' }),
       buildSegment({ source: 'auto', comment: 'Watch the free leg' }),
+      buildSegment({ source: 'auto', takeoffMs: 2000, landingMs: 2400, isAirTimeEstimated: false }),
       buildSegment({ source: 'manual' }),
     ];
     const { cloud } = await renderPanel({ segments: [JUMP, SPIN, ...keptSegments] });

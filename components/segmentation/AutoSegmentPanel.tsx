@@ -6,7 +6,7 @@ import { Notice, OfflineNote } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
 import { findAutoSegmentLimitError } from '@/domain/api/segmentation';
-import type { Media, Segment } from '@/domain/records/log';
+import type { Media } from '@/domain/records/log';
 import { useAutoSegment } from '@/hooks/segmentation/useAutoSegment';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useLog } from '@/hooks/session/useLog';
@@ -23,9 +23,9 @@ import { SkaterPicker } from './SkaterPicker';
 interface AutoSegmentPanelProps {
   mediaId: string;
   /** The screen's player. The skater picker pauses it and opens at its position. */
-  controller: ClipController;
+  controller?: ClipController;
   /** Starts the review of the new segments. */
-  onSegmentsFound: (firstSegmentId: string) => void;
+  onSegmentsFound?: (firstSegmentId: string) => void;
 }
 
 /** Returns the note that says why auto-segment is unavailable for `media`, or null when it can run. */
@@ -39,7 +39,8 @@ function useUnavailableNote(mediaId: string, media: Media | undefined): ReactEle
   return <Notice tone="neutral" icon="cloud-upload" {...describeUploadWait(uploadStatus)} />;
 }
 
-function RunOutcome({ run, segments }: { run: AutoSegmentRun; segments: readonly Segment[] }): ReactNode {
+function RunOutcome({ mediaId, run }: { mediaId: string; run: AutoSegmentRun }): ReactNode {
+  const segments = useLog((log) => selectSegmentsOfMedia(log, mediaId));
   if (run.state === 'failed') return <Notice tone="error" message={run.message} />;
   if (run.state !== 'finished') return null;
   const newSegments = segments.filter(({ id }) => run.segmentIds.includes(id));
@@ -53,19 +54,19 @@ function RunOutcome({ run, segments }: { run: AutoSegmentRun; segments: readonly
 /** Starts auto-segment for one video, and shows its progress and its outcome. */
 export function AutoSegmentPanel({ mediaId, controller, onSegmentsFound }: AutoSegmentPanelProps): ReactNode {
   const media = useLog((log) => log.media.get(mediaId));
-  const segments = useLog((log) => selectSegmentsOfMedia(log, mediaId));
+  const hasAutoSegments = useLog((log) => selectSegmentsOfMedia(log, mediaId).some(({ source }) => source === 'auto'));
   const unavailableNote = useUnavailableNote(mediaId, media);
   const { run, startRun } = useAutoSegment(mediaId, onSegmentsFound);
   const [pickerPositionMs, setPickerPositionMs] = useState<number | null>(null);
   if (!media) return null;
 
   const isAvailable = unavailableNote === null;
-  const hasRun = run !== undefined || segments.some(({ source }) => source === 'auto');
+  const hasRun = run !== undefined || hasAutoSegments;
   const hasFoundSkater = run?.state === 'finished' ? run.detectedCount > 0 : run === undefined;
 
   function openPicker(): void {
-    controller.pause();
-    setPickerPositionMs(controller.getPositionMs());
+    controller?.pause();
+    setPickerPositionMs(controller?.getPositionMs() ?? 0);
   }
 
   return (
@@ -74,7 +75,7 @@ export function AutoSegmentPanel({ mediaId, controller, onSegmentsFound }: AutoS
         <AutoSegmentProgress startedAtMs={run.startedAtMs} videoDurationMs={media.durationMs ?? 0} />
       ) : (
         <>
-          {run && <RunOutcome run={run} segments={segments} />}
+          {run && <RunOutcome mediaId={mediaId} run={run} />}
           <View style={styles.actions}>
             <Button
               label="Auto-segment"
@@ -98,7 +99,7 @@ export function AutoSegmentPanel({ mediaId, controller, onSegmentsFound }: AutoS
             )}
           </View>
           {unavailableNote}
-          <DismissSuggestionsButton segments={segments} />
+          <DismissSuggestionsButton mediaId={mediaId} />
         </>
       )}
       <Sheet

@@ -6,7 +6,10 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { colors, spacing } from '@/constants/theme';
 import { useElapsedMs } from '@/hooks/recording/useElapsedMs';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { estimateProgress } from '@/lib/segmentation/progressEstimate';
+
+const TITLE = 'Finding jumps and spins…';
 
 interface AutoSegmentProgressProps {
   startedAtMs: number;
@@ -15,12 +18,13 @@ interface AutoSegmentProgressProps {
 
 export function AutoSegmentProgress({ startedAtMs, videoDurationMs }: AutoSegmentProgressProps): ReactElement {
   const elapsedMs = useElapsedMs(startedAtMs);
+  useAnnouncement(TITLE);
   return (
-    <Card aria-live="polite">
+    <Card>
       <View style={styles.row}>
         <ActivityIndicator aria-hidden color={colors.accent} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong">Finding jumps and spins…</AppText>
+          <AppText variant="bodyStrong">{TITLE}</AppText>
           <AppText variant="secondary" color={colors.textMuted}>
             You can leave this screen meanwhile.
           </AppText>

@@ -5,9 +5,10 @@ import { useStore } from 'zustand';
 
 import { ClipView } from '@/components/playback/ClipView';
 import { Scrubber } from '@/components/playback/Scrubber';
+import { StepCapsule } from '@/components/playback/StepCapsule';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { colors, radii, withOpacity } from '@/constants/theme';
+import { colors, radii, spacing, withOpacity } from '@/constants/theme';
 import type { SkaterTap } from '@/domain/api/segmentation';
 import type { Media } from '@/domain/records/log';
 import { clamp } from '@/domain/tracking/geometry';
@@ -16,8 +17,8 @@ import { useLayoutSize } from '@/hooks/playback/useLayoutSize';
 import { fitSize, getAspectRatio } from '@/lib/playback/viewport';
 
 const MARKER_SIZE = 44;
-/** Leaves room for the scrubber and the button under an upright video. */
-const MAX_FRAME_HEIGHT_FRACTION = 0.42;
+/** Leaves room for the controls under an upright video. */
+const MAX_FRAME_HEIGHT_FRACTION = 0.38;
 
 interface SkaterPickerProps {
   media: Media;
@@ -31,11 +32,12 @@ export function SkaterPicker({ media, initialPositionMs, onConfirm }: SkaterPick
   const [{ width }, onLayout] = useLayoutSize();
   const clip = useClipPlayer(media, { isMuted: true });
   const { controller, timing } = clip;
-  const positionMs = Math.round(useStore(controller.store, (state) => state.positionMs));
   const isReady = useStore(controller.store, (state) => state.status === 'ready');
   const [lastTap, setLastTap] = useState<SkaterTap | null>(null);
   // A tap belongs to its frame: the skater is somewhere else in any other.
-  const tap = lastTap?.timeMs === positionMs ? lastTap : null;
+  const tap = useStore(controller.store, ({ positionMs }) =>
+    lastTap?.timeMs === Math.round(positionMs) ? lastTap : null,
+  );
   const frameSize = fitSize(getAspectRatio(media), { width, height: window.height * MAX_FRAME_HEIGHT_FRACTION });
 
   useEffect(() => controller.pauseAt(initialPositionMs), [controller, initialPositionMs]);
@@ -43,9 +45,11 @@ export function SkaterPicker({ media, initialPositionMs, onConfirm }: SkaterPick
   const tapGesture = Gesture.Tap()
     .withTestId('skaterTap')
     .runOnJS(true)
-    .onStart(({ x, y }) =>
-      setLastTap({ timeMs: positionMs, x: clamp(x / frameSize.width, 0, 1), y: clamp(y / frameSize.height, 0, 1) }),
-    );
+    .onStart(({ x, y }) => {
+      controller.pause();
+      const timeMs = Math.round(controller.getPositionMs());
+      setLastTap({ timeMs, x: clamp(x / frameSize.width, 0, 1), y: clamp(y / frameSize.height, 0, 1) });
+    });
 
   return (
     <>
@@ -68,13 +72,17 @@ export function SkaterPicker({ media, initialPositionMs, onConfirm }: SkaterPick
           )}
         </ClipView>
       </View>
-      <Scrubber controller={controller} range={{ startMs: 0, endMs: timing.durationMs }} />
+      <View style={styles.transport}>
+        <Scrubber controller={controller} range={{ startMs: 0, endMs: timing.durationMs }} />
+        <StepCapsule controller={controller} />
+      </View>
       <Button label="Follow this skater" icon="locate" isDisabled={!tap} onPress={() => tap && onConfirm(tap)} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  transport: { marginTop: -spacing.md },
   bounds: { alignItems: 'center' },
   frame: { borderRadius: radii.row, backgroundColor: colors.surface },
   marker: {

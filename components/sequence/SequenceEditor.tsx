@@ -21,7 +21,7 @@ import { useExtractedFrames } from '@/hooks/playback/useExtractedFrames';
 import { useViewExport } from '@/hooks/sharing/useViewExport';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { FrameImage } from '@/lib/playback/frameExtractor';
-import { getFrameTimeMs, getSeekTimeMs } from '@/lib/playback/frames';
+import { getFrameTimeMs, getSeekTimeMs, snapToFrame } from '@/lib/playback/frames';
 import { formatRange } from '@/lib/playback/segmentText';
 import {
   countRangeFrames,
@@ -45,11 +45,18 @@ const PREVIEW_HEIGHT_FRACTION = 0.38;
 const CROPPED_FRAME_SIZE_PX = 1920;
 const WHOLE_FRAME_SIZE_PX = 1280;
 
-export function SequenceEditor({ media, segment }: { media: Media; segment: Segment | undefined }): ReactElement {
+interface SequenceEditorProps {
+  media: Media;
+  segment: Segment | undefined;
+  /** Without a segment, the first range surrounds this time. */
+  positionMs: number;
+}
+
+export function SequenceEditor({ media, segment, positionMs }: SequenceEditorProps): ReactElement {
   const navigation = useRootNavigation();
   const window = useWindowDimensions();
   const hasPath = media.trackingPathRevision !== null;
-  const [range, setRange] = useState(() => getInitialSequenceRange(segment, media.durationMs ?? 0));
+  const [range, setRange] = useState(() => getInitialSequenceRange(segment, positionMs, media.durationMs ?? 0));
   const [frameCount, setFrameCount] = useState(DEFAULT_FRAME_COUNT);
   const [isCropped, setIsCropped] = useState(hasPath);
   const [displayedImages, setDisplayedImages] = useState<FrameImage[] | null>(null);
@@ -75,7 +82,7 @@ export function SequenceEditor({ media, segment }: { media: Media; segment: Segm
     cells: frameIndexes.map((frameIndex, index) => ({
       image: images?.[index],
       crop: cropPath ? getCropAt(cropPath, getFrameTimeMs(frameIndex, timing)) : FULL_FRAME,
-      elapsedMs: getFrameTimeMs(frameIndex - (frameIndexes[0] ?? 0), timing),
+      elapsedMs: getFrameTimeMs(frameIndex, timing) - snapToFrame(range.startMs, timing),
     })),
     cellAspectRatio: cropPath ? CROPPED_CELL_ASPECT_RATIO : getAspectRatio(media),
     title: element?.name ?? skaterName,

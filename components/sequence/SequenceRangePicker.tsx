@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ClipView } from '@/components/playback/ClipView';
 import { StepCapsule } from '@/components/playback/StepCapsule';
 import { SegmentTimeline } from '@/components/timeline/SegmentTimeline';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { TimeRange } from '@/domain/segments';
 import type { Clip } from '@/hooks/playback/useClipPlayer';
@@ -31,18 +31,16 @@ export function SequenceRangePicker({
       <SegmentTimeline clip={clip} editedRange={range} onEditRange={onChange} />
       <View style={styles.row}>
         <ClipView clip={clip} isFollowingSkater={isFollowingSkater} style={styles.video} />
-        <View>
-          <View style={styles.row}>
-            <StepCapsule controller={clip.controller} />
-          </View>
-          <View style={styles.row}>
+        <View style={styles.controls}>
+          <StepCapsule controller={clip.controller} />
+          <ChipGroup layout="wrap">
             <Chip
               label="Set start"
               accessibilityLabel="Set start to playhead"
               onPress={() => setEdgeToPlayhead('startMs')}
             />
             <Chip label="Set end" accessibilityLabel="Set end to playhead" onPress={() => setEdgeToPlayhead('endMs')} />
-          </View>
+          </ChipGroup>
         </View>
       </View>
     </>
@@ -51,5 +49,6 @@ export function SequenceRangePicker({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  video: { flex: 1, borderRadius: radii.row, backgroundColor: colors.surface },
+  controls: { flexShrink: 1 },
+  video: { flex: 1, minWidth: 96, borderRadius: radii.row, backgroundColor: colors.surface },
 });

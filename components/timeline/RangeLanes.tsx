@@ -12,8 +12,9 @@ import { assignLanes, findNearestBox } from '@/lib/playback/lanes';
 import { getFraction } from '@/lib/playback/timelineWindow';
 import { formatTime } from '@/lib/playback/timeText';
 
-const LANE_HEIGHT = sizes.touchTarget;
-const BAR_HEIGHT = 40;
+/** Stacked lanes are lower than a single one, because a bar's target extends into the empty parts of the others. */
+const STACKED_LANE_HEIGHT = 36;
+const LANE_GAP = 6;
 const MIN_BAR_WIDTH = 8;
 const MIN_LABELLED_BAR_WIDTH = 26;
 
@@ -49,15 +50,16 @@ export function RangeLanes({
   const [pressedRangeId, setPressedRangeId] = useState<string>();
   const assignments = assignLanes(ranges);
   const laneCount = Math.max(0, ...assignments.map(({ laneIndex }) => laneIndex + 1));
+  const laneHeight = laneCount > 1 ? STACKED_LANE_HEIGHT : sizes.touchTarget;
   const getX = (timeMs: number): number => clamp(getFraction(timeMs, window), 0, 1) * trackWidth;
   const bars = assignments
     .filter(({ range }) => range.endMs > window.startMs && range.startMs < window.endMs)
     .map(({ range, laneIndex }) => ({
       range,
       x: getX(range.startMs),
-      y: (laneIndex + 1) * LANE_HEIGHT - BAR_HEIGHT,
+      y: laneIndex * laneHeight + LANE_GAP,
       width: Math.max(MIN_BAR_WIDTH, getX(range.endMs) - getX(range.startMs) - 1),
-      height: BAR_HEIGHT,
+      height: laneHeight - LANE_GAP,
     }));
 
   const sortedRanges = assignments.map(({ range }) => range);
@@ -81,9 +83,9 @@ export function RangeLanes({
         {...getAdjustableProps('Timeline', describeSelection(sortedRanges, selectedIndex), (direction) =>
           selectRange(sortedRanges[selectedIndex + direction]),
         )}
-        style={{ height: laneCount * LANE_HEIGHT }}
+        style={{ height: laneCount * laneHeight }}
       >
-        {bars.map(({ range: { id, label, color }, x, y, width }) => (
+        {bars.map(({ range: { id, label, color }, x, y, width, height }) => (
           <View
             key={id}
             style={[
@@ -91,7 +93,7 @@ export function RangeLanes({
               getTintStyle(color),
               id === selectedRangeId && { backgroundColor: color },
               id === pressedRangeId && styles.pressed,
-              { left: x, top: y, width },
+              { left: x, top: y, width, height },
             ]}
           >
             {width >= MIN_LABELLED_BAR_WIDTH && (
@@ -109,7 +111,6 @@ export function RangeLanes({
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    height: BAR_HEIGHT,
     justifyContent: 'center',
     borderRadius: radii.thumbnail,
     borderWidth: 1,

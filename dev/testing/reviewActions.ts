@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { Size } from '@/domain/tracking/geometry';
+import type { Point, Size } from '@/domain/tracking/geometry';
 
 import { getNewestVideoPlayer, getVideoPlayers } from './fakeExpoVideo';
 
@@ -8,6 +10,11 @@ import { getNewestVideoPlayer, getVideoPlayers } from './fakeExpoVideo';
 export async function pressButton(name: string | RegExp): Promise<void> {
   const buttons = await screen.findAllByRole('button', { name });
   await act(async () => buttons.slice(-1).forEach((button) => fireEvent.press(button)));
+}
+
+export async function tapAt(gestureTestId: string, point: Point): Promise<void> {
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...point }));
+  await act(async () => fireGestureHandler(getByGestureTestId(gestureTestId), events));
 }
 
 export function typeText(fieldLabel: string, text: string): void {

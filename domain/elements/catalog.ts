@@ -125,7 +125,7 @@ function createEntries(category: ElementCategory, rows: CatalogRow[]): CatalogEn
   }));
 }
 
-/** The order is the picker's browsing order and the last tie-breaker of search. */
+/** The order is the last tie-breaker of the picker's list and of search. */
 export const CATALOG_ENTRIES: readonly CatalogEntry[] = [
   ...LISTED_JUMP_ENTRIES,
   ...createEntries('jump', OTHER_JUMPS),

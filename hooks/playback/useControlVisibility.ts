@@ -13,32 +13,36 @@ interface ControlVisibility {
   postponeHiding: () => void;
 }
 
-/** Hides the controls a moment into playback, unless a screen reader is on, and shows them again on pause. */
+/**
+ * Hides the controls a moment into playback, unless a screen reader is on, and shows them again on pause. They are
+ * always visible without a loaded video, because its error message covers the area whose tap would show them.
+ */
 export function useControlVisibility(controller: ClipController): ControlVisibility {
   const isPlaying = useStore(controller.store, (state) => state.isPlaying);
-  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const isReady = useStore(controller.store, (state) => state.status === 'ready');
+  const [isHidden, setIsHidden] = useState(false);
   const [touchCount, setTouchCount] = useState(0);
 
   useEffect(() => {
-    if (!isPlaying || !areControlsVisible) return;
-    const timer = setTimeout(async () => {
+    if (!isPlaying || !isReady || isHidden) return;
+    const timeout = setTimeout(async () => {
       if (await AccessibilityInfo.isScreenReaderEnabled()) return;
-      setAreControlsVisible(!controller.store.getState().isPlaying);
+      setIsHidden(controller.store.getState().isPlaying);
     }, HIDE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [controller, isPlaying, areControlsVisible, touchCount]);
+    return () => clearTimeout(timeout);
+  }, [controller, isPlaying, isReady, isHidden, touchCount]);
 
   useEffect(
     () =>
       controller.store.subscribe((state, previousState) => {
-        if (previousState.isPlaying && !state.isPlaying) setAreControlsVisible(true);
+        if (previousState.isPlaying && !state.isPlaying) setIsHidden(false);
       }),
     [controller],
   );
 
   return {
-    areControlsVisible,
-    toggleControls: () => setAreControlsVisible((areVisible) => !areVisible),
+    areControlsVisible: !isHidden || !isReady,
+    toggleControls: () => setIsHidden((wasHidden) => isReady && !wasHidden),
     postponeHiding: () => setTouchCount((count) => count + 1),
   };
 }

@@ -18,7 +18,10 @@ export interface TimelineZoom {
 
 const PAGE_FRACTION = 0.8;
 
-/** Zooms to `focus.range` whenever `focus.id` changes, so that its handles are far enough apart to drag. */
+/**
+ * Zooms to `focus.range` whenever `focus.id` changes, so that its handles are far enough apart to drag, and out again
+ * when `focus` becomes null.
+ */
 export function useTimelineZoom(
   { controller, timing }: Clip,
   focus: { id: string; range: TimeRange } | null,
@@ -27,10 +30,8 @@ export function useTimelineZoom(
   const [focusedId, setFocusedId] = useState<string | undefined>();
   if (focus?.id !== focusedId) {
     setFocusedId(focus?.id);
-    if (focus) {
-      const { startMs, endMs } = focus.range;
-      setView({ level: getZoomLevelForRange(focus.range, timing.durationMs), centerMs: (startMs + endMs) / 2 });
-    }
+    const range = focus?.range ?? { startMs: 0, endMs: timing.durationMs };
+    setView({ level: getZoomLevelForRange(range, timing.durationMs), centerMs: (range.startMs + range.endMs) / 2 });
   }
   const window = useMemo(() => createWindow(centerMs, level, timing.durationMs), [centerMs, level, timing.durationMs]);
 

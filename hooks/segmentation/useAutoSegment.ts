@@ -7,18 +7,22 @@ import { useServices } from '@/hooks/useServices';
 import { type AutoSegmentRun, getRunStore, runAutoSegment } from '@/lib/segmentation/autoSegmentRuns';
 
 export interface AutoSegment {
-  /** The video's latest run since the app started. */
   run: AutoSegmentRun | undefined;
   startRun: (tap: SkaterTap | null) => void;
 }
 
+/** Returns the video's latest run since the app started. */
+export function useAutoSegmentRun(mediaId: string): AutoSegmentRun | undefined {
+  return useStore(getRunStore(useSession()), (runs) => runs[mediaId]);
+}
+
 /** `onSegmentsFound` is called when a run adds segments while the caller is mounted. */
-export function useAutoSegment(mediaId: string, onSegmentsFound: (firstSegmentId: string) => void): AutoSegment {
+export function useAutoSegment(mediaId: string, onSegmentsFound?: (firstSegmentId: string) => void): AutoSegment {
   const session = useSession();
   const { callFunction } = useServices();
   const store = getRunStore(session);
-  const run = useStore(store, (runs) => runs[mediaId]);
-  const notifySegmentsFound = useEffectEvent(onSegmentsFound);
+  const run = useAutoSegmentRun(mediaId);
+  const notifySegmentsFound = useEffectEvent((firstSegmentId: string) => onSegmentsFound?.(firstSegmentId));
 
   useEffect(
     () =>

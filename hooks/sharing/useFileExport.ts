@@ -15,7 +15,7 @@ export interface FileExport {
 
 export function showPhotosPermissionToast(): void {
   showToast({
-    message: 'Rinkreel isn’t allowed to add to Photos. Allow it in Settings, or use Share.',
+    message: 'Rinkreel isn’t allowed to add to Photos.',
     isError: true,
     action: { label: 'Settings', onPress: () => void Linking.openSettings() },
   });

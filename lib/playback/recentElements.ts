@@ -1,7 +1,9 @@
+import { resolveElement } from '@/domain/elements/resolveElement';
+import type { ElementCategory } from '@/domain/records/log';
 import type { LogCollections } from '@/lib/log/logState';
 import { selectActivitiesOfSkater, selectMediaOfActivity, selectSegmentsOfMedia } from '@/lib/log/selectors';
 
-export const RECENT_ELEMENT_COUNT = 8;
+const RECENT_ELEMENT_COUNT = 8;
 
 /** Returns the ids of the elements that a skater attempted last, latest attempt first, without deleted ones. */
 export function listRecentElementIds(log: LogCollections, skaterId: string | null): string[] {
@@ -14,4 +16,16 @@ export function listRecentElementIds(log: LogCollections, skaterId: string | nul
     }
   }
   return [...elementIds];
+}
+
+/** Returns the ids of the recent elements, those of `preferredCategory` first. */
+export function listSuggestedElementIds(
+  log: LogCollections,
+  skaterId: string,
+  preferredCategory?: ElementCategory | null,
+): string[] {
+  const customElements = [...log.elements.values()];
+  const elementIds = listRecentElementIds(log, skaterId);
+  const preferredIds = elementIds.filter((id) => resolveElement(id, customElements)?.category === preferredCategory);
+  return [...new Set([...preferredIds, ...elementIds])];
 }

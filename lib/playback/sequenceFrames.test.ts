@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { selectSequenceFrames } from './sequenceFrames';
+import { getInitialSequenceRange, selectSequenceFrames } from './sequenceFrames';
 
 const timing = { durationMs: 10_000, frameRate: 30 };
 
@@ -14,6 +14,13 @@ test('ends on the last frame of the video when the range reaches its end', () =>
 
 test('selects nothing from a range with too few frames', () => {
   expect(selectSequenceFrames({ startMs: 0, endMs: 300 }, 12, timing)).toBeNull();
+});
+
+test.each([
+  [5000, { startMs: 4000, endMs: 6000 }],
+  [9900, { startMs: 8000, endMs: 10_000 }],
+])('offers two seconds around a playhead at %s ms when there is no segment', (positionMs, expectedRange) => {
+  expect(getInitialSequenceRange(undefined, positionMs, timing.durationMs)).toEqual(expectedRange);
 });
 
 test.each([2, 13])('refuses a frame count of %s', (frameCount) => {

@@ -1,5 +1,6 @@
 import type { Segment } from '@/domain/records/log';
 import type { TimeRange } from '@/domain/segments';
+import { clamp } from '@/domain/tracking/geometry';
 
 import { type ClipTiming, getFrameIndex } from './frames';
 import { getMarkedRange } from './segmentEdits';
@@ -32,11 +33,21 @@ export function selectSequenceFrames(range: TimeRange, frameCount: number, timin
 
 /** Adds the last moments on the ice to a marked jump. */
 const JUMP_MARGIN_MS = 100;
+const DEFAULT_RANGE_DURATION_MS = 2000;
 
-/** Returns the range to offer first: the marked jump, or else the segment, or else the whole video. */
-export function getInitialSequenceRange(segment: Segment | undefined, durationMs: number): TimeRange {
-  const jump = segment && getMarkedRange(segment);
-  if (!jump) return { startMs: segment?.startMs ?? 0, endMs: segment?.endMs ?? durationMs };
+/** Returns the range to offer first: the marked jump, or else the segment, or else the seconds around `positionMs`. */
+export function getInitialSequenceRange(
+  segment: Segment | undefined,
+  positionMs: number,
+  durationMs: number,
+): TimeRange {
+  if (!segment) {
+    const lengthMs = Math.min(DEFAULT_RANGE_DURATION_MS, durationMs);
+    const startMs = clamp(Math.round(positionMs - lengthMs / 2), 0, durationMs - lengthMs);
+    return { startMs, endMs: startMs + lengthMs };
+  }
+  const jump = getMarkedRange(segment);
+  if (!jump) return { startMs: segment.startMs, endMs: segment.endMs };
   return {
     startMs: Math.max(0, jump.startMs - JUMP_MARGIN_MS),
     endMs: Math.min(durationMs, jump.endMs + JUMP_MARGIN_MS),

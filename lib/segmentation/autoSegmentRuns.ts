@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CallFunction, ResponseOf } from '@/domain/api/callables';
-import { autoSegmentContract, type SkaterTap } from '@/domain/api/segmentation';
+import { autoSegmentContract, getAutoSegmentDeadlineContract, type SkaterTap } from '@/domain/api/segmentation';
 import { type ErrorCode, getErrorCode, getMessageForCode, getUserMessage } from '@/domain/errors';
 import type { AccountSession } from '@/lib/session/accountSession';
 
@@ -44,7 +44,8 @@ async function requestSegments(
     .entries.filter(({ edit, refusalCode }) => edit.collection === 'segments' && refusalCode === null)
     .map(({ edit }) => edit.id);
   await session.waitForOutbox([mediaId, ...editedSegmentIds]);
-  const result = await callFunction(autoSegmentContract, { mediaId, tap });
+  const { deadline } = await callFunction(getAutoSegmentDeadlineContract, {});
+  const result = await callFunction(autoSegmentContract, { mediaId, tap, deadline });
   // The segments are saved by now. If this pull fails, the next sync delivers them.
   await Promise.allSettled([session.pull(['segments', 'media'])]);
   return result;
