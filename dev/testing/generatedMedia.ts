@@ -29,17 +29,33 @@ export async function generateMedia(path: string, sources: string[], outputArgum
   return path;
 }
 
-/** Encodes one second of 10-bit BT.2020 video in which every pixel has the given Y, Cb and Cr code values. */
+type HdrTransfer = 'arib-std-b67' | 'smpte2084';
+
+/** Returns output arguments that tag video as 10-bit HDR. ffmpeg 5 takes tags from options, and ffmpeg 9 from frames. */
+export function buildHdrArguments(colorTransfer: HdrTransfer): string[] {
+  return [
+    ...[
+      '-pix_fmt',
+      'yuv420p10le',
+      '-color_primaries',
+      'bt2020',
+      '-color_trc',
+      colorTransfer,
+      '-colorspace',
+      'bt2020nc',
+    ],
+    ...['-vf', `setparams=color_primaries=bt2020:color_trc=${colorTransfer}:colorspace=bt2020nc`],
+  ];
+}
+
+/** Encodes one second of HDR video in which every pixel has the given Y, Cb and Cr code values. */
 export function generateHdrVideo(
   path: string,
-  colorTransfer: 'arib-std-b67' | 'smpte2084',
+  colorTransfer: HdrTransfer,
   [y, cb, cr]: readonly number[],
 ): Promise<string> {
-  return generateMedia(
-    path,
-    [`color=size=128x72:duration=1,format=yuv420p10le,lutyuv=y=${y}:u=${cb}:v=${cr}`],
-    ['-crf', '1', '-color_primaries', 'bt2020', '-color_trc', colorTransfer, '-colorspace', 'bt2020nc'],
-  );
+  const source = `color=size=128x72:duration=1,format=yuv420p10le,lutyuv=y=${y}:u=${cb}:v=${cr}`;
+  return generateMedia(path, [source], ['-crf', '1', ...buildHdrArguments(colorTransfer)]);
 }
 
 /** Copies a video with a matrix that displays it turned 90° counterclockwise. ffmpeg 6 renamed the option. */

@@ -6,6 +6,7 @@ import { basename, join } from 'node:path';
 import express from 'express';
 
 import {
+  buildHdrArguments,
   copyWithRotation,
   createTestDirectory,
   generateHdrVideo,
@@ -134,7 +135,7 @@ describe('music of 2 s whose first second is silent, started at 1 s', () => {
 
 test.each([
   ['SDR', []],
-  ['HDR', ['-pix_fmt', 'yuv420p10le', '-color_trc', 'arib-std-b67']],
+  ['HDR', buildHdrArguments('arib-std-b67')],
 ])('keeps a tracked skater in the middle of a vertical video from %s', async (name, encoderArguments) => {
   const movingBox =
     'color=white:size=640x360:duration=2[ice];color=blue:size=60x90[box];[ice][box]overlay=100+100*t:140:shortest=1';
