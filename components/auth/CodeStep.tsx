@@ -23,7 +23,7 @@ interface CodeStepProps {
 export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
   const services = useServices();
   const [code, setCode] = useState('');
-  const { remainingSeconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   const verifyCode = useAsyncAction(async (completeCode: string) => {
     try {

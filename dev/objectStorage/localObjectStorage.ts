@@ -41,12 +41,12 @@ export class LocalObjectStorage implements ObjectStorage {
     for (const subdirectory of SUBDIRECTORIES) mkdirSync(join(directory, subdirectory), { recursive: true });
   }
 
-  private locate(subdirectory: (typeof SUBDIRECTORIES)[number], ...names: string[]): string {
+  private getFilePath(subdirectory: (typeof SUBDIRECTORIES)[number], ...names: string[]): string {
     return join(this.directory, subdirectory, ...names.map(encodeURIComponent));
   }
 
   private async writeAtomically(file: string, body: Readable): Promise<void> {
-    const temporaryFile = this.locate('temporary', randomUUID());
+    const temporaryFile = this.getFilePath('temporary', randomUUID());
     try {
       await pipeline(body, createWriteStream(temporaryFile));
       await rename(temporaryFile, file);
@@ -56,46 +56,46 @@ export class LocalObjectStorage implements ObjectStorage {
   }
 
   private async readUploadMetadata(uploadId: string): Promise<UploadMetadata | null> {
-    const text = await readFile(this.locate('uploads', uploadId, UPLOAD_METADATA_FILE), 'utf8').catch(
+    const text = await readFile(this.getFilePath('uploads', uploadId, UPLOAD_METADATA_FILE), 'utf8').catch(
       mapMissingFileToNull,
     );
     return text ? JSON.parse(text) : null;
   }
 
   async findObjectFile(path: string): Promise<{ file: string; contentType: string } | null> {
-    const contentType = await readFile(this.locate('contentTypes', path), 'utf8').catch(mapMissingFileToNull);
-    return contentType === null ? null : { file: this.locate('objects', path), contentType };
+    const contentType = await readFile(this.getFilePath('contentTypes', path), 'utf8').catch(mapMissingFileToNull);
+    return contentType === null ? null : { file: this.getFilePath('objects', path), contentType };
   }
 
   /** Resolves to false when the upload was completed or aborted. */
   async putPart(uploadId: string, partNumber: number, body: Readable): Promise<boolean> {
-    const partFile = this.locate('uploads', uploadId, String(partNumber));
+    const partFile = this.getFilePath('uploads', uploadId, String(partNumber));
     return (await this.writeAtomically(partFile, body).catch(mapMissingFileToNull)) !== null;
   }
 
   async putObject(path: string, body: Readable, contentType: string): Promise<void> {
-    await this.writeAtomically(this.locate('objects', path), body);
-    await this.writeAtomically(this.locate('contentTypes', path), Readable.from(contentType));
+    await this.writeAtomically(this.getFilePath('objects', path), body);
+    await this.writeAtomically(this.getFilePath('contentTypes', path), Readable.from(contentType));
   }
 
   async readObject(path: string): Promise<Readable | null> {
-    const handle = await open(this.locate('objects', path)).catch(mapMissingFileToNull);
+    const handle = await open(this.getFilePath('objects', path)).catch(mapMissingFileToNull);
     return handle && handle.createReadStream();
   }
 
   async getObjectBytes(path: string): Promise<number | null> {
-    return (await stat(this.locate('objects', path)).catch(mapMissingFileToNull))?.size ?? null;
+    return (await stat(this.getFilePath('objects', path)).catch(mapMissingFileToNull))?.size ?? null;
   }
 
   async deleteObject(path: string): Promise<void> {
-    await rm(this.locate('contentTypes', path), { force: true });
-    await rm(this.locate('objects', path), { force: true });
+    await rm(this.getFilePath('contentTypes', path), { force: true });
+    await rm(this.getFilePath('objects', path), { force: true });
   }
 
   async *listObjects(prefix: string, startAfterPath = ''): AsyncIterable<StoredObject> {
-    const paths = (await readdir(this.locate('objects'))).map(decodeURIComponent).sort();
+    const paths = (await readdir(this.getFilePath('objects'))).map(decodeURIComponent).sort();
     for (const path of paths.filter((candidate) => candidate.startsWith(prefix) && candidate > startAfterPath)) {
-      const stats = await stat(this.locate('objects', path)).catch(mapMissingFileToNull);
+      const stats = await stat(this.getFilePath('objects', path)).catch(mapMissingFileToNull);
       if (stats) yield { path, bytes: stats.size, modifiedAt: stats.mtime };
     }
   }
@@ -107,8 +107,8 @@ export class LocalObjectStorage implements ObjectStorage {
   async createMultipartUpload(path: string, contentType: string): Promise<MultipartUpload> {
     const uploadId = randomUUID();
     const metadata: UploadMetadata = { path, contentType };
-    await mkdir(this.locate('uploads', uploadId));
-    await writeFile(this.locate('uploads', uploadId, UPLOAD_METADATA_FILE), JSON.stringify(metadata));
+    await mkdir(this.getFilePath('uploads', uploadId));
+    await writeFile(this.getFilePath('uploads', uploadId, UPLOAD_METADATA_FILE), JSON.stringify(metadata));
     return { path, uploadId };
   }
 
@@ -122,10 +122,12 @@ export class LocalObjectStorage implements ObjectStorage {
   }
 
   private async readParts(uploadId: string): Promise<UploadedPart[]> {
-    const partNames = (await readdir(this.locate('uploads', uploadId))).filter((name) => name !== UPLOAD_METADATA_FILE);
+    const partNames = (await readdir(this.getFilePath('uploads', uploadId))).filter(
+      (name) => name !== UPLOAD_METADATA_FILE,
+    );
     const parts = await Promise.all(
       partNames.map(async (name) => {
-        const { size } = await stat(this.locate('uploads', uploadId, name));
+        const { size } = await stat(this.getFilePath('uploads', uploadId, name));
         return { partNumber: Number(name), bytes: size, etag: name };
       }),
     );
@@ -135,20 +137,20 @@ export class LocalObjectStorage implements ObjectStorage {
   async completeMultipartUpload(upload: MultipartUpload, parts: UploadedPart[]): Promise<void> {
     const metadata = await this.readUploadMetadata(upload.uploadId);
     if (!metadata) return;
-    const partFiles = parts.map(({ partNumber }) => this.locate('uploads', upload.uploadId, String(partNumber)));
+    const partFiles = parts.map(({ partNumber }) => this.getFilePath('uploads', upload.uploadId, String(partNumber)));
     const body = Readable.from(partFiles).flatMap((partFile) => createReadStream(partFile));
     await this.putObject(upload.path, body, metadata.contentType).catch(mapMissingFileToNull);
     await this.abortMultipartUpload(upload);
   }
 
   async abortMultipartUpload({ uploadId }: MultipartUpload): Promise<void> {
-    const discardedDirectory = this.locate('temporary', randomUUID());
-    await rename(this.locate('uploads', uploadId), discardedDirectory).catch(mapMissingFileToNull);
+    const discardedDirectory = this.getFilePath('temporary', randomUUID());
+    await rename(this.getFilePath('uploads', uploadId), discardedDirectory).catch(mapMissingFileToNull);
     await rm(discardedDirectory, { recursive: true, force: true });
   }
 
   async *listMultipartUploads(prefix: string): AsyncIterable<MultipartUpload> {
-    for (const uploadId of await readdir(this.locate('uploads'))) {
+    for (const uploadId of await readdir(this.getFilePath('uploads'))) {
       const metadata = await this.readUploadMetadata(uploadId);
       if (metadata?.path.startsWith(prefix)) yield { path: metadata.path, uploadId };
     }

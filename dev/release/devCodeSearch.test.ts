@@ -8,7 +8,7 @@ import { findDevCode } from './devCodeSearch';
 
 const testDirectory = createTestDirectory();
 
-async function inspect(content: string, sources: string[]): Promise<string[]> {
+async function findDevCodeInBundle(content: string, sources: string[]): Promise<string[]> {
   const directory = await mkdtemp(path.join(testDirectory, 'bundle-'));
   await writeFile(path.join(directory, 'index.js'), content);
   await writeFile(path.join(directory, 'index.js.map'), JSON.stringify({ sources }));
@@ -16,18 +16,18 @@ async function inspect(content: string, sources: string[]): Promise<string[]> {
 }
 
 test('accepts production modules, and a dev directory inside a package', async () => {
-  expect(await inspect('', ['/lib/device/camera.tsx', '/node_modules/expo/src/dev/tools.ts'])).toEqual([]);
+  expect(await findDevCodeInBundle('', ['/lib/device/camera.tsx', '/node_modules/expo/src/dev/tools.ts'])).toEqual([]);
 });
 
 test.each(['/dev/fakeMediaStore.ts', '../../dev/objectStorage/urlSigning.ts'])(
   'reports the module %s',
   async (source) => {
-    expect(await inspect('', [source])).toEqual([expect.stringContaining(source)]);
+    expect(await findDevCodeInBundle('', [source])).toEqual([expect.stringContaining(source)]);
   },
 );
 
 test('reports a test login', async () => {
-  expect(await inspect(`signIn("${DEMO_EMAIL}")`, [])).toEqual([expect.stringContaining(DEMO_EMAIL)]);
+  expect(await findDevCodeInBundle(`signIn("${DEMO_EMAIL}")`, [])).toEqual([expect.stringContaining(DEMO_EMAIL)]);
 });
 
 test('rejects a directory without a bundle', async () => {

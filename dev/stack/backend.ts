@@ -6,10 +6,10 @@ import { buildFunctions, watchFunctions } from '@/functions/build';
 import functionsPackage from '@/functions/package.json';
 
 import { DEV_PROJECT_DIRECTORY } from './directories';
+import { NO_METADATA_ENVIRONMENT } from './environment';
 import { type RunningEmulators, startFirebaseEmulators } from './firebaseEmulators';
 import type { MailMessage } from './mailInbox';
 import { startMailSink } from './mailSink';
-import { NO_METADATA_ENVIRONMENT } from './environment';
 import type { ServiceGroup } from './serviceGroup';
 import { getServiceUrl, LOOPBACK_HOST, type StackAddresses } from './stackAddresses';
 

@@ -7,9 +7,9 @@ import { DEMO_EMAIL } from '@/dev/seed/testLogins';
 
 import { startBackend } from './backend';
 import { DEV_DATA_DIRECTORY } from './directories';
+import { configureProcessForStack } from './environment';
 import { extractSignInCode, type MailMessage } from './mailInbox';
 import { runMetro } from './metro';
-import { configureProcessForStack } from './environment';
 import { findBusyPorts } from './ports';
 import { assertPrerequisites } from './prerequisites';
 import { startSampleMediaServer } from './sampleMediaServer';

@@ -12,7 +12,7 @@ export interface TcpProxy {
 export async function startTcpProxy(host: string, targetPort: number): Promise<TcpProxy> {
   const sockets = new Set<Socket>();
 
-  function forward(source: Socket, destination: Socket): void {
+  function pipeSocket(source: Socket, destination: Socket): void {
     sockets.add(source);
     source.on('error', () => source.destroy());
     source.on('close', () => {
@@ -28,8 +28,8 @@ export async function startTcpProxy(host: string, targetPort: number): Promise<T
 
   const server = createServer((client) => {
     const target = connect(targetPort, host);
-    forward(client, target);
-    forward(target, client);
+    pipeSocket(client, target);
+    pipeSocket(target, client);
   });
   await once(server.listen(0, host), 'listening');
 

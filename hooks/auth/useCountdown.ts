@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 const TICK_INTERVAL_MS = 250;
 
 /** Counts down from `durationSeconds`, by the clock, so that time spent in the mail app counts too. */
-export function useCountdown(durationSeconds: number): { remainingSeconds: number; restart: () => void } {
+export function useCountdown(durationSeconds: number): { remainingSeconds: number; restartCountdown: () => void } {
   const [startTimeMs, setStartTimeMs] = useState(Date.now);
   const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
 
@@ -16,10 +16,10 @@ export function useCountdown(durationSeconds: number): { remainingSeconds: numbe
     return () => clearInterval(timer);
   }, [durationSeconds, startTimeMs]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     setStartTimeMs(Date.now());
     setRemainingSeconds(durationSeconds);
   }
 
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restartCountdown };
 }
