@@ -34,6 +34,19 @@ export function applyEdit(record: LogRecord | undefined, edit: Edit): LogRecord 
   }
 }
 
+/** True when `edit` gives an existing record another parent. */
+export function isMove(edit: Edit): boolean {
+  return edit.kind === 'update' && listReferencedParents(edit).length > 0;
+}
+
+/** Returns the collections in which a deletion can cascade to a record of `collection`. */
+export function listAncestorCollections(collection: Edit['collection']): Edit['collection'][] {
+  return PARENT_RELATIONS.filter((relation) => relation.collection === collection).flatMap(({ parentCollection }) => [
+    parentCollection,
+    ...listAncestorCollections(parentCollection),
+  ]);
+}
+
 /** Returns the parents that `edit` attaches its record to. */
 export function listReferencedParents(edit: Edit): Tombstone[] {
   return PARENT_RELATIONS.flatMap(({ collection, field, parentCollection }) => {

@@ -1,5 +1,5 @@
 import type { Account } from '@/domain/records/account';
-import type { RecordOf } from '@/domain/records/collections';
+import type { CollectionName, RecordOf } from '@/domain/records/collections';
 
 /** The collections that the device keeps a full copy of. Each follows its parents. */
 export const LOG_COLLECTION_NAMES = [
@@ -30,6 +30,10 @@ export interface LogState extends LogCollections {
 
 /** A record of any collection. */
 export type LogRecord = { readonly id: string } & Readonly<Record<string, unknown>>;
+
+export function isLogCollection(name: CollectionName): name is LogCollectionName {
+  return LOG_COLLECTION_NAMES.some((logCollectionName) => logCollectionName === name);
+}
 
 export function mapLogCollections<Value>(
   createValue: (name: LogCollectionName) => Value,

@@ -125,8 +125,8 @@ export class ChunkedCollection<Item extends Identified> {
         chunkIndex = openChunkIndex;
       }
       const chunk = [...this.getChunk(chunkIndex, changedChunks)];
-      const position = chunk.findIndex(({ id }) => id === record.id);
-      chunk[position === -1 ? chunk.length : position] = record;
+      const recordIndex = chunk.findIndex(({ id }) => id === record.id);
+      chunk[recordIndex === -1 ? chunk.length : recordIndex] = record;
       changedChunks.set(chunkIndex, chunk);
     }
     return changedChunks;

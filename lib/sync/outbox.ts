@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { errorDetailsSchema, type ErrorCode } from '@/domain/errors';
 import { RECORD_SCHEMAS } from '@/domain/records/collections';
-import { editSchema, listReferencedParents, type Edit } from '@/lib/log/edits';
+import { editSchema, isMove, listAncestorCollections, listReferencedParents, type Edit } from '@/lib/log/edits';
 
 import type { AccountStorage } from './accountStorage';
 
@@ -32,18 +32,27 @@ export interface OutboxEntry {
 
 /**
  * Returns the entries that may be sent, in order. An entry waits behind a refused edit of its own record and behind the
- * refused creation of an ancestor. A deletion never waits, because it supersedes the earlier edits.
+ * refused creation of an ancestor. A deletion supersedes those edits, and waits only behind a move whose record its
+ * cascade could still reach.
  */
 export function listSendableEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
   const blockedIds = new Set<string>();
   const uncreatedIds = new Set<string>();
+  const collectionsAboveBlockedMoves = new Set<Edit['collection']>();
+
+  function isWaiting(edit: Edit): boolean {
+    if (edit.kind === 'delete') return collectionsAboveBlockedMoves.has(edit.collection) && !uncreatedIds.has(edit.id);
+    return blockedIds.has(edit.id) || listReferencedParents(edit).some(({ id }) => uncreatedIds.has(id));
+  }
+
   return entries.filter(({ edit, refusalCode }) => {
-    const isWaiting = blockedIds.has(edit.id) || listReferencedParents(edit).some(({ id }) => uncreatedIds.has(id));
-    if (refusalCode === null && (edit.kind === 'delete' || !isWaiting)) return true;
+    if (refusalCode === null && !isWaiting(edit)) return true;
     // A tracking path has the id of its Media, which does not depend on it.
     if (edit.collection === 'trackingPaths') return false;
     blockedIds.add(edit.id);
     if (edit.kind === 'create') uncreatedIds.add(edit.id);
+    if (isMove(edit))
+      listAncestorCollections(edit.collection).forEach((name) => collectionsAboveBlockedMoves.add(name));
     return false;
   });
 }
@@ -87,9 +96,10 @@ export class Outbox {
     }
   }
 
-  async setRefusalCode(entry: OutboxEntry, refusalCode: ErrorCode | null): Promise<void> {
+  /** Keeps the entry's position in the replay order. */
+  async update(entry: OutboxEntry, changes: Partial<Pick<OutboxEntry, 'edit' | 'refusalCode'>>): Promise<void> {
     if (!this.entries.includes(entry)) return;
-    const updatedEntry = { ...entry, refusalCode };
+    const updatedEntry = { ...entry, ...changes };
     await this.writeEntry(updatedEntry);
     this.replaceEntries(new Map([[entry, updatedEntry]]));
   }

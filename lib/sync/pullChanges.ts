@@ -21,6 +21,13 @@ export async function pullCollection(
   await replica.applyRead(name, async () => (await remoteLog.pull(name, getPullStartMs(replica, name))).documents);
 }
 
+/** A subscription keeps its results in memory, so the first download uses a pull. */
+async function downloadCollection(replica: Replica, remoteLog: RemoteLog, name: PulledCollectionName): Promise<void> {
+  const changes = await remoteLog.pull(name, 0);
+  // A reconnection starts another download. If that one has finished first, `changes` may be stale.
+  if (replica.getCursorMs(name) === null) await replica.applyChanges(name, changes);
+}
+
 function watchAccount(replica: Replica, remoteLog: RemoteLog, onError: ErrorHandler): () => void {
   return remoteLog.watchAccount({
     onNext(document) {
@@ -60,8 +67,7 @@ export async function watchChanges(replica: Replica, remoteLog: RemoteLog, signa
   let isWatching = true;
 
   async function startCollection(name: PulledCollectionName, onError: ErrorHandler): Promise<void> {
-    // A subscription keeps its results in memory, so the first download uses a pull.
-    if (replica.getCursorMs(name) === null) await replica.applyChanges(name, await remoteLog.pull(name, 0));
+    if (replica.getCursorMs(name) === null) await downloadCollection(replica, remoteLog, name);
     if (isWatching) unsubscribeFunctions.push(watchCollection(replica, remoteLog, name, onError));
   }
 

@@ -1,8 +1,9 @@
 import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { Tombstone } from '@/domain/records/collections';
 import { buildDeleteEdit, listReferencedParents, type Edit } from '@/lib/log/edits';
+import { isLogCollection } from '@/lib/log/logState';
 
-import type { OutboxEntry } from './outbox';
+import type { Outbox, OutboxEntry } from './outbox';
 import type { PulledCollectionName, RemoteLog } from './remoteLog';
 import type { Replica } from './replica';
 
@@ -28,8 +29,7 @@ async function pullDocument(
 }
 
 async function pullRecord(replica: Replica, remoteLog: RemoteLog, { collection, id }: Edit): Promise<boolean> {
-  const isOutsideSnapshot = collection === 'trackingPaths' || collection === 'feedback';
-  return isOutsideSnapshot || pullDocument(replica, remoteLog, collection, id);
+  return !isLogCollection(collection) || pullDocument(replica, remoteLog, collection, id);
 }
 
 async function confirmEntry(replica: Replica, remoteLog: RemoteLog, entry: OutboxEntry): Promise<void> {
@@ -38,6 +38,13 @@ async function confirmEntry(replica: Replica, remoteLog: RemoteLog, entry: Outbo
   if (await pullRecord(replica, remoteLog, edit)) return replica.outbox.remove([entry]);
   if (await pullDocument(replica, remoteLog, 'tombstones', edit.id)) return;
   throw new AppError('internal', `${edit.collection}/${edit.id} is missing after a successful ${edit.kind}`);
+}
+
+/** Removes the reference to `parentId` from an update. Its other fields, which may hold typed text, stay queued. */
+function dropMove(outbox: Outbox, entry: OutboxEntry, parentId: string): Promise<void> {
+  const otherFields = Object.entries(entry.edit.fields).filter(([, value]) => value !== parentId);
+  if (otherFields.length === 0) return outbox.remove([entry]);
+  return outbox.update(entry, { edit: { ...entry.edit, fields: Object.fromEntries(otherFields) } });
 }
 
 /**
@@ -56,12 +63,12 @@ async function handleRefusal(
 
   for (const parent of listReferencedParents(edit)) {
     if (!(await pullDocument(replica, remoteLog, 'tombstones', parent.id))) continue;
-    if (edit.kind === 'update') return replica.outbox.remove([entry]);
+    if (edit.kind === 'update') return dropMove(replica.outbox, entry, parent.id);
     // The server's cascade cannot reach a record that it never stored, so its tombstone is written here.
     await remoteLog.write(buildDeleteEdit(edit.collection, edit.id));
     return applyTombstone(replica, edit);
   }
-  await replica.outbox.setRefusalCode(entry, code);
+  await replica.outbox.update(entry, { refusalCode: code });
 }
 
 /** Sends one entry, and removes it or marks it as refused. Rejects on a transient error, leaving the entry queued. */

@@ -97,6 +97,18 @@ describe('two phones', () => {
     expect(secondSession.log.getState().activities.get(TEST_ACTIVITY_ID)?.skaterId).toBe(TEST_SKATER_ID);
   });
 
+  test('notes that were saved with a move to a deleted skater are kept', async () => {
+    const { firstSession, secondSession, cloud, connectBoth } = await openTwoOfflinePhones();
+    const skater = buildSkater({ name: 'Mia' });
+    cloud.putRecords({ skaterProfiles: [skater] });
+    await firstSession.deleteRecord('skaterProfiles', skater.id);
+    await secondSession.updateRecord('activities', TEST_ACTIVITY_ID, { skaterId: skater.id, notes: 'Good ice' });
+
+    await connectBoth();
+
+    expect(cloud.database.get('activities', TEST_ACTIVITY_ID)?.notes).toBe('Good ice');
+  });
+
   test('a wrong device clock loses no edit', async () => {
     const { firstSession, secondSession, connectBoth } = await openTwoOfflinePhones();
     jest.useFakeTimers({ now: new Date('2090-01-01'), doNotFake: ['setImmediate', 'nextTick'] });
@@ -162,6 +174,28 @@ describe('pulls', () => {
     expect(session.log.getState().activities.get(TEST_ACTIVITY_ID)?.title).toBe('Newer');
   });
 
+  test('a first download that finishes after a later one does not replace a newer version', async () => {
+    const cloud = new MemoryCloud();
+    cloud.putRecords(buildSmallLog());
+    const device = createMemoryDevice(cloud);
+    const remoteLog = device.createRemoteLog(cloud.accountId);
+    const pendingResponses: (() => void)[] = [];
+    const pull = jest.spyOn(remoteLog, 'pull').mockImplementation((name, sinceMs) => {
+      const staleChanges = cloud.database.listChanges(name, sinceMs);
+      return new Promise((resolve) => pendingResponses.push(() => resolve(staleChanges)));
+    });
+    const session = await openTestSession({ ...device, createRemoteLog: () => remoteLog });
+    pull.mockRestore();
+    cloud.putRecords({ activities: [buildActivity({ id: TEST_ACTIVITY_ID, title: 'Newer' })] });
+    session.reconnect();
+    await flushAsyncWork();
+
+    pendingResponses.forEach((respond) => respond());
+    await flushAsyncWork();
+
+    expect(session.log.getState().activities.get(TEST_ACTIVITY_ID)?.title).toBe('Newer');
+  });
+
   test('a pending deletion overrides a newer server version', async () => {
     const { session, cloud } = await openSmallLog();
     jest.spyOn(cloud.database, 'write').mockImplementation(() => {
@@ -173,6 +207,30 @@ describe('pulls', () => {
     await flushAsyncWork();
 
     expect(session.log.getState().skaterProfiles.size).toBe(0);
+  });
+
+  describe('a record that arrives before its parent', () => {
+    async function openWithOrphanedActivity() {
+      const { session, cloud } = await openSmallLog();
+      cloud.putRecords({ activities: [buildActivity({ id: 'early-activity', skaterId: 'late-skater' })] });
+      await flushAsyncWork();
+      return { session, cloud };
+    }
+
+    test('is hidden', async () => {
+      const { session } = await openWithOrphanedActivity();
+
+      expect(session.log.getState().activities.has('early-activity')).toBe(false);
+    });
+
+    test('appears with its parent', async () => {
+      const { session, cloud } = await openWithOrphanedActivity();
+
+      cloud.putRecords({ skaterProfiles: [buildSkater({ id: 'late-skater' })] });
+      await flushAsyncWork();
+
+      expect(session.log.getState().activities.has('early-activity')).toBe(true);
+    });
   });
 
   test('an invalid server document is counted and the others are applied', async () => {

@@ -11,6 +11,7 @@ const USER_ACTIONS = [
   'editNotes',
   'editComment',
   'moveActivity',
+  'moveMedia',
   'deleteSegment',
   'deleteMedia',
   'deleteActivity',

@@ -90,6 +90,12 @@ export class UserHistory {
         this.addParent(activityId, newSkaterId);
         return session.updateRecord('activities', activityId, { skaterId: newSkaterId });
       }
+      case 'moveMedia': {
+        const newActivityId = [...log.activities.keys()].at(-1);
+        if (!mediaId || !newActivityId) return;
+        this.addParent(mediaId, newActivityId);
+        return session.updateRecord('media', mediaId, { activityId: newActivityId });
+      }
       case 'deleteSegment':
         return this.deleteRecord(phone, session, 'segments', segmentId);
       case 'deleteMedia':
