@@ -57,6 +57,7 @@ export class LayeredMap<Value> implements ReadonlyMap<string, Value> {
 
   forEach(callback: (value: Value, key: string, map: ReadonlyMap<string, Value>) => void): void {
     const { base, layer } = this;
+    if (layer.size === 0) return base.forEach(callback);
     base.forEach((baseValue, key) => {
       const value = layer.has(key) ? layer.get(key) : baseValue;
       if (value !== undefined) callback(value, key, this);
