@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { getReactNativePersistence } from 'firebase/auth';
 import { createElement } from 'react';
 
@@ -24,4 +25,6 @@ const services: AppServices = {
   auth: createFirebaseAuthService(firebaseHandles.auth, AsyncStorage),
 };
 
+// The splash screen stays until the stored log is loaded, so a launch shows no empty frame and no spinner.
+void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

@@ -10,6 +10,7 @@ import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { clearImportFailures } from '@/hooks/import/useMediaImport';
 import { useRecordingRecovery } from '@/hooks/recording/useRecordingRecovery';
+import { useHideSplashScreen } from '@/hooks/session/useHideSplashScreen';
 import { useLog } from '@/hooks/session/useLog';
 import { useOpenedSession } from '@/hooks/session/useOpenedSession';
 import { SessionContext } from '@/hooks/session/useSession';
@@ -45,6 +46,7 @@ export function AccountRoot({ accountId, ...navigationProps }: NavigationProps &
   const openedSession = useOpenedSession(accountId, () => {
     auth.signOut().then(() => showToast({ message: ACCOUNT_DELETED_MESSAGE }), showErrorToast);
   });
+  useHideSplashScreen(openedSession.state !== 'opening');
 
   switch (openedSession.state) {
     case 'opening':

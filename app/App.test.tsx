@@ -1,8 +1,69 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 
-import { renderScreen } from '@/dev/testing/renderScreen';
+import { createSyncedDevice } from '@/dev/testing/memory/memoryDevice';
+import { buildSmallLog } from '@/dev/testing/memory/testSession';
+import { renderApp, renderScreen } from '@/dev/testing/renderScreen';
+import { createTestServices } from '@/dev/testing/testServices';
 
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+
+beforeEach(() => jest.mocked(hideSplashScreen).mockClear());
 afterEach(() => jest.restoreAllMocks());
+
+async function createSignedInServices() {
+  return createTestServices(await createSyncedDevice({ records: buildSmallLog() }));
+}
+
+async function launchWithUnreadableStorage() {
+  const services = await createSignedInServices();
+  services.networkMonitor.setState({ isOnline: false });
+  const multiGet = jest.spyOn(services.keyValueStorage, 'multiGet').mockRejectedValue(new Error('Arranged failure'));
+  await renderApp(services);
+  await screen.findByText("Couldn't open your log");
+  multiGet.mockRestore();
+}
+
+describe('the splash screen', () => {
+  test('stays while the log is loading', async () => {
+    const services = await createSignedInServices();
+    jest.spyOn(services.keyValueStorage, 'multiGet').mockReturnValue(new Promise(() => undefined));
+
+    await renderApp(services);
+    await screen.findByText('Opening your log…');
+
+    expect(hideSplashScreen).not.toHaveBeenCalled();
+  });
+
+  test('is hidden when the log is open', async () => {
+    await renderScreen({ name: 'Log' });
+
+    expect(hideSplashScreen).toHaveBeenCalled();
+  });
+
+  test('is hidden when nobody is signed in', async () => {
+    const services = await createSignedInServices();
+    await services.auth.signOut();
+
+    await renderApp(services);
+
+    expect(hideSplashScreen).toHaveBeenCalled();
+  });
+
+  test('is hidden when the log fails to open', async () => {
+    await launchWithUnreadableStorage();
+
+    expect(hideSplashScreen).toHaveBeenCalled();
+  });
+});
+
+test('a log that failed to open is opened by Try again', async () => {
+  await launchWithUnreadableStorage();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('tab', { name: 'Log' })).toBeOnTheScreen();
+});
 
 /** Opens a screen whose subscription to the network state throws. */
 async function crashWhileRendering() {

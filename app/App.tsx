@@ -11,6 +11,7 @@ import { ToastHost } from '@/components/ui/Toast';
 import { colors } from '@/constants/theme';
 import { useAccountId } from '@/hooks/auth/useAccountId';
 import { useEraseDeletedAccounts } from '@/hooks/session/useEraseDeletedAccounts';
+import { useHideSplashScreen } from '@/hooks/session/useHideSplashScreen';
 import { useCrashReporter } from '@/hooks/useCrashReporter';
 import { ServicesContext } from '@/hooks/useServices';
 import type { AppServices } from '@/lib/services';
@@ -26,6 +27,7 @@ interface AppProps {
 function AuthGate({ initialNavigationState }: Omit<AppProps, 'services'>): ReactNode {
   const accountId = useAccountId();
   useEraseDeletedAccounts(accountId ?? null);
+  useHideSplashScreen(accountId === null);
 
   if (accountId === undefined) return null;
   if (accountId === null) return <SignInScreen />;

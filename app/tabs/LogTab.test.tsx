@@ -25,7 +25,8 @@ const TWO_SKATERS = { skaterProfiles: [buildSkater({ id: TEST_SKATER_ID }), buil
 const renderLog = (options) => renderScreen({ name: 'Log' }, options);
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 function pickPhoto({ fileStore }, exifDateTime = '2026:10:05 16:00:00') {
@@ -58,6 +59,26 @@ describe('list', () => {
     expect(await screen.findByRole('button', { name: 'Lesson, 1 clip · 2 attempts, Uploaded' })).toBeOnTheScreen();
   });
 
+  test("counts a session's clean attempts", async () => {
+    const segments = [
+      buildSegment({ elementId: '2A', outcome: 'clean' }),
+      buildSegment({ elementId: '2A', outcome: 'fall' }),
+    ];
+
+    await renderLog({ records: { ...ONE_SESSION, segments } });
+
+    expect(await screen.findByText('2 attempts · 1 clean')).toBeOnTheScreen();
+  });
+
+  test('asks for a connection when the first download was interrupted', async () => {
+    await renderLog({
+      isOnline: false,
+      prepare: ({ keyValueStorage, cloud }) => keyValueStorage.multiRemove([`accounts/${cloud.accountId}/snapshot/activities/cursor`]),
+    });
+
+    expect(screen.getByText('Connect to get your log')).toBeOnTheScreen();
+  });
+
   test('shows used storage against the quota', async () => {
     await renderLog({ account: { usedBytes: 120 * BYTES_PER_MB } });
 
@@ -77,6 +98,28 @@ describe('import', () => {
 
     await waitFor(() => expect(services.cloud.listRecords('media')).toHaveLength(3));
     expect(services.cloud.listRecords('activities').map(({ date }) => date)).toEqual(['2025-10-06', '2025-10-07']);
+  });
+
+  test('starts from the empty log', async () => {
+    const services = await renderLog();
+    services.mediaPicker.pickMedia.mockResolvedValue([pickPhoto(services)]);
+
+    await pressButton('Pick videos');
+
+    expect(await screen.findByText('Imported 1 photo')).toBeOnTheScreen();
+  });
+
+  test('offers to open the newest imported session', async () => {
+    const services = await renderLog();
+    await importFiles(services, [
+      pickPhoto(services, '2025:10:06 09:00:00'),
+      pickPhoto(services, '2025:11:03 09:00:00'),
+    ]);
+
+    await pressButton('Open');
+
+    await screen.findByRole('button', { name: 'Back' });
+    expect(screen.getByText(/Nov(ember)? 3, 2025/)).toBeOnTheScreen();
   });
 
   test('names a refused file and imports the rest', async () => {
@@ -224,7 +267,7 @@ describe('skater switcher', () => {
     await pressButton('Skater: Anna');
     await pressButton('Edit Anna');
     await pressButton('Delete skater');
-    await screen.findByText(/their 1 session with 1 clip/);
+    await screen.findByText(/their 1 session and 1 clip from/);
     await pressButton('Delete for good');
 
     await waitFor(() => expect(cloud.listRecords('skaterProfiles')).toMatchObject([{ name: 'Ben' }]));

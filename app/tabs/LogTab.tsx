@@ -4,20 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { AddMediaSheet } from '@/components/import/AddMediaSheet';
 import { ActivityList } from '@/components/log/ActivityList';
 import { AddButton } from '@/components/log/AddButton';
+import { NoActivities } from '@/components/log/NoActivities';
 import { SkaterSwitcherButton } from '@/components/skaters/SkaterSwitcherButton';
 import { StorageMeter } from '@/components/storage/StorageMeter';
-import { Button } from '@/components/ui/Button';
-import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { BackupNotice } from '@/components/uploads/BackupNotice';
 import { spacing } from '@/constants/theme';
-import type { Media } from '@/domain/records/log';
+import { useImportAnnouncement } from '@/hooks/log/useImportAnnouncement';
 import { useLog } from '@/hooks/session/useLog';
 import { useSelectedSkater } from '@/hooks/skaters/useSelectedSkater';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { showToast } from '@/hooks/useToast';
-import { formatMediaCount } from '@/lib/activities/activityText';
 import { selectActivitiesOfSkater } from '@/lib/log/selectors';
 
 const BackupSummary = memo(function BackupSummary(): ReactElement {
@@ -29,23 +26,6 @@ const BackupSummary = memo(function BackupSummary(): ReactElement {
     </View>
   );
 });
-
-function NoActivities(): ReactElement {
-  const navigation = useRootNavigation();
-  const isDownloaded = useLog((log) => log.isDownloaded);
-
-  if (!isDownloaded) return <LoadingState label="Getting your log…" />;
-  return (
-    <EmptyState icon="videocam" title="No sessions yet. Record your first one.">
-      <Button
-        label="Start recording"
-        variant="secondary"
-        icon="videocam"
-        onPress={() => navigation.navigate('Record')}
-      />
-    </EmptyState>
-  );
-}
 
 function SkaterActivities({ header }: { header: ReactElement }): ReactElement {
   const skaterId = useSelectedSkater().id;
@@ -66,19 +46,9 @@ function SkaterActivities({ header }: { header: ReactElement }): ReactElement {
   );
 }
 
-function AddMedia(): ReactElement {
-  const navigation = useRootNavigation();
+function AddMediaControl(): ReactElement {
+  const announceImport = useImportAnnouncement();
   const [isAdding, setIsAdding] = useState(false);
-
-  // An import is filed under its day of filming, which may be far down the list.
-  function announceImport(importedMedia: Media[]): void {
-    const activityId = importedMedia[0]?.activityId;
-    if (activityId === undefined) return;
-    showToast({
-      message: `Imported ${formatMediaCount(importedMedia)}`,
-      action: { label: 'Open', onPress: () => navigation.navigate('ActivityDetails', { activityId }) },
-    });
-  }
 
   return (
     <>
@@ -97,7 +67,7 @@ export function LogTab(): ReactElement {
   return (
     <View style={styles.tab}>
       <SkaterActivities header={<ScreenHeader title="Log" action={<SkaterSwitcherButton />} />} />
-      <AddMedia />
+      <AddMediaControl />
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { LogDownloadState } from '@/components/log/LogDownloadState';
 import { ProgressDashboard } from '@/components/progress/ProgressDashboard';
 import { SkaterSwitcherButton } from '@/components/skaters/SkaterSwitcherButton';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAttempts } from '@/hooks/progress/useAttempts';
@@ -17,7 +18,7 @@ function NoAttempts({ skaterId }: { skaterId: string }): ReactElement {
   const isDownloaded = useLog((log) => log.isDownloaded);
   const activityId = useLog((log) => selectActivitiesOfSkater(log, skaterId)[0]?.id);
 
-  if (!isDownloaded) return <LoadingState label="Getting your log…" />;
+  if (!isDownloaded) return <LogDownloadState />;
   return (
     <EmptyState
       icon="stats-chart"

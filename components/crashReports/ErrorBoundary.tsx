@@ -1,8 +1,9 @@
-import { Component, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useHideSplashScreen } from '@/hooks/session/useHideSplashScreen';
 import type { CrashReporter } from '@/lib/crashReports/crashReporter';
 
 interface ErrorBoundaryProps {
@@ -12,6 +13,21 @@ interface ErrorBoundaryProps {
 
 interface ErrorBoundaryState {
   hasFailed: boolean;
+}
+
+function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  useHideSplashScreen(true);
+  return (
+    <Screen>
+      <EmptyState
+        icon="bandage"
+        title="Rinkreel took a fall"
+        message="Your clips and labels are still saved. We'll get a report of what broke, with nothing personal in it."
+      >
+        <Button label="Get back up" onPress={onRetry} />
+      </EmptyState>
+    </Screen>
+  );
 }
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
@@ -28,16 +44,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   override render(): ReactNode {
     if (!this.state.hasFailed) return this.props.children;
-    return (
-      <Screen>
-        <EmptyState
-          icon="bandage"
-          title="Rinkreel took a fall"
-          message="Your clips and labels are still saved. We'll get a report of what broke, with nothing personal in it."
-        >
-          <Button label="Get back up" onPress={() => this.setState({ hasFailed: false })} />
-        </EmptyState>
-      </Screen>
-    );
+    return <CrashScreen onRetry={() => this.setState({ hasFailed: false })} />;
   }
 }

@@ -1,7 +1,7 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { selectionAsync } from 'expo-haptics';
-import { memo, useContext, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -20,6 +20,11 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 
 /** The iOS inset includes empty space above the home indicator. Android's navigation bar covers all of its inset. */
 const BOTTOM_INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
+const TAB_HEIGHT = 56;
+
+export function getTabBarHeight(bottomInset: number): number {
+  return TAB_HEIGHT + Math.max(bottomInset - BOTTOM_INSET_OVERLAP, spacing.xs);
+}
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   route: BottomTabBarProps['state']['routes'][number];
@@ -55,13 +60,8 @@ const TabButton = memo(function TabButton({ navigation, route, isSelected }: Tab
 });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
-    <View
-      role="tablist"
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - BOTTOM_INSET_OVERLAP, spacing.xs) }]}
-    >
+    <View role="tablist" style={[styles.bar, { height: getTabBarHeight(insets.bottom) }]}>
       {Platform.OS === 'ios' && <BlurView tint="dark" intensity={80} style={StyleSheet.absoluteFill} />}
       {state.routes.map((route, routeIndex) => (
         <TabButton key={route.key} navigation={navigation} route={route} isSelected={routeIndex === state.index} />
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: Platform.OS === 'ios' ? withOpacity(colors.background, 0.6) : colors.background,
   },
-  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: spacing.xs },
+  tab: { flex: 1, height: TAB_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: spacing.xs },
   icon: {
     width: 52,
     height: 30,

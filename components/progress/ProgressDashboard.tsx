@@ -8,8 +8,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatTile, StatTileRow } from '@/components/ui/StatTile';
 import { CATEGORY_STYLES } from '@/constants/categoryStyles';
 import { colors } from '@/constants/theme';
-import { getToday } from '@/domain/calendarDates';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
+import { useToday } from '@/hooks/useToday';
 import type { Attempt } from '@/lib/progress/attempts';
 import { computeOverview, type ProgressFilter } from '@/lib/progress/overview';
 import { formatPercent } from '@/lib/progress/progressText';
@@ -30,7 +30,7 @@ export const ProgressDashboard = memo(function ProgressDashboard({
 }): ReactElement {
   const [filter, setFilter] = useState(NO_FILTER);
   const resolveElement = useElementResolver();
-  const today = getToday();
+  const today = useToday();
   const overview = useMemo(
     () => computeOverview(attempts, filter, today, resolveElement),
     [attempts, filter, today, resolveElement],

@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+import { createStore, delMany, keys, promisifyRequest, set } from 'idb-keyval';
 
 import type { KeyValueStorage } from '@/lib/session/deviceServices';
 
@@ -7,9 +7,16 @@ export function createPreviewKeyValueStorage(): KeyValueStorage {
   const store = createStore('rinkreel-key-value', 'entries');
   return {
     getAllKeys: () => keys<string>(store),
+    // One range is read, as AsyncStorage makes one native call, instead of one request per key.
     async multiGet(requestedKeys) {
-      const values = await getMany<string | undefined>([...requestedKeys], store);
-      return requestedKeys.map((key, index) => [key, values[index] ?? null]);
+      if (requestedKeys.length === 0) return [];
+      const sortedKeys = [...requestedKeys].sort();
+      const range = IDBKeyRange.bound(sortedKeys[0], sortedKeys.at(-1));
+      const [storedKeys, values] = await store('readonly', (entries) =>
+        Promise.all([promisifyRequest(entries.getAllKeys(range)), promisifyRequest<string[]>(entries.getAll(range))]),
+      );
+      const valuesByKey = new Map(storedKeys.map((key, index) => [key, values[index]]));
+      return requestedKeys.map((key) => [key, valuesByKey.get(key) ?? null]);
     },
     setItem: (key, value) => set(key, value, store),
     multiRemove: (removedKeys) => delMany([...removedKeys], store),

@@ -35,6 +35,18 @@ export const scenes: Scenes = {
     await capture(phone, 'empty');
   },
 
+  async unlabelled(capture) {
+    const account = await createSkaterAccount();
+    await account.writer.addActivity(account.skater, { date: '2026-10-05' });
+    const phone = await openPhone({ account, screen: { name: 'Progress' } });
+    await phone.waitForText('Label the latest session');
+    await capture(phone, 'unlabelled');
+
+    await phone.launch({ screen: { name: 'ElementProgress', params: { elementId: '2A' } } });
+    await phone.waitForText('No attempts left');
+    await capture(phone, 'no-attempts-left');
+  },
+
   async oldAttempts(capture) {
     const account = await createSkaterAccount({}, 'Alexandra Wolfeschlegelsteinhausen');
     const activity = await account.writer.addActivity(account.skater, { date: '2025-03-12' });

@@ -6,11 +6,26 @@ import {
   selectMediaOfActivity,
   selectProgramsOfSkater,
   selectSegmentsOfMedia,
+  selectStudioExportsOfSkater,
 } from '@/lib/log/selectors';
 
-import { formatMediaCount } from './activityText';
-
 const PERMANENCE_WARNING = "This can't be undone.";
+
+type NounCount = [count: number, noun: string];
+
+function countMediaByKind(mediaList: readonly Media[]): NounCount[] {
+  const photoCount = mediaList.filter(({ kind }) => kind === 'photo').length;
+  return [
+    [mediaList.length - photoCount, 'clip'],
+    [photoCount, 'photo'],
+  ];
+}
+
+/** Returns, for example, "2 sessions, 3 clips and 1 program". It leaves out each count of 0. */
+function formatCounts(nounCounts: readonly NounCount[]): string {
+  const texts = nounCounts.filter(([count]) => count > 0).map(([count, noun]) => formatCount(count, noun));
+  return texts.length > 1 ? `${texts.slice(0, -1).join(', ')} and ${texts.at(-1)}` : texts.join('');
+}
 
 function describeProgramUse(log: LogCollections, mediaList: readonly Media[]): string[] {
   const mediaIds = new Set(mediaList.map((media) => media.id));
@@ -27,9 +42,10 @@ function describeProgramUse(log: LogCollections, mediaList: readonly Media[]): s
 /** Returns the confirmation text for deleting `mediaList`: what goes with it, and which programs use it. */
 export function describeMediaDeletion(log: LogCollections, mediaList: readonly Media[]): string {
   const segmentCount = mediaList.reduce((count, media) => count + selectSegmentsOfMedia(log, media.id).length, 0);
-  const segmentText = segmentCount > 0 ? ` and ${formatCount(segmentCount, 'segment')}` : '';
+  const deletedText = formatCounts([...countMediaByKind(mediaList), [segmentCount, 'segment']]);
+  if (deletedText === '') return `It has no clips. ${PERMANENCE_WARNING}`;
   return [
-    `This deletes ${formatMediaCount(mediaList)}${segmentText} from this phone and the cloud.`,
+    `This deletes ${deletedText} from this phone and the cloud.`,
     ...describeProgramUse(log, mediaList),
     PERMANENCE_WARNING,
   ].join(' ');
@@ -38,7 +54,12 @@ export function describeMediaDeletion(log: LogCollections, mediaList: readonly M
 export function describeSkaterDeletion(log: LogCollections, skaterId: string): string {
   const activities = selectActivitiesOfSkater(log, skaterId);
   const mediaList = activities.flatMap((activity) => selectMediaOfActivity(log, activity.id));
-  const sessionText = formatCount(activities.length, 'session');
-  const programText = formatCount(selectProgramsOfSkater(log, skaterId).length, 'program');
-  return `This deletes their ${sessionText} with ${formatMediaCount(mediaList)}, their ${programText} and their highlights, from this phone and the cloud. ${PERMANENCE_WARNING}`;
+  const deletedText = formatCounts([
+    [activities.length, 'session'],
+    ...countMediaByKind(mediaList),
+    [selectProgramsOfSkater(log, skaterId).length, 'program'],
+    [selectStudioExportsOfSkater(log, skaterId).length, 'highlight'],
+  ]);
+  if (deletedText === '') return `Their log is empty. ${PERMANENCE_WARNING}`;
+  return `This deletes their ${deletedText} from this phone and the cloud. ${PERMANENCE_WARNING}`;
 }
