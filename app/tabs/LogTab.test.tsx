@@ -73,7 +73,8 @@ describe('list', () => {
   test('asks for a connection when the first download was interrupted', async () => {
     await renderLog({
       isOnline: false,
-      prepare: ({ keyValueStorage, cloud }) => keyValueStorage.multiRemove([`accounts/${cloud.accountId}/snapshot/activities/cursor`]),
+      prepare: ({ keyValueStorage, cloud }) =>
+        keyValueStorage.multiRemove([`accounts/${cloud.accountId}/snapshot/activities/cursor`]),
     });
 
     expect(screen.getByText('Connect to get your log')).toBeOnTheScreen();

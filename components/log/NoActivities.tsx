@@ -24,12 +24,14 @@ export function NoActivities(): ReactElement {
       <EmptyState icon="videocam" title="No sessions yet. Record your first one.">
         <View style={styles.actions}>
           <Button
-            label="Record now" variant="accent"
+            label="Record now"
+            variant="accent"
             onPress={() => navigation.navigate('Record')}
             style={styles.action}
           />
           <Button
-            label="Pick videos" variant="secondary"
+            label="Pick videos"
+            variant="secondary"
             onPress={() => importMedia().then(announceImport)}
             style={styles.action}
           />

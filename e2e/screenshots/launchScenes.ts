@@ -43,7 +43,7 @@ export const scenes: Scenes = {
     const phone = await openPhone({ account });
     await phone.page.locator('img').first().waitFor();
     await phone.goOffline();
-    await importFiles(phone, [clip.filePath]);
+    await importFiles(phone, [clip.file]);
     await phone.waitForText('Upload pending');
     await capture(phone, 'busy-day');
   },
