@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,37 +12,41 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { ADD_BUTTON_SIZE } from './AddButton';
 import { LogDownloadState } from './LogDownloadState';
 
-export function NoActivities(): ReactElement {
+/** In a wider box, the title wraps with a single word on its second line. */
+const MAX_WIDTH = 288;
+
+function EmptyLog(): ReactElement {
   const navigation = useRootNavigation();
   const importMedia = useMediaImport();
   const announceImport = useImportAnnouncement();
-  const isDownloaded = useLog((log) => log.isDownloaded);
-
-  if (!isDownloaded) return <LogDownloadState />;
   return (
-    <View style={styles.state}>
-      <EmptyState icon="videocam" title="No sessions yet. Record your first one.">
-        <View style={styles.actions}>
-          <Button
-            label="Record now"
-            variant="accent"
-            onPress={() => navigation.navigate('Record')}
-            style={styles.action}
-          />
-          <Button
-            label="Pick videos"
-            variant="secondary"
-            onPress={() => importMedia().then(announceImport)}
-            style={styles.action}
-          />
-        </View>
-      </EmptyState>
-    </View>
+    <EmptyState icon="videocam" title="No sessions yet. Record your first one.">
+      <View style={styles.actions}>
+        <Button
+          label="Record now"
+          variant="accent"
+          onPress={() => navigation.navigate('Record')}
+          style={styles.action}
+        />
+        <Button
+          label="Pick videos"
+          variant="secondary"
+          onPress={() => importMedia().then(announceImport)}
+          style={styles.action}
+        />
+      </View>
+    </EmptyState>
   );
 }
 
+export function NoActivities(): ReactElement {
+  const isDownloaded = useLog((log) => log.isDownloaded);
+  const maxWidth = MAX_WIDTH * useWindowDimensions().fontScale;
+  return <View style={[styles.state, { maxWidth }]}>{isDownloaded ? <EmptyLog /> : <LogDownloadState />}</View>;
+}
+
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, paddingBottom: ADD_BUTTON_SIZE - spacing.lg },
+  state: { flexGrow: 1, width: '100%', alignSelf: 'center', paddingBottom: ADD_BUTTON_SIZE - spacing.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

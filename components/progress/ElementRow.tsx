@@ -43,9 +43,7 @@ export function ElementRow({ summary }: { summary: ElementSummary }): ReactEleme
             <ElementBadge element={element} size="small" />
           </View>
         )}
-        <AppText variant="bodyStrong" numberOfLines={3}>
-          {element.name}
-        </AppText>
+        <AppText variant="bodyStrong">{element.name}</AppText>
         <View style={rowStyles.details}>
           <AppText variant="secondary" color={colors.textMuted} isTabular>
             {rateText ?? 'No outcomes yet'}
