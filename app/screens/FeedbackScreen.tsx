@@ -77,14 +77,6 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): Rea
         />
       }
     >
-      {!isOnline && <OfflineNote message="Write now and send later. Your text is kept." />}
-      {!hasBonus && (
-        <Notice
-          icon="gift"
-          title={`Get ${BONUS_TEXT} more storage`}
-          message={`Your first feedback of ${MIN_FEEDBACK_LENGTH} characters or more adds it for good.`}
-        />
-      )}
       <TextField
         label="Your feedback"
         placeholder="What works? What gets in your way?"
@@ -100,6 +92,14 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): Rea
         }}
         errorMessage={sendFeedback.errorMessage}
       />
+      {!isOnline && <OfflineNote message="Write now and send later. Your text is kept." />}
+      {!hasBonus && (
+        <Notice
+          icon="gift"
+          title={`Get ${BONUS_TEXT} more storage`}
+          message={`Your first feedback of ${MIN_FEEDBACK_LENGTH} characters or more adds it for good.`}
+        />
+      )}
     </Screen>
   );
 }

@@ -11,6 +11,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { colors, spacing } from '@/constants/theme';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
+/** License files are wrapped at about 80 columns. Joins each long line to the next, so that they wrap to the screen. */
+function unwrapLines(text: string): string {
+  return text.replace(/^[ \t]+/gm, '').replace(/^(.{50,})\r?\n(?=\S)/gm, '$1 ');
+}
+
 function Separator(): ReactElement {
   return <View style={styles.separator} />;
 }
@@ -35,7 +40,7 @@ export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): Rea
       />
       <Sheet isVisible={sheet.isVisible} title={sheet.title} onClose={() => setSheet({ ...sheet, isVisible: false })}>
         <AppText variant="secondary" color={colors.textSecondary}>
-          {sheet.text}
+          {unwrapLines(sheet.text)}
         </AppText>
       </Sheet>
     </Screen>

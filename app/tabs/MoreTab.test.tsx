@@ -139,6 +139,14 @@ test.each(['DataDownload', 'DeleteAccount'])('%s offers to save an unsent clip t
   await waitFor(() => expect(photoLibrary.saveFile).toHaveBeenCalledWith(expect.stringContaining(unsentVideo.id)));
 });
 
+test("shows a license without its file's line breaks inside sentences", async () => {
+  await renderScreen({ name: 'Licenses' });
+
+  await pressButton('@expo/vector-icons');
+
+  expect(screen.getByText(/obtaining a copy of this software/, { normalizer: (text) => text })).toBeOnTheScreen();
+});
+
 describe('account deletion', () => {
   async function confirmDeletion(handleDeletion) {
     const services = await renderScreen({ name: 'DeleteAccount' }, UNSENT_CLIP);

@@ -27,12 +27,14 @@ export function StorageMeter({ onPress }: { onPress?: () => void }): ReactNode {
     <Card style={styles.card}>
       <View style={styles.row}>
         <Icon name="cloud" size={16} color={color} />
-        <AppText variant="secondary" color={colors.textSecondary} style={styles.label}>
-          Storage
-        </AppText>
-        <AppText variant="secondaryStrong" isTabular>
-          {usageText}
-        </AppText>
+        <View style={styles.text}>
+          <AppText variant="secondary" color={colors.textSecondary}>
+            Storage
+          </AppText>
+          <AppText variant="secondaryStrong" isTabular>
+            {usageText}
+          </AppText>
+        </View>
         {onPress && <Icon name="chevron-forward" size={14} color={colors.textMuted} />}
       </View>
       <ProgressBar fraction={fraction} color={color} accessibilityLabel="Cloud storage used" />
@@ -49,6 +51,13 @@ export function StorageMeter({ onPress }: { onPress?: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radii.button },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  label: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 6,
+  },
 });

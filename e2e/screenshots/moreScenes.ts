@@ -89,6 +89,7 @@ export const scenes: Scenes = {
     await phone.goOffline();
     await importFiles(phone, [(await createSampleClip('axel')).file]);
     await phone.waitForText('1 clip not backed up');
+    await phone.getByText('Imported 1 clip').waitFor({ state: 'hidden' });
     await capture(phone, 'log-not-backed-up');
 
     await phone.tapTab('More');
