@@ -28,7 +28,7 @@ async function submitForm(): Promise<void> {
   typeText('Program name', ' Firebird ');
   await pressButton('Choose a video');
   await pressButton('From the log');
-  await pressButton(/, 1:00/);
+  await pressButton(/, 1:00(,|$)/);
   await pressButton('Create program');
 }
 
@@ -80,6 +80,23 @@ test('a retry after a failure sends the same id', async () => {
 
   const [firstCall, secondCall] = services.cloud.calls.filter(({ name }) => name === createProgramContract.name);
   expect(secondCall?.request).toEqual(firstCall?.request);
+});
+
+test('a retry after a lost response keeps a name that was edited meanwhile', async () => {
+  const services = await renderNewProgram();
+  refuseCreation(services, 'timeout');
+  await submitForm();
+  await screen.findByText('That took too long. Try again.');
+  services.cloud.handleFunction(createProgramContract, (request) => {
+    const program = buildProgram({ ...request, name: 'Firebird' });
+    services.cloud.putRecords({ programs: [program] });
+    return { program };
+  });
+
+  typeText('Program name', 'Bolero');
+  await pressButton('Create program');
+
+  expect(await screen.findByRole('heading', { name: 'Bolero' })).toBeOnTheScreen();
 });
 
 test('asks before it discards a typed name', async () => {

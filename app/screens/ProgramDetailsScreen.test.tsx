@@ -5,6 +5,7 @@ import type { RecordLists } from '@/dev/testing/memory/memoryCloud';
 import { buildProgramRecords, REHEARSAL_MEDIA_ID } from '@/dev/testing/programRecords';
 import { renderScreen } from '@/dev/testing/renderScreen';
 import { loadVideos, pauseVideoAt, pressButton, typeText } from '@/dev/testing/reviewActions';
+import { autoSegmentContract, getAutoSegmentDeadlineContract } from '@/domain/api/segmentation';
 
 function renderProgram(elementIds: string[], records: RecordLists = {}, isOnline = true) {
   return renderScreen(
@@ -18,7 +19,7 @@ function listItemLabels(): string[] {
 }
 
 function getSheetSummary(): string {
-  return screen.getByRole('button', { name: 'PPC sheet' }).props.accessibilityHint;
+  return screen.getByRole('button', { name: 'PPC sheet' }).props.accessibilityValue.text;
 }
 
 async function pickElement(name: string): Promise<void> {
@@ -63,6 +64,67 @@ describe('labelling', () => {
     expect(screen.getByRole('button', { name: /^Unlabelled, 0:09/ })).toBeSelected();
   });
 
+  test('gives the segment its label too', async () => {
+    const { cloud } = await renderProgram([], { segments: [buildSegment()] });
+    await pressButton(/^Unlabelled, 0:01/);
+
+    await pressButton('Choose element');
+    await pickElement('Double Axel');
+
+    await waitFor(() => expect(cloud.listRecords('segments')).toMatchObject([{ elementId: '2A' }]));
+  });
+
+  test('Skip goes on to the next unlabelled segment', async () => {
+    await renderProgram([], { segments: [buildSegment(), buildSegment({ startMs: 9_000, endMs: 12_000 })] });
+    await pressButton(/^Unlabelled, 0:01/);
+
+    await pressButton('Skip');
+
+    expect(screen.getByRole('button', { name: /^Unlabelled, 0:09/ })).toBeSelected();
+  });
+
+  test('keeps typed times when auto-segment finishes meanwhile', async () => {
+    const { cloud } = await renderProgram(['2A']);
+    const segment = buildSegment({ startMs: 20_000, endMs: 23_000, source: 'auto', detectedKind: 'jump' });
+    let finishRun = (): void => undefined;
+    cloud.handleFunction(getAutoSegmentDeadlineContract, () => ({ deadline: '2026-10-01T10:00:56.000Z' }));
+    cloud.handleFunction(autoSegmentContract, async () => {
+      await new Promise<void>((resolve) => (finishRun = resolve));
+      cloud.putRecords({ segments: [segment] });
+      return { segmentIds: [segment.id], detectedCount: 1 };
+    });
+    await pressButton('Auto-segment');
+    await pressButton(/^1, /);
+    await pressButton('Edit times');
+    typeText('End', '9.5');
+
+    await act(async () => finishRun());
+
+    await screen.findByText('Found 1 jump');
+    expect(screen.getByLabelText('End')).toHaveDisplayValue('9.5');
+  });
+
+  test('End here moves the end of the selected element to the playhead', async () => {
+    await renderProgram(['StSq']);
+    await loadVideos();
+    await pressButton(/^1, /);
+    await pauseVideoAt(35);
+
+    await pressButton('End here');
+
+    expect(listItemLabels()).toEqual(['1, Step sequence, StSq, 0:05.0 – 0:35.0']);
+  });
+
+  test('sets the start of the skating to the paused position', async () => {
+    await renderProgram(['2A']);
+    await loadVideos();
+    await pauseVideoAt(3);
+
+    await pressButton('Start at 0:03.0');
+
+    expect(screen.getByText('Skating starts at 0:03.0')).toBeOnTheScreen();
+  });
+
   test('moves an element up', async () => {
     await renderProgram(['2A', '2F']);
     await pressButton(/^2, Double flip/);
@@ -101,7 +163,7 @@ describe('labelling', () => {
     await renderProgram(['2A', '2F']);
     await pressButton(/^1, /);
 
-    await act(async () => fireEvent(screen.getByLabelText('Planned'), 'valueChange', false));
+    await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Planned' })));
 
     expect(getSheetSummary()).toBe('1 jump · 0 spins, base value 1.80');
   });
@@ -159,6 +221,16 @@ describe('the menu', () => {
     await pressButton('Save');
 
     expect(listItemLabels()).toEqual(['1, Double Axel, 2A, 0:03.0 – 0:06.0']);
+  });
+
+  test('refuses a shift that would lose the time of an element', async () => {
+    await renderProgram(['2A']);
+    await chooseFromMenu('Shift all elements');
+
+    typeText('Shift in seconds', '-200');
+    await pressButton('Save');
+
+    expect(screen.getByText(/^That would put 1 element before the start of the video/)).toBeOnTheScreen();
   });
 
   test('deletes the program after a confirmation, and keeps the videos', async () => {

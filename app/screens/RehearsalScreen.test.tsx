@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRehearsal, buildSegment, buildVideo, TEST_MEDIA_ID } from '@/dev/testing/factories';
 import { getVideoPlayers } from '@/dev/testing/fakeExpoVideo';
@@ -7,25 +7,27 @@ import { buildProgramRecords, REHEARSAL_MEDIA_ID } from '@/dev/testing/programRe
 import { renderScreen } from '@/dev/testing/renderScreen';
 import { loadVideos, pressButton, typeText } from '@/dev/testing/reviewActions';
 import { matchRehearsalContract } from '@/domain/api/programs';
+import { FREE_QUOTA_BYTES } from '@/domain/limits';
 import type { Segment } from '@/domain/records/log';
 import type { Rehearsal } from '@/domain/records/programs';
 
 const REHEARSAL_ID = 'rehearsal-1';
+const REHEARSAL_SCREEN = { name: 'Rehearsal', params: { rehearsalId: REHEARSAL_ID } } as const;
 /** With this match, the program's 2A is due from 7 s to 10 s, and its 2F from 17 s to 20 s. */
 const MATCHED = { state: 'matched', offsetMs: 2_000 } as const;
 const MATCHED_TEXT = 'The music comes 2.0 s later than in the reference video.';
 
-const buildRun = (overrides: Partial<Rehearsal>) =>
+const buildTestRehearsal = (overrides: Partial<Rehearsal>) =>
   buildRehearsal({ id: REHEARSAL_ID, mediaId: REHEARSAL_MEDIA_ID, ...overrides });
 
-const buildRunSegment = (startMs: number, overrides: Partial<Segment> = {}) =>
+const buildRehearsalSegment = (startMs: number, overrides: Partial<Segment> = {}) =>
   buildSegment({ mediaId: REHEARSAL_MEDIA_ID, startMs, endMs: startMs + 3_000, ...overrides });
 
 function renderRehearsal(rehearsal: Partial<Rehearsal>, records: RecordLists = {}, isOnline = true) {
-  return renderScreen(
-    { name: 'Rehearsal', params: { rehearsalId: REHEARSAL_ID } },
-    { records: { ...buildProgramRecords(['2A', '2F']), rehearsals: [buildRun(rehearsal)], ...records }, isOnline },
-  );
+  return renderScreen(REHEARSAL_SCREEN, {
+    records: { ...buildProgramRecords(['2A', '2F']), rehearsals: [buildTestRehearsal(rehearsal)], ...records },
+    isOnline,
+  });
 }
 
 describe('the state', () => {
@@ -33,7 +35,7 @@ describe('the state', () => {
     const { cloud } = await renderRehearsal({});
     await screen.findByText('Matching…');
 
-    await act(async () => cloud.putRecords({ rehearsals: [buildRun(MATCHED)] }));
+    await act(async () => cloud.putRecords({ rehearsals: [buildTestRehearsal(MATCHED)] }));
 
     expect(await screen.findByText(MATCHED_TEXT)).toBeOnTheScreen();
   });
@@ -44,6 +46,16 @@ describe('the state', () => {
     await renderRehearsal({}, { media });
 
     expect(screen.getByText('Waiting for upload')).toBeOnTheScreen();
+  });
+
+  test('leads to the ways to get space when the quota refused the video', async () => {
+    const video = buildVideo({ id: REHEARSAL_MEDIA_ID, uploadState: 'pending' });
+    const records = { ...buildProgramRecords(), media: [video], rehearsals: [buildTestRehearsal({})] };
+    await renderScreen(REHEARSAL_SCREEN, { records, localMedia: [video], account: { usedBytes: FREE_QUOTA_BYTES } });
+
+    await pressButton('See what to do');
+
+    expect(await screen.findByRole('button', { name: 'Free cloud space' })).toBeOnTheScreen();
   });
 
   test('says Offline while a match cannot start', async () => {
@@ -65,7 +77,7 @@ describe('the state', () => {
   test('a failed match can be retried', async () => {
     const { cloud } = await renderRehearsal({ state: 'unmatched', unmatchedReason: 'analysisFailed' });
     cloud.handleFunction(matchRehearsalContract, () => {
-      cloud.putRecords({ rehearsals: [buildRun(MATCHED)] });
+      cloud.putRecords({ rehearsals: [buildTestRehearsal(MATCHED)] });
       return { ...MATCHED, matchConfidence: 0.9 };
     });
 
@@ -76,9 +88,52 @@ describe('the state', () => {
 });
 
 describe('the manual offset', () => {
+  async function pauseSideAt(label: 'Reference' | 'Rehearsal', seconds: number): Promise<void> {
+    await pressButton(`Play ${label}`);
+    act(() =>
+      getVideoPlayers()
+        .find((player) => player.playing)!
+        .emitTimeUpdate(seconds),
+    );
+    await pressButton(`Pause ${label}`);
+  }
+
+  test('is the difference between the moments that are picked in the two videos', async () => {
+    const { cloud } = await renderRehearsal({ state: 'unmatched', unmatchedReason: 'otherMusic' });
+    await pressButton('Set the offset by hand');
+    await loadVideos();
+    await pauseSideAt('Reference', 25);
+    await pauseSideAt('Rehearsal', 8);
+
+    await pressButton('Line them up');
+    await pressButton('Save');
+
+    await waitFor(() => expect(cloud.listRecords('rehearsals')).toMatchObject([{ manualOffsetMs: -17_000 }]));
+  });
+
+  test("is stepped from the server's guess", async () => {
+    await renderRehearsal({ state: 'unmatched', unmatchedReason: 'repeatedMusic', offsetMs: 4_000 });
+    await pressButton('Set the offset by hand');
+
+    await pressButton('0.1 s later');
+
+    expect(screen.getByLabelText('Offset in seconds')).toHaveDisplayValue('4.10');
+  });
+
+  test('is not discarded without a question', async () => {
+    await renderRehearsal(MATCHED);
+    await pressButton(/^Matched/);
+    typeText('Offset in seconds', '3');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard this offset?')).toBeOnTheScreen();
+  });
+
   test('is saved as typed', async () => {
     const { cloud } = await renderRehearsal({ state: 'unmatched', unmatchedReason: 'silence' });
     await pressButton('Set the offset by hand');
+    fireEvent.press(screen.getByRole('radio', { name: 'Fine-tune' }));
 
     typeText('Offset in seconds', '-3,5');
     await pressButton('Save');
@@ -89,6 +144,7 @@ describe('the manual offset', () => {
   test('cannot be saved while the text is not a time', async () => {
     await renderRehearsal({ state: 'unmatched', unmatchedReason: 'silence' });
     await pressButton('Set the offset by hand');
+    fireEvent.press(screen.getByRole('radio', { name: 'Fine-tune' }));
 
     typeText('Offset in seconds', 'abc');
 
@@ -98,12 +154,14 @@ describe('the manual offset', () => {
   test('stays in use when a match arrives later', async () => {
     const { cloud } = await renderRehearsal({ manualOffsetMs: 5_000 });
 
-    await act(async () => cloud.putRecords({ rehearsals: [buildRun({ ...MATCHED, manualOffsetMs: 5_000 })] }));
+    await act(async () =>
+      cloud.putRecords({ rehearsals: [buildTestRehearsal({ ...MATCHED, manualOffsetMs: 5_000 })] }),
+    );
 
     expect(screen.getByText(/^The music comes 5.0 s later/)).toBeOnTheScreen();
   });
 
-  test('can be given up for the automatic match', async () => {
+  test('can be replaced by the automatic match', async () => {
     await renderRehearsal({ ...MATCHED, manualOffsetMs: 5_000 });
     await pressButton(/^Set by hand/);
 
@@ -111,12 +169,20 @@ describe('the manual offset', () => {
 
     expect(await screen.findByText(MATCHED_TEXT)).toBeOnTheScreen();
   });
+
+  test('cannot be replaced while there is no automatic match', async () => {
+    await renderRehearsal({ state: 'unmatched', unmatchedReason: 'silence', manualOffsetMs: 5_000 });
+
+    await pressButton(/^Set by hand/);
+
+    expect(screen.queryByRole('button', { name: 'Use the automatic match' })).toBeNull();
+  });
 });
 
 describe('the elements', () => {
   test('are listed as late, missing and extra', async () => {
     await renderRehearsal(MATCHED, {
-      segments: [buildRunSegment(7_600), buildRunSegment(30_000, { elementId: '1S' })],
+      segments: [buildRehearsalSegment(7_600), buildRehearsalSegment(30_000, { elementId: '1S' })],
     });
 
     const rows = screen.getAllByRole('button', { name: /^(Double|Single)/ });
@@ -128,7 +194,10 @@ describe('the elements', () => {
   });
 
   test("one tap gives unlabelled segments the program's labels, and keeps the user's own", async () => {
-    const segments = [buildRunSegment(7_000, { id: 'a' }), buildRunSegment(17_000, { id: 'b', elementId: '1F' })];
+    const segments = [
+      buildRehearsalSegment(7_000, { id: 'a' }),
+      buildRehearsalSegment(17_000, { id: 'b', elementId: '1F' }),
+    ];
     const { cloud } = await renderRehearsal(MATCHED, { segments });
 
     await pressButton('Label 1 segment from the program');
@@ -136,6 +205,15 @@ describe('the elements', () => {
     const getLabels = () =>
       Object.fromEntries(cloud.listRecords('segments').map(({ id, elementId }) => [id, elementId]));
     await waitFor(() => expect(getLabels()).toEqual({ a: '2A', b: '1F' }));
+  });
+
+  test('a missing element can be marked as skated', async () => {
+    await renderRehearsal(MATCHED, { segments: [buildRehearsalSegment(7_000)] });
+    await pressButton(/Missing$/);
+
+    await pressButton('Mark as skated');
+
+    expect(screen.getByRole('heading', { name: '2 skated' })).toBeOnTheScreen();
   });
 
   test("a rehearsal without segments gets them from the program's times", async () => {
@@ -171,17 +249,38 @@ describe('side by side', () => {
     expect(getPlayerTimes()).toEqual([15, 17]);
   });
 
-  test('compares with another rehearsal', async () => {
+  test('plays an element when it is tapped', async () => {
+    await renderRehearsal(MATCHED);
+
+    await pressButton(/^Double flip/);
+    await loadVideos();
+
+    expect(getVideoPlayers().map((player) => player.playing)).toEqual([true, true]);
+  });
+
+  function renderWithOtherRehearsal(offsetMs: number) {
     const otherVideo = buildVideo({ durationMs: 70_000 });
     const media = [...buildProgramRecords().media!, otherVideo];
-    const otherRun = buildRehearsal({ mediaId: otherVideo.id, state: 'matched', offsetMs: 9_000 });
-    await renderRehearsal(MATCHED, { media, rehearsals: [buildRun(MATCHED), otherRun] });
+    const otherRehearsal = buildRehearsal({ mediaId: otherVideo.id, state: 'matched', offsetMs });
+    return renderRehearsal(MATCHED, { media, rehearsals: [buildTestRehearsal(MATCHED), otherRehearsal] });
+  }
+
+  test('compares with another rehearsal', async () => {
+    await renderWithOtherRehearsal(9_000);
 
     await pressButton(/^Double flip/);
     await pressButton(/^Compare with Oct/);
     await loadVideos();
 
     expect(getPlayerTimes()).toEqual([24, 17]);
+  });
+
+  test('does not offer a partial rehearsal for an element that it lacks', async () => {
+    await renderWithOtherRehearsal(-30_000);
+
+    await pressButton(/^Double flip/);
+
+    expect(screen.getByRole('button', { name: /^Compare with Oct/ })).toBeDisabled();
   });
 
   test('plays the sound of one video at a time', async () => {

@@ -11,11 +11,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { radii } from '@/constants/theme';
-import { formatDate } from '@/domain/calendarDates';
 import { useLog } from '@/hooks/session/useLog';
 import { useSession } from '@/hooks/session/useSession';
 import { showErrorToast } from '@/hooks/useToast';
 import type { RootScreenProps } from '@/lib/navigation/routes';
+import { formatFilmingTime } from '@/lib/programs/comparisonPartners';
 import { getMusicMapping } from '@/lib/programs/musicMapping';
 
 export function RehearsalScreen({ navigation, route }: RootScreenProps<'Rehearsal'>): ReactElement {
@@ -25,11 +25,11 @@ export function RehearsalScreen({ navigation, route }: RootScreenProps<'Rehearsa
   const program = useLog((log) => rehearsal && log.programs.get(rehearsal.programId));
   const video = useLog((log) => rehearsal && log.media.get(rehearsal.mediaId));
   const reference = useLog((log) => program && log.media.get(program.referenceMediaId));
-  const date = useLog((log) => video && log.activities.get(video.activityId)?.date);
+  const filmingTime = useLog((log) => video && formatFilmingTime(log, video));
   const [mode, setMode] = useState<'review' | 'editOffset' | 'confirmRemoval'>('review');
   const showReview = (): void => setMode('review');
 
-  if (!rehearsal || !program || !video || !date) return <MissingRecordScreen noun="rehearsal" />;
+  if (!rehearsal || !program || !video) return <MissingRecordScreen noun="rehearsal" />;
   if (mode === 'editOffset') {
     return <OffsetEditor rehearsal={rehearsal} video={video} reference={reference} onClose={showReview} />;
   }
@@ -50,7 +50,7 @@ export function RehearsalScreen({ navigation, route }: RootScreenProps<'Rehearsa
       header={
         <ScreenHeader
           title="Rehearsal"
-          subtitle={`${formatDate(date, 'MMM d')} · ${program.name}`}
+          subtitle={filmingTime}
           onBack={navigation.goBack}
           action={
             <IconButton
@@ -72,7 +72,14 @@ export function RehearsalScreen({ navigation, route }: RootScreenProps<'Rehearsa
         />
       ) : (
         <>
-          <MediaThumbnail media={video} style={styles.poster} />
+          <MediaThumbnail media={video} style={styles.poster}>
+            <IconButton
+              icon="play"
+              variant="overlay"
+              accessibilityLabel="Play video"
+              onPress={() => navigation.navigate('ClipPlayer', { mediaId: video.id })}
+            />
+          </MediaThumbnail>
           {statusNotice}
         </>
       )}

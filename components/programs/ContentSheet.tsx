@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -14,6 +14,9 @@ import { describeValue, groupEntries, type SheetLayout, type SheetLine } from '@
 
 import { ElementLine } from './ElementLine';
 
+/** Fits "100.00" at the default text size. */
+const MIN_VALUE_TILE_WIDTH = 112;
+
 interface ContentSheetProps {
   title: string;
   subtitle: string;
@@ -24,6 +27,7 @@ interface ContentSheetProps {
 
 /** The part of the PPC screen that is shared as a picture, so it has its own heading, margins and background. */
 export function ContentSheet({ title, subtitle, content, layout, ref }: ContentSheetProps): ReactElement {
+  const valueTileWidth = MIN_VALUE_TILE_WIDTH * Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
   return (
     <View ref={ref} collapsable={false} style={styles.sheet}>
       <View style={styles.heading}>
@@ -38,7 +42,7 @@ export function ContentSheet({ title, subtitle, content, layout, ref }: ContentS
       <StatTileRow>
         <StatTile label="Jumps" value={String(content.jumpCount)} />
         <StatTile label="Spins" value={String(content.spinCount)} />
-        <View style={styles.wideTile}>
+        <View style={[styles.wideTile, { minWidth: valueTileWidth }]}>
           <StatTile label="Base value" value={formatPoints(content.totalBaseValue)} color={colors.accent} />
         </View>
       </StatTileRow>
@@ -94,6 +98,6 @@ const styles = StyleSheet.create({
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
   titles: { flex: 1, gap: 2 },
-  wideTile: { flex: 1, minWidth: 124, flexDirection: 'row' },
+  wideTile: { flex: 1, flexDirection: 'row' },
   season: { marginTop: spacing.xs },
 });

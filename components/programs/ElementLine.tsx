@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ElementBadge } from '@/components/elements/ElementBadge';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +9,8 @@ import type { SkatingElement } from '@/domain/elements/element';
 
 /** A longer code goes under the name, where it has the row's full width. */
 const MAX_LEADING_CODE_LENGTH = 7;
+/** With less width for the name at the default text size, `trailing` wraps under it. */
+const MIN_TEXT_WIDTH = 104;
 
 interface ElementLineProps {
   element: SkatingElement | undefined;
@@ -33,6 +35,7 @@ export function ElementLine({
   isSelected,
   onPress,
 }: ElementLineProps): ReactElement {
+  const minWidth = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const hasLongCode = element !== undefined && element.code.length > MAX_LEADING_CODE_LENGTH;
   const accessibilityLabel = [position, title, element?.code, detail, trailingLabel].filter(Boolean).join(', ');
   const content = (
@@ -45,16 +48,18 @@ export function ElementLine({
       <View style={styles.badge}>
         <ElementBadge element={hasLongCode ? { ...element, code: '' } : element} />
       </View>
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {hasLongCode && <ElementBadge element={element} size="small" />}
-        {detail !== '' && (
-          <AppText variant="secondary" color={colors.textMuted} isTabular>
-            {detail}
-          </AppText>
-        )}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: minWidth }]}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {hasLongCode && <ElementBadge element={element} size="small" />}
+          {detail !== '' && (
+            <AppText variant="secondary" color={colors.textMuted} isTabular>
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {trailing && <View>{trailing}</View>}
       </View>
-      <View>{trailing}</View>
     </>
   );
 
@@ -79,5 +84,6 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: withOpacity(colors.accent, 0.15) },
   position: { minWidth: 16 },
   badge: { minWidth: 68 },
-  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AutoSegmentPanel } from '@/components/segmentation/AutoSegmentPanel';
 import { Button } from '@/components/ui/Button';
-import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { ListGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Segment } from '@/domain/records/log';
@@ -14,11 +13,11 @@ import { useSession } from '@/hooks/session/useSession';
 import { showErrorToast } from '@/hooks/useToast';
 import { selectSegmentsOfMedia } from '@/lib/log/selectors';
 import { formatRange, getSegmentTitle } from '@/lib/playback/segmentText';
-import { formatTime } from '@/lib/playback/timeText';
 import { copySegmentsToItems, saveItemOrder } from '@/lib/programs/programEdits';
 import { getItemRange, isSortedByTime, sortByTime } from '@/lib/programs/programItems';
 
 import { ElementLine } from './ElementLine';
+import { ProgramStartNotice } from './ProgramStartNotice';
 
 interface ItemListProps {
   program: Program;
@@ -45,14 +44,11 @@ export function ItemList({
   const session = useSession();
   const resolveElement = useElementResolver();
   const segments = useLog((log) => selectSegmentsOfMedia(log, program.referenceMediaId));
-
-  function setProgramStart(positionMs: number): void {
-    session.updateRecord('programs', program.id, { programStartMs: Math.round(positionMs) }).catch(showErrorToast);
-  }
+  const isLabellingSegment = unlabelledSegments.some(({ id }) => id === selectedId);
 
   return (
     <>
-      {items.length === 0 && clip && (
+      {items.length === 0 && !isLabellingSegment && clip && (
         <Notice
           icon="musical-notes"
           title="Label the choreography"
@@ -66,9 +62,6 @@ export function ItemList({
             />
           )}
         </Notice>
-      )}
-      {items.length === 0 && clip && (
-        <AutoSegmentPanel mediaId={clip.media.id} controller={clip.controller} onSegmentsFound={onSelect} />
       )}
 
       {!isSortedByTime(items) && (
@@ -118,23 +111,7 @@ export function ItemList({
         </>
       )}
 
-      {clip && items.length > 0 && (
-        <ListGroup>
-          <ListRow
-            title={`Skating starts at ${formatTime(program.programStartMs, 1)}`}
-            subtitle="The second-half bonus counts from here."
-            trailing={
-              <Button
-                label="At playhead"
-                accessibilityLabel="Set the start of the program to playhead"
-                variant="secondary"
-                shape="pill"
-                onPress={() => setProgramStart(clip.controller.getPositionMs())}
-              />
-            }
-          />
-        </ListGroup>
-      )}
+      {clip && items.length > 0 && <ProgramStartNotice program={program} controller={clip.controller} />}
     </>
   );
 }

@@ -3,23 +3,29 @@ import { StyleSheet, View } from 'react-native';
 
 import { ElementChips } from '@/components/activity/ElementChips';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { colors, spacing } from '@/constants/theme';
 import { hasLevels } from '@/domain/ppc/elementCode';
 import { getIsuContent } from '@/domain/ppc/isuContent';
-import { ELEMENT_LEVELS, type ProgramItem } from '@/domain/records/programs';
+import type { ProgramItem } from '@/domain/records/programs';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
 import type { Clip } from '@/hooks/playback/useClipPlayer';
 import { useSession } from '@/hooks/session/useSession';
 import { showErrorToast, showToast } from '@/hooks/useToast';
+import { setRangeEdge, type RangeEdge } from '@/lib/playback/rangeEditing';
 import { formatRange } from '@/lib/playback/segmentText';
-import { addItem, saveItemOrder } from '@/lib/programs/programEdits';
+import { addItem, saveItemOrder, setItemRange } from '@/lib/programs/programEdits';
 import { getItemRange, moveToIndex } from '@/lib/programs/programItems';
 
 import { ItemTimesSheet } from './ItemTimesSheet';
+import { LevelChips } from './LevelChips';
+
+const EDGE_BUTTONS = [
+  { edge: 'startMs', label: 'Start here' },
+  { edge: 'endMs', label: 'End here' },
+] as const;
 
 interface ItemPanelProps {
   item: ProgramItem;
@@ -39,6 +45,11 @@ export function ItemPanel({ item, items, skaterId, clip, onClose }: ItemPanelPro
 
   function updateItem(changes: Partial<ProgramItem>): void {
     session.updateRecord('programItems', item.id, changes).catch(showErrorToast);
+  }
+
+  function moveEdgeToPlayhead(edge: RangeEdge, { controller, timing }: Clip): void {
+    const range = setRangeEdge(getItemRange(item), edge, controller.getPositionMs(), timing.durationMs);
+    setItemRange(session, item, range).catch(showErrorToast);
   }
 
   function moveItem(direction: 1 | -1): void {
@@ -62,6 +73,20 @@ export function ItemPanel({ item, items, skaterId, clip, onClose }: ItemPanelPro
             trailing={<Button label="Done" variant="accent" shape="pill" onPress={onClose} />}
           />
           <View style={styles.chips}>
+            {clip && (
+              <View style={styles.edgeButtons}>
+                {EDGE_BUTTONS.map(({ edge, label }) => (
+                  <Button
+                    key={edge}
+                    label={label}
+                    variant="secondary"
+                    shape="pill"
+                    onPress={() => moveEdgeToPlayhead(edge, clip)}
+                    style={styles.wideButton}
+                  />
+                ))}
+              </View>
+            )}
             <ElementChips
               skaterId={skaterId}
               pickerLabel="Change element"
@@ -69,16 +94,7 @@ export function ItemPanel({ item, items, skaterId, clip, onClose }: ItemPanelPro
               onSelect={({ id }) => updateItem({ elementId: id })}
             />
             {parsedElement && hasLevels(parsedElement) && (
-              <ChipGroup>
-                {ELEMENT_LEVELS.map((level) => (
-                  <Chip
-                    key={level}
-                    label={level === 'B' ? 'Base' : `Level ${level}`}
-                    isSelected={level === item.level}
-                    onPress={() => updateItem({ level: level === item.level ? null : level })}
-                  />
-                ))}
-              </ChipGroup>
+              <LevelChips selectedLevel={item.level} onChange={(level) => updateItem({ level })} />
             )}
           </View>
         </View>
@@ -96,7 +112,7 @@ export function ItemPanel({ item, items, skaterId, clip, onClose }: ItemPanelPro
             variant="secondary"
             shape="pill"
             onPress={() => setIsEditingTimes(true)}
-            style={styles.timesButton}
+            style={styles.wideButton}
           />
           <IconButton
             icon="arrow-up"
@@ -125,6 +141,7 @@ export function ItemPanel({ item, items, skaterId, clip, onClose }: ItemPanelPro
 
 const styles = StyleSheet.create({
   chips: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  edgeButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs },
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, padding: 10 },
-  timesButton: { flexGrow: 1 },
+  wideButton: { flexGrow: 1 },
 });

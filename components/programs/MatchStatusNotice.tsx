@@ -9,6 +9,7 @@ import { useRehearsalStatus } from '@/hooks/programs/useRehearsalStatus';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useSession } from '@/hooks/session/useSession';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useServices } from '@/hooks/useServices';
 
 import { REHEARSAL_STATUS_STYLES } from './rehearsalStatusStyles';
@@ -21,6 +22,7 @@ interface MatchStatusNoticeProps {
 
 /** Shows the live state of the match, and what the user can do about it. */
 export function MatchStatusNotice({ program, rehearsal, onEditOffset }: MatchStatusNoticeProps): ReactElement {
+  const navigation = useRootNavigation();
   const { callFunction } = useServices();
   const { waitForOutbox, pull } = useSession();
   const isOnline = useIsOnline();
@@ -33,29 +35,25 @@ export function MatchStatusNotice({ program, rehearsal, onEditOffset }: MatchSta
     await pull(['rehearsals']);
   });
 
-  if (kind === 'aligned')
+  if (kind === 'aligned') {
     return <Notice tone={tone} icon={icon} title={label} message={message} onPress={onEditOffset} />;
+  }
 
-  const canRetry = kind === 'matching' || rehearsal.unmatchedReason === 'analysisFailed';
+  const hasAnalysisFailed = rehearsal.unmatchedReason === 'analysisFailed';
+  const retryProps = { isBusy: matching.isRunning, isDisabled: !isOnline, onPress: matching.run };
   return (
     <>
       <Notice tone={tone} icon={icon} title={label} message={message} />
+      {kind === 'uploadFailed' && <Button label="See what to do" onPress={() => navigation.navigate('SyncIssues')} />}
+      {hasAnalysisFailed && <Button {...retryProps} label="Match again" />}
+      {hasAnalysisFailed && !isOnline && <OfflineNote message="Matching needs a connection." />}
       <Button
         label="Set the offset by hand"
         icon="options"
-        variant={kind === 'unmatched' ? 'primary' : 'secondary'}
+        variant={kind === 'unmatched' && !hasAnalysisFailed ? 'primary' : 'secondary'}
         onPress={onEditOffset}
       />
-      {canRetry && (
-        <Button
-          label={kind === 'matching' ? 'Taking long? Match again' : 'Match again'}
-          variant={kind === 'matching' ? 'plain' : 'secondary'}
-          isBusy={matching.isRunning}
-          isDisabled={!isOnline}
-          onPress={matching.run}
-        />
-      )}
-      {canRetry && !isOnline && <OfflineNote message="Matching needs a connection." />}
+      {kind === 'matching' && <Button {...retryProps} label="Taking long? Match again" variant="plain" />}
       <ErrorText message={matching.errorMessage} />
     </>
   );

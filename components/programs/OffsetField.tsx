@@ -1,5 +1,5 @@
 import type { Dispatch, ReactElement, SetStateAction } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Stepper } from '@/components/playback/Stepper';
 import { TextField } from '@/components/ui/TextField';
@@ -10,6 +10,9 @@ const STEPS = [
   { stepMs: 1000, text: '1 s' },
   { stepMs: 100, text: '0.1 s' },
 ];
+
+/** The numeric keypad of iOS has no minus sign. */
+const SIGNED_DECIMAL_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface OffsetFieldProps {
   label: string;
@@ -43,7 +46,8 @@ export function OffsetField({ label, text, describeOffset, onChange }: OffsetFie
         value={text}
         hint={offsetMs === null ? undefined : describeOffset(offsetMs)}
         errorMessage={offsetMs === null ? 'Enter seconds like 2.5, or -2.5 for earlier.' : null}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={SIGNED_DECIMAL_KEYBOARD}
+        returnKeyType="done"
         autoCorrect={false}
         selectTextOnFocus
         onChangeText={onChange}

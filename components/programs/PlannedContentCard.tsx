@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -14,7 +14,7 @@ import { usePlannedContent } from '@/hooks/programs/usePlannedContent';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { describeCounts } from '@/lib/programs/sheetText';
 
-import { BaseValue } from './BaseValue';
+import { BaseValueRow } from './BaseValueRow';
 
 /** Summarizes the sheet and opens it. */
 export function PlannedContentCard({ program }: { program: Program }): ReactElement {
@@ -25,20 +25,19 @@ export function PlannedContentCard({ program }: { program: Program }): ReactElem
   return (
     <Touchable
       accessibilityLabel="PPC sheet"
-      accessibilityHint={[describeCounts(content), `base value ${formatPoints(content.totalBaseValue)}`, warningText]
+      aria-valuetext={[describeCounts(content), `base value ${formatPoints(content.totalBaseValue)}`, warningText]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('PlannedContent', { programId: program.id })}
     >
       <Card style={styles.card}>
-        <View style={styles.text}>
+        <BaseValueRow hundredths={content.totalBaseValue} style={styles.summary}>
           <AppText variant="bodyStrong">PPC sheet</AppText>
           <AppText variant="secondary" color={colors.textMuted}>
             {describeCounts(content)}
           </AppText>
           {warningText && <StatusChip label={warningText} icon="warning" color={colors.warning} />}
-        </View>
-        <BaseValue hundredths={content.totalBaseValue} />
+        </BaseValueRow>
         <Icon name="chevron-forward" size={18} color={colors.textMuted} />
       </Card>
     </Touchable>
@@ -47,5 +46,5 @@ export function PlannedContentCard({ program }: { program: Program }): ReactElem
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
-  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  summary: { flex: 1 },
 });

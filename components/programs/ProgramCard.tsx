@@ -15,10 +15,11 @@ import { useLog } from '@/hooks/session/useLog';
 import { selectRehearsalsOfProgram } from '@/lib/log/selectors';
 import { describeCounts, PROGRAM_TYPE_LABELS } from '@/lib/programs/sheetText';
 
-import { BaseValue } from './BaseValue';
+import { BaseValueRow } from './BaseValueRow';
 
 export function ProgramCard({ program, onPress }: { program: Program; onPress: () => void }): ReactElement {
   const content = usePlannedContent(program);
+  const reference = useLog((log) => log.media.get(program.referenceMediaId));
   const rehearsalCount = useLog((log) => selectRehearsalsOfProgram(log, program.id).length);
   const typeLabel = PROGRAM_TYPE_LABELS[program.type];
   const summary = `${describeCounts(content)} · ${formatCount(rehearsalCount, 'rehearsal')}`;
@@ -26,23 +27,20 @@ export function ProgramCard({ program, onPress }: { program: Program; onPress: (
   return (
     <Touchable
       accessibilityLabel={`${program.name}, ${typeLabel}, base value ${formatPoints(content.totalBaseValue)}`}
-      accessibilityHint={summary}
+      aria-valuetext={summary}
       onPress={() => onPress()}
     >
       <Card style={styles.card}>
-        <MediaThumbnail media={{ id: program.referenceMediaId, kind: 'video' }} style={styles.picture} />
+        {reference && <MediaThumbnail media={reference} style={styles.picture} />}
         <View style={styles.body}>
-          <View style={styles.heading}>
-            <View style={styles.titles}>
-              <AppText variant="label" color={colors.textSecondary}>
-                {typeLabel}
-              </AppText>
-              <AppText variant="title" numberOfLines={2}>
-                {program.name}
-              </AppText>
-            </View>
-            <BaseValue hundredths={content.totalBaseValue} />
-          </View>
+          <BaseValueRow hundredths={content.totalBaseValue}>
+            <AppText variant="label" color={colors.textSecondary}>
+              {typeLabel}
+            </AppText>
+            <AppText variant="title" numberOfLines={3}>
+              {program.name}
+            </AppText>
+          </BaseValueRow>
           {content.entries.length > 0 && (
             <View style={styles.badges}>
               {content.entries.map(({ id, element }) => (
@@ -63,7 +61,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, overflow: 'hidden', padding: 0 },
   picture: { aspectRatio: 16 / 9, maxHeight: 260, width: '100%', borderRadius: 0 },
   body: { gap: spacing.md, padding: spacing.lg },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  titles: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -20,7 +20,7 @@ export function ProgramFields({ draft, nameErrorMessage, onChange }: ProgramFiel
     <>
       <TextField
         label="Program name"
-        placeholder="Usually the music’s title"
+        placeholder="The music’s title"
         value={draft.name}
         errorMessage={nameErrorMessage}
         autoCapitalize="words"

@@ -1,19 +1,16 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { StatusChip } from '@/components/ui/StatusChip';
-import type { Media } from '@/domain/records/log';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { spacing } from '@/constants/theme';
 import type { Program, Rehearsal } from '@/domain/records/programs';
-import { useAddRehearsal } from '@/hooks/programs/useAddRehearsal';
 import { useRehearsalStatus } from '@/hooks/programs/useRehearsalStatus';
 import { useLog } from '@/hooks/session/useLog';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { showErrorToast } from '@/hooks/useToast';
 
 import { REHEARSAL_STATUS_STYLES } from './rehearsalStatusStyles';
 import { VideoRow } from './VideoRow';
-import { VideoSourceSheet } from './VideoSourceSheet';
 
 interface RehearsalListProps {
   program: Program;
@@ -21,40 +18,25 @@ interface RehearsalListProps {
 }
 
 export function RehearsalList({ program, rehearsals }: RehearsalListProps): ReactElement {
-  const navigation = useRootNavigation();
-  const addRehearsal = useAddRehearsal();
-  const [isChoosingVideo, setIsChoosingVideo] = useState(false);
-
-  function addVideo(video: Media): void {
-    addRehearsal(program.id, video.id).then(
-      ({ id }) => navigation.navigate('Rehearsal', { rehearsalId: id }),
-      showErrorToast,
-    );
-  }
-
-  return (
-    <>
-      {rehearsals.length === 0 && (
-        <Notice
+  if (rehearsals.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <EmptyState
           icon="musical-notes"
           title="No rehearsals yet"
           message="Film a run-through with the music playing. We line it up with the program, element by element."
         />
-      )}
-      <Button label="Add rehearsal" icon="add" variant="accent" onPress={() => setIsChoosingVideo(true)} />
-      {rehearsals.map((rehearsal) => (
-        <RehearsalRow key={rehearsal.id} program={program} rehearsal={rehearsal} />
-      ))}
-      <VideoSourceSheet
-        isVisible={isChoosingVideo}
-        title="Add a rehearsal"
-        skaterId={program.skaterId}
-        excludedMediaIds={[program.referenceMediaId, ...rehearsals.map((rehearsal) => rehearsal.mediaId)]}
-        onRecord={() => navigation.navigate('Record', { rehearsalProgramId: program.id })}
-        onSelect={addVideo}
-        onClose={() => setIsChoosingVideo(false)}
-      />
-    </>
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={rehearsals}
+      keyExtractor={({ id }) => id}
+      // A new rehearsal is the first row, which the default would keep above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item: rehearsal }) => <RehearsalRow program={program} rehearsal={rehearsal} />}
+    />
   );
 }
 
@@ -63,15 +45,20 @@ function RehearsalRow({ program, rehearsal }: { program: Program; rehearsal: Reh
   const video = useLog((log) => log.media.get(rehearsal.mediaId));
   const { kind, label } = useRehearsalStatus(rehearsal, program);
   const { icon, color } = REHEARSAL_STATUS_STYLES[kind];
+  if (!video) return null;
 
   return (
-    video && (
+    <View style={styles.row}>
       <VideoRow
         video={video}
-        status={<StatusChip label={label} icon={icon} color={color} />}
-        statusLabel={label}
+        status={{ label, icon, color }}
         onPress={() => navigation.navigate('Rehearsal', { rehearsalId: rehearsal.id })}
       />
-    )
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

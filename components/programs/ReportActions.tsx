@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { Notice } from '@/components/ui/Notice';
 import { formatCount } from '@/domain/formatting';
 import type { Media } from '@/domain/records/log';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
@@ -16,8 +15,14 @@ function showProgressToast(segmentCount: number): void {
   showToast({ message: `${formatCount(segmentCount, 'attempt')} added to Progress` });
 }
 
-/** Offers to create the segments of a rehearsal that has none. */
-export function CreateSegmentsOffer({ video, rows }: { video: Media; rows: readonly ReportRow[] }): ReactNode {
+interface CreateSegmentsOfferProps {
+  video: Media;
+  rows: readonly ReportRow[];
+  formatLabel: (segmentCount: number) => string;
+}
+
+/** Offers to create a labelled segment, at the program's time, for each of `rows` that lacks one. */
+export function CreateSegmentsOffer({ video, rows, formatLabel }: CreateSegmentsOfferProps): ReactNode {
   const { createRecord } = useSession();
   const newSegments = buildMissingSegments(rows, video.id, video.durationMs ?? 0);
   const creating = useAsyncAction(async () => {
@@ -27,18 +32,17 @@ export function CreateSegmentsOffer({ video, rows }: { video: Media; rows: reado
 
   if (newSegments.length === 0) return null;
   return (
-    <Notice
-      icon="cut"
-      title="This video has no segments"
-      message="Create them at the program’s times, then adjust any that came early or late."
-    >
+    <>
       <Button
-        label={`Create ${formatCount(newSegments.length, 'segment')}`}
+        label={formatLabel(newSegments.length)}
+        icon="add"
+        variant="secondary"
+        shape="pill"
         isBusy={creating.isRunning}
         onPress={creating.run}
       />
       <ErrorText message={creating.errorMessage} />
-    </Notice>
+    </>
   );
 }
 

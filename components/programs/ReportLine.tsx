@@ -13,19 +13,20 @@ import { ElementLine } from './ElementLine';
 const STATUS_CHIPS = {
   missing: { label: 'Missing', color: colors.danger },
   extra: { label: 'Extra', color: colors.accent },
+  notChecked: { label: 'Not checked' },
   notPlanned: { label: 'Not planned' },
   notFilmed: { label: 'Not filmed' },
 };
 
 interface ReportLineProps {
   row: ReportRow;
-  /** False while the rehearsal has no segments, when nothing is known to be missing. */
-  hasVerdict: boolean;
+  /** Without segments in the rehearsal, no element is known to be missing. */
+  hasSegments: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function ReportLine({ row, hasVerdict, isSelected, onPress }: ReportLineProps): ReactElement {
+export function ReportLine({ row, hasSegments, isSelected, onPress }: ReportLineProps): ReactElement {
   const resolveElement = useElementResolver();
   const skatedElement = resolveElement(row.segment?.elementId);
   const element = row.item ? resolveElement(row.item.elementId) : skatedElement;
@@ -34,7 +35,7 @@ export function ReportLine({ row, hasVerdict, isSelected, onPress }: ReportLineP
     row.status === 'skated'
       ? { label: describeDelay(row.delayMs), color: isOnTime(row.delayMs) ? colors.success : colors.warning }
       : STATUS_CHIPS[row.status];
-  const hasChip = hasVerdict || !isFilmed;
+  const hasChip = hasSegments || !isFilmed;
   const details = [
     isFilmed && formatTime(row.range.startMs, 1),
     skatedElement && skatedElement.id !== element?.id && `Skated as ${getShortLabel(skatedElement)}`,

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ElementChips } from '@/components/activity/ElementChips';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { colors, spacing } from '@/constants/theme';
+import { Button } from '@/components/ui/Button';
+import { useBottomInset } from '@/components/ui/Screen';
+import { colors, radii, spacing } from '@/constants/theme';
 import type { SkatingElement } from '@/domain/elements/element';
 import type { Segment } from '@/domain/records/log';
 import { formatRange } from '@/lib/playback/segmentText';
@@ -13,28 +14,46 @@ interface SegmentLabelPanelProps {
   segment: Segment;
   skaterId: string;
   onLabel: (element: SkatingElement) => void;
+  onSkip: () => void;
 }
 
-/** Turns an unlabelled segment of the reference video into an item. */
-export function SegmentLabelPanel({ segment, skaterId, onLabel }: SegmentLabelPanelProps): ReactElement {
+/** Turns an unlabelled segment of the reference video into an item. It is docked at the bottom of the screen. */
+export function SegmentLabelPanel({ segment, skaterId, onLabel, onSkip }: SegmentLabelPanelProps): ReactElement {
+  const paddingBottom = useBottomInset() + spacing.xs;
   return (
-    <Card style={styles.card}>
-      <AppText variant="bodyStrong" role="heading">
-        Which element is this?
-      </AppText>
-      <AppText variant="secondary" color={colors.textMuted} isTabular>
-        {formatRange(segment)}
-      </AppText>
+    <View style={[styles.panel, { paddingBottom }]}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText variant="bodyStrong" role="heading">
+            Which element is this?
+          </AppText>
+          <AppText variant="secondary" color={colors.textMuted} isTabular>
+            {formatRange(segment)}
+          </AppText>
+        </View>
+        <Button label="Skip" variant="secondary" shape="pill" onPress={onSkip} />
+      </View>
       <ElementChips
         skaterId={skaterId}
         pickerLabel="Choose element"
         detectedKind={segment.detectedKind}
         onSelect={onLabel}
       />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, overflow: 'hidden', paddingBottom: spacing.sm },
+  panel: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1, gap: 2 },
 });

@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { format } from 'date-fns/format';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
+import { OverlayText } from '@/components/playback/OverlayText';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -15,36 +17,50 @@ import { getActivityTitle } from '@/lib/activities/activityText';
 import { selectSegmentsOfMedia } from '@/lib/log/selectors';
 import { formatTime } from '@/lib/playback/timeText';
 
+type Status = ComponentProps<typeof StatusChip>;
+
 interface VideoRowProps {
   video: Media;
-  /** Replaces the segment count. Screen readers say `statusLabel` for it. */
-  status?: ReactNode;
-  statusLabel?: string;
+  /** Replaces the segment count. */
+  status?: Status;
   onPress: () => void;
 }
 
-export function VideoRow({ video, status, statusLabel, onPress }: VideoRowProps): ReactElement {
+function getSegmentStatus(segmentCount: number): Status | undefined {
+  return segmentCount > 0 ? { label: formatCount(segmentCount, 'segment'), icon: 'cut' } : undefined;
+}
+
+export function VideoRow({ video, status, onPress }: VideoRowProps): ReactElement {
   const { dateText } = useMediaCaption(video);
   const title = useLog((log) => getActivityTitle(log.activities.get(video.activityId) ?? { title: '' }));
   const segmentCount = useLog((log) => selectSegmentsOfMedia(log, video.id).length);
-  const details = [dateText, formatTime(video.durationMs ?? 0, 0)];
-  const segmentText = segmentCount > 0 ? formatCount(segmentCount, 'segment') : null;
+  const chip = status ?? getSegmentStatus(segmentCount);
+  const timeText = format(video.capturedAt, 'h:mm a');
+  const durationText = formatTime(video.durationMs ?? 0, 0);
 
   return (
     <Touchable
-      accessibilityLabel={[title, ...details, statusLabel ?? segmentText].filter(Boolean).join(', ')}
+      accessibilityLabel={[title, dateText, timeText, durationText, chip?.label].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >
-      <MediaThumbnail media={video} style={styles.thumbnail} />
+      <MediaThumbnail media={video} style={styles.thumbnail}>
+        <View style={styles.duration}>
+          <OverlayText variant="label">{durationText}</OverlayText>
+        </View>
+      </MediaThumbnail>
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="secondary" color={colors.textMuted} isTabular>
-          {details.join(' · ')}
-        </AppText>
-        {status ?? (segmentText && <StatusChip label={segmentText} icon="cut" />)}
+        <View style={styles.details}>
+          {[dateText, timeText].map((text) => (
+            <AppText key={text} variant="secondary" color={colors.textMuted}>
+              {text}
+            </AppText>
+          ))}
+        </View>
+        {chip && <StatusChip {...chip} />}
       </View>
       <Icon name="chevron-forward" size={18} color={colors.textMuted} />
     </Touchable>
@@ -60,6 +76,16 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
-  thumbnail: { width: 84, height: 64 },
-  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  thumbnail: { width: 84, height: 68 },
+  duration: {
+    position: 'absolute',
+    right: 3,
+    bottom: 3,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.overlayPanel,
+  },
+  text: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -67,6 +67,6 @@ test('one spin cannot be both the combination spin and the flying spin', () => {
 test.each([
   ['StSq', '1 step sequence planned; this category allows none.'],
   ['3Lz 3F', 'There is room for 4 more jump elements.'],
-])('words the count advice for the junior free program %s', (codes, expectedMessage) => {
+])('formats the count advice for the junior free program %s', (codes, expectedMessage) => {
   expect(listNotes(codes, 'free', 'juniorMen').map((note) => note.message)).toContain(expectedMessage);
 });

@@ -134,7 +134,13 @@ describe('the second-half bonus', () => {
   });
 });
 
-test('gives advice only when a category is chosen', () => {
+test('gives no advice without a category', () => {
   expect(computeSheet(['3Lz'], 'free', null).advice).toEqual([]);
-  expect(computeSheet(['3Lz'], 'free', 'seniorWomen').advice).not.toEqual([]);
+});
+
+test('gives advice for a chosen category', () => {
+  expect(computeSheet(['3Lz'], 'free', 'seniorWomen').advice).toContainEqual({
+    rule: 'requiredElement',
+    message: 'The program needs an Axel.',
+  });
 });

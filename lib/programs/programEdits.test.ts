@@ -70,6 +70,15 @@ test('replacing the reference with a matched rehearsal moves the items with the 
   expect(listStartTimes()).toEqual([7_000, 17_000]);
 });
 
+test('a rehearsal that starts after an item does not become the reference', async () => {
+  const rehearsal = buildRehearsal({ mediaId: REHEARSAL_MEDIA_ID, state: 'matched', offsetMs: -10_000 });
+  const { session, program } = await openProgram([rehearsal]);
+
+  await expect(replaceReference(session, program, REHEARSAL_MEDIA_ID)).rejects.toThrow('moves 1 items before time 0');
+
+  expect(session.log.getState().programs.get(program.id)?.referenceMediaId).toBe(TEST_MEDIA_ID);
+});
+
 test('replacing the reference clears the offsets that were set against the old one', async () => {
   const rehearsal = buildRehearsal({ manualOffsetMs: 500 });
   const { session, program } = await openProgram([rehearsal]);

@@ -1,7 +1,10 @@
 import type { CallFunction, RequestOf } from '@/domain/api/callables';
 import { createProgramContract } from '@/domain/api/programs';
+import { AppError } from '@/domain/errors';
+import { formatCount } from '@/domain/formatting';
 import type { Program, ProgramItem } from '@/domain/records/programs';
 import type { TimeRange } from '@/domain/segments';
+import { isSameJson } from '@/lib/log/equality';
 import type { NewRecord } from '@/lib/log/logEditor';
 import { selectItemsOfProgram, selectRehearsalsOfProgram, selectSegmentsOfMedia } from '@/lib/log/selectors';
 import type { AccountSession } from '@/lib/session/accountSession';
@@ -60,7 +63,7 @@ export async function createProgram(
   session: AccountSession,
   callFunction: CallFunction,
   request: RequestOf<typeof createProgramContract>,
-): Promise<Program> {
+): Promise<void> {
   // The server counts programs, so it has to know of their deletions too.
   const deletedIds = session.outbox
     .getState()
@@ -70,11 +73,23 @@ export async function createProgram(
 
   const { program } = await callFunction(createProgramContract, request);
   await session.pull(['programs']);
-  await copySegmentsToItems(session, program);
-  return program;
+  // After a lost response the server returns the program of the first attempt, whose fields the user may have edited.
+  const fields = { name: request.name, type: request.type, referenceMediaId: request.referenceMediaId };
+  const requestedProgram = { ...program, ...fields };
+  if (!isSameJson(program, requestedProgram)) await session.updateRecord('programs', program.id, fields);
+  await copySegmentsToItems(session, requestedProgram);
 }
 
-/** Applies `mapping` to all times of the program. An item that would start before the video starts with it. */
+/** Throws if `mapping` moves an item wholly before the start of the video, where its time cannot be stored. */
+function assertItemsStayInVideo(items: readonly ProgramItem[], mapping: MusicMapping): void {
+  const itemCount = items.filter((item) => mapTime(mapping, item.musicEndMs) <= 0).length;
+  if (itemCount === 0) return;
+  throw new AppError('invalidRequest', `offsetMs ${mapping.offsetMs} moves ${itemCount} items before time 0`, {
+    userMessage: `That would put ${formatCount(itemCount, 'element')} before the start of the video, so nothing was changed.`,
+  });
+}
+
+/** Applies `mapping` to all times of the program. An item that the start of the video would cut begins at time 0. */
 async function mapProgramTimes(session: AccountSession, program: Program, mapping: MusicMapping): Promise<void> {
   const programStartMs = Math.max(0, mapTime(mapping, program.programStartMs));
   await Promise.all([
@@ -87,8 +102,10 @@ async function mapProgramTimes(session: AccountSession, program: Program, mappin
   ]);
 }
 
-export function shiftProgramTimes(session: AccountSession, program: Program, shiftMs: number): Promise<void> {
-  return mapProgramTimes(session, program, createConstantMapping(shiftMs));
+export async function shiftProgramTimes(session: AccountSession, program: Program, shiftMs: number): Promise<void> {
+  const mapping = createConstantMapping(shiftMs);
+  assertItemsStayInVideo(getItems(session, program.id), mapping);
+  await mapProgramTimes(session, program, mapping);
 }
 
 /**
@@ -99,6 +116,7 @@ export async function replaceReference(session: AccountSession, program: Program
   const rehearsals = selectRehearsalsOfProgram(session.log.getState(), program.id);
   const promotedRehearsal = rehearsals.find((rehearsal) => rehearsal.mediaId === mediaId);
   const mapping = promotedRehearsal && getMusicMapping(promotedRehearsal);
+  if (mapping) assertItemsStayInVideo(getItems(session, program.id), mapping);
 
   await Promise.all([
     session.updateRecord('programs', program.id, { referenceMediaId: mediaId }),

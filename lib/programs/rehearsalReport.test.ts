@@ -18,6 +18,7 @@ function createReport(overrides: Partial<RehearsalTimeline>): ReportRow[] {
     mapping: createConstantMapping(10_000),
     rehearsalDurationMs: 70_000,
     referenceDurationMs: 40_000,
+    isDetectable: () => true,
     ...overrides,
   });
 }
@@ -65,6 +66,15 @@ test('an item that is not planned is not missing', () => {
   const items = buildItems(['2A']).map((item) => ({ ...item, planned: false }));
 
   expect(createReport({ items })).toMatchObject([{ status: 'notPlanned' }]);
+});
+
+test.each([
+  ['auto', 'notChecked'],
+  ['manual', 'missing'],
+] as const)('with %s segments, an item that auto-segment cannot find is %s', (source, expectedStatus) => {
+  const segments = [buildSegment({ startMs: 30_000, endMs: 33_000, source })];
+
+  expect(createReport({ segments, isDetectable: () => false })[0]?.status).toBe(expectedStatus);
 });
 
 test('a warm-up jump before the music is not extra', () => {

@@ -12,10 +12,12 @@ import { getItemRange } from './programItems';
 /** Segment edges are set by eye, so a smaller difference means nothing. */
 const ON_TIME_TOLERANCE_MS = 250;
 
+type UnpairedStatus = 'missing' | 'notChecked' | 'notPlanned' | 'notFilmed';
+
 /** `range` is in the rehearsal's time: where the segment is, or else where the item was expected. */
 export type ReportRow = { id: string; range: TimeRange } & (
   | { status: 'skated'; item: ProgramItem; segment: Segment; delayMs: number }
-  | { status: 'missing' | 'notPlanned' | 'notFilmed'; item: ProgramItem; segment?: never }
+  | { status: UnpairedStatus; item: ProgramItem; segment?: never }
   | { status: 'extra'; item?: never; segment: Segment }
 );
 
@@ -25,6 +27,8 @@ export interface RehearsalTimeline {
   mapping: MusicMapping;
   rehearsalDurationMs: number;
   referenceDurationMs: number;
+  /** Whether auto-segment can find the item's kind of element. */
+  isDetectable: (item: ProgramItem) => boolean;
 }
 
 /** Returns the overlap as a fraction of the union. The same label counts for more than any overlap. */
@@ -57,9 +61,21 @@ function isMostlyFilmed(range: TimeRange, durationMs: number): boolean {
   return computeOverlapMs(range, { startMs: 0, endMs: durationMs }) >= computeDurationMs(range) / 2;
 }
 
+function getUnpairedStatus(item: ProgramItem, expectedRange: TimeRange, timeline: RehearsalTimeline): UnpairedStatus {
+  if (!isMostlyFilmed(expectedRange, timeline.rehearsalDurationMs)) return 'notFilmed';
+  if (!item.planned) return 'notPlanned';
+  const isAutoSegmented = timeline.segments.some(({ source }) => source === 'auto');
+  return isAutoSegmented && !timeline.isDetectable(item) ? 'notChecked' : 'missing';
+}
+
+/** True for a planned item that was filmed and has no segment. */
+export function isSegmentMissing(row: ReportRow): row is ReportRow & { item: ProgramItem } {
+  return row.status === 'missing' || row.status === 'notChecked';
+}
+
 /** Returns a row for each item and each extra segment, in order of time. Segments outside the music are left out. */
 export function createRehearsalReport(timeline: RehearsalTimeline): ReportRow[] {
-  const { items, segments, mapping, rehearsalDurationMs, referenceDurationMs } = timeline;
+  const { items, segments, mapping, referenceDurationMs } = timeline;
   const segmentsByItem = pairByOverlap(timeline);
 
   const itemRows = items.map((item): ReportRow => {
@@ -68,8 +84,7 @@ export function createRehearsalReport(timeline: RehearsalTimeline): ReportRow[] 
     if (segment) {
       return { id: item.id, status: 'skated', item, segment, range: segment, delayMs: segment.startMs - range.startMs };
     }
-    const status = !isMostlyFilmed(range, rehearsalDurationMs) ? 'notFilmed' : item.planned ? 'missing' : 'notPlanned';
-    return { id: item.id, status, item, range };
+    return { id: item.id, status: getUnpairedStatus(item, range, timeline), item, range };
   });
 
   const pairedSegments = new Set(segmentsByItem.values());
@@ -98,15 +113,15 @@ export function describeDelay(delayMs: number): string {
   return isOnTime(delayMs) ? 'On time' : `${formatSeconds(Math.abs(delayMs), 1)} ${delayMs > 0 ? 'late' : 'early'}`;
 }
 
-/** Returns a labelled segment for each missing element, cut to the rehearsal's video. */
+/** Returns a labelled segment for each row that lacks one, cut to the rehearsal's video. */
 export function buildMissingSegments(
   rows: readonly ReportRow[],
   mediaId: string,
   durationMs: number,
 ): NewRecord<'segments'>[] {
-  return rows.flatMap(({ status, item, range }) => {
+  return rows.filter(isSegmentMissing).flatMap(({ item, range }) => {
     const filmedRange = clampRange(range, durationMs);
-    if (status !== 'missing' || findRangeViolation(filmedRange, durationMs)) return [];
+    if (findRangeViolation(filmedRange, durationMs)) return [];
     return [{ ...buildManualSegment(mediaId, filmedRange), elementId: item.elementId }];
   });
 }
