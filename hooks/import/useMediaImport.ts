@@ -49,8 +49,10 @@ export function useMediaImport(): (options?: MediaImportOptions) => Promise<Medi
         onFileStart: (fileIndex) =>
           useImportState.setState({ progressText: `Importing ${fileIndex + 1} of ${files.length}…` }),
       });
-      useImportState.setState({ progressText: null, failures });
-      return importedMedia;
+      // A caller that asks for one video can use the copy that the log already has.
+      const existingVideo = selection === 'singleVideo' ? failures[0]?.existingMedia : undefined;
+      useImportState.setState({ progressText: null, failures: existingVideo ? [] : failures });
+      return existingVideo ? [existingVideo] : importedMedia;
     } catch {
       useImportState.setState({ progressText: null, failures: [PICKER_FAILURE] });
       return [];

@@ -3,6 +3,7 @@ import type { Media } from '@/domain/records/log';
 import type { AccountSession } from '@/lib/session/accountSession';
 import type { FileStore } from '@/lib/session/deviceServices';
 
+import { findDuplicateMedia } from './findDuplicateMedia';
 import { inspectPickedMedia } from './inspectPickedMedia';
 import type { PickedMedia } from './mediaPicker';
 
@@ -17,12 +18,16 @@ export interface ImportRequest {
 export interface ImportFailure {
   fileName: string;
   message: string;
+  /** Set when the file was skipped because the skater's log already has it. */
+  existingMedia?: Media;
 }
 
 export interface ImportResult {
   importedMedia: Media[];
   failures: ImportFailure[];
 }
+
+const DUPLICATE_MESSAGE = "It's already in this skater's log.";
 
 /** Imports each file on its own, so that one failure does not affect the others. */
 export async function importMedia(
@@ -33,29 +38,38 @@ export async function importMedia(
   const result: ImportResult = { importedMedia: [], failures: [] };
   const activityIdsByDate = new Map<string, string>();
 
-  async function importFile(file: PickedMedia): Promise<Media> {
+  /** Resolves to whether the file was moved into the log. */
+  async function importFile(file: PickedMedia, fileName: string): Promise<boolean> {
     const { date, ...metadata } = await inspectPickedMedia(fileStore, file);
-    const targetActivityId = activityId ?? activityIdsByDate.get(date);
+    const log = session.log.getState();
+    const ownerId = log.activities.get(activityId ?? '')?.skaterId ?? skaterId;
+    const existingMedia = await findDuplicateMedia(session, ownerId, metadata);
+    if (existingMedia) {
+      result.failures.push({ fileName, message: DUPLICATE_MESSAGE, existingMedia });
+      return false;
+    }
+
     const media = await session.addMedia({
       ...metadata,
       sourceUri: file.uri,
       skaterId,
-      activityId: targetActivityId,
+      activityId: activityId ?? activityIdsByDate.get(date),
       activityDate: date,
     });
     activityIdsByDate.set(date, media.activityId);
-    return media;
+    result.importedMedia.push(media);
+    return true;
   }
 
   for (const [fileIndex, file] of files.entries()) {
     onFileStart?.(fileIndex);
-    try {
-      result.importedMedia.push(await importFile(file));
-    } catch (error) {
-      result.failures.push({ fileName: file.fileName ?? `File ${fileIndex + 1}`, message: getUserMessage(error) });
-      // The picker's copy is useless now. If it cannot be deleted, the system purges it with the cache.
-      await Promise.allSettled([fileStore.deleteAtUri(file.uri)]);
-    }
+    const fileName = file.fileName ?? `File ${fileIndex + 1}`;
+    const isImported = await importFile(file, fileName).catch((error: unknown) => {
+      result.failures.push({ fileName, message: getUserMessage(error) });
+      return false;
+    });
+    // If the picker's copy cannot be deleted, the system purges it with the cache.
+    if (!isImported) await Promise.allSettled([fileStore.deleteAtUri(file.uri)]);
   }
   return result;
 }

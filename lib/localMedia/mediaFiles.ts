@@ -40,6 +40,10 @@ export class MediaFiles {
     return { uri: await this.getOriginalUrl(this.getMedia(mediaId)), isLocal: false };
   }
 
+  async hasLocalOriginal(mediaId: string): Promise<boolean> {
+    return (await this.index.findUri(mediaId)) !== null;
+  }
+
   /** Restarts the 7 days after which cleanup removes the local file. */
   markOpened(mediaId: string): Promise<void> {
     return this.index.update(mediaId, { lastUsedAtMs: Date.now() });
