@@ -9,6 +9,7 @@ import type {
 } from '@/lib/recording/cameraService';
 import { getTextureTransform, isLandscape, type Orientation } from '@/lib/tracking/orientation';
 
+import { preloadCameraVideo } from './cameraVideo';
 import { isSwitchOn } from './previewSwitches';
 
 const SENSOR_SIZE = { longSide: 960, shortSide: 540 };
@@ -75,6 +76,8 @@ function startRecorder(recorder: MediaRecorder, maxDurationMs: number): Promise<
 
 /** A camera that films the looping video at `videoUrl`, without sound. */
 export function createPreviewCamera({ videoUrl }: { videoUrl: string }): CameraService {
+  const getVideoObjectUrl = preloadCameraVideo(videoUrl);
+
   function Camera({ ref, profile, zoom, previewMode, onReady, onError }: CameraProps): ReactElement {
     const videoRef = useRef<HTMLVideoElement>(null);
     const sensorRef = useRef<HTMLCanvasElement>(null);
@@ -86,8 +89,14 @@ export function createPreviewCamera({ videoUrl }: { videoUrl: string }): CameraS
       if (frameIndexRef.current++ === 0) onReady();
     });
 
+    const openVideo = useEffectEvent((video: HTMLVideoElement) => {
+      if (isSwitchOn('isCameraInUse')) return onError(new Error('isCameraInUse is on'));
+      getVideoObjectUrl().then((objectUrl) => video.setAttribute('src', objectUrl), onError);
+    });
+
     useEffect(() => {
       const video = videoRef.current!;
+      openVideo(video);
       let requestId = video.requestVideoFrameCallback(function handleFrame() {
         drawFrame(video);
         requestId = video.requestVideoFrameCallback(handleFrame);
@@ -121,8 +130,7 @@ export function createPreviewCamera({ videoUrl }: { videoUrl: string }): CameraS
         <video
           ref={videoRef}
           data-testid="camera-scene"
-          src={videoUrl}
-          crossOrigin="anonymous"
+          aria-hidden
           autoPlay
           loop
           muted
