@@ -27,15 +27,20 @@ export interface CropState {
 
 export const MAX_CROP_ZOOM = 4;
 
-/** Crop size divided by box size. It leaves room for a jump, and for white boots that the box misses on the ice. */
-const HEIGHT_MARGIN_FACTOR = 2.4;
-const WIDTH_MARGIN_FACTOR = 1.8;
+/**
+ * The crop's least height, in box diagonals. It leaves room for a jump, and for white boots that the box misses on the
+ * ice. Unlike the height, the diagonal does not shrink in a spiral.
+ */
+const HEIGHT_PER_BOX_DIAGONAL = 2.4;
+/** The crop's least width is the sum of these. The second leaves room for a free leg that the box does not include yet. */
+const WIDTH_PER_BOX_WIDTH = 1.5;
+const WIDTH_PER_BOX_HEIGHT = 0.7;
 /** The skater's center moves this fraction of the crop before the crop follows, so that a spin does not move it. */
 const DEAD_ZONE_FRACTION = 0.06;
-const PAN_TIME_CONSTANT_MS = 170;
+const PAN_TIME_CONSTANT_MS = 140;
 const ZOOM_TIME_CONSTANT_MS = 220;
 /** The crop widens at once but narrows slowly, so that it holds its size while the skater's outline pulsates. */
-const ZOOM_IN_TIME_CONSTANT_MS = 2500;
+const ZOOM_IN_TIME_CONSTANT_MS = 4000;
 /** Limits the correction that keeps the skater in view, so that a detection elsewhere causes a pan and not a cut. */
 const MAX_CORRECTION_PER_MS = 0.003;
 
@@ -66,10 +71,9 @@ function getLargestCropSize({ frameAspectRatio, outputAspectRatio }: CropOptions
 function computeScaleForBox(box: NormalizedBox, options: CropOptions): number {
   'worklet';
   const largest = getLargestCropSize(options);
-  const scale = Math.max(
-    (box.width * WIDTH_MARGIN_FACTOR) / largest.width,
-    (box.height * HEIGHT_MARGIN_FACTOR) / largest.height,
-  );
+  const diagonal = Math.hypot(box.height, box.width * options.frameAspectRatio);
+  const width = WIDTH_PER_BOX_WIDTH * box.width + (WIDTH_PER_BOX_HEIGHT * box.height) / options.frameAspectRatio;
+  const scale = Math.max(width / largest.width, (HEIGHT_PER_BOX_DIAGONAL * diagonal) / largest.height);
   return clamp(scale, 1 / (options.maxZoom ?? MAX_CROP_ZOOM), 1);
 }
 

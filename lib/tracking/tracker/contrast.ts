@@ -12,11 +12,22 @@ const FLANK_OFFSETS = [2, 6, 11];
 const MAX_FLANK_LIKELIHOOD = 0.5;
 /** The RGB distance from the background at which a cell has half of the full contrast. */
 const HALF_CONTRAST_DISTANCE = 70;
+/** That distance grows by this fraction of the background's own variation. */
+const CLUTTER_WEIGHT = 0.5;
 /** Below the hips, a cell that is brighter than this and than the ice beside it is a light's reflection. */
 const GLARE_BRIGHTNESS = 150;
 const GLARE_WEIGHT = 0.1;
 /** From the figure's center, as a fraction of its height. */
 const HIP_OFFSET = 0.1;
+
+/** Returns the mean brightness difference between consecutive `colors`. */
+function measureClutter(colors: number[]): number {
+  let sum = 0;
+  for (let index = 1; index < colors.length; index++) {
+    sum += Math.abs(((colors[index]! >> 8) & 255) - ((colors[index - 1]! >> 8) & 255));
+  }
+  return sum / Math.max(1, colors.length - 1);
+}
 
 /** The columns of a window that hold the skater, with the contrast of each cell. */
 export class ContrastStrip {
@@ -67,7 +78,7 @@ export class ContrastStrip {
     const flankBrightness = flankColors.reduce((sum, color) => sum + ((color >> 8) & 255), 0) / (flankCount || 1);
     const glareBrightness = isBelowHips ? Math.max(GLARE_BRIGHTNESS, flankBrightness) : Infinity;
     const endIndex = rowIndex + this.endColumn;
-    const halfDistanceSquared = HALF_CONTRAST_DISTANCE * HALF_CONTRAST_DISTANCE;
+    const halfDistanceSquared = (HALF_CONTRAST_DISTANCE + CLUTTER_WEIGHT * measureClutter(flankColors)) ** 2;
     for (let index = rowIndex + this.startColumn; index < endIndex; index++) {
       const color = colors[index]!;
       const red = color & 255;

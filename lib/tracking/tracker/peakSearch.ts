@@ -15,8 +15,10 @@ export interface Peaks {
   rival?: Peak;
 }
 
-/** A typical response, so that colors and shape count about equally. */
-const SHAPE_WEIGHT = 0.3;
+/** A typical correlation is about twice a typical response. */
+const SHAPE_WEIGHT = 0.6;
+/** The legs count more than the head, because ice is a simpler background than the stands. */
+const LEG_EMPHASIS = 0.5;
 
 /** As fractions of the skater's height. */
 const VERTICAL_RADIUS = 0.62;
@@ -25,16 +27,17 @@ const SURROUND_RADIUS = 0.52;
 const SURROUND_WEIGHT = 0.7;
 /** A second figure is at least this far from the first, with at least this fraction of its response. */
 const MIN_RIVAL_DISTANCE = 0.3;
-const MIN_RIVAL_RESPONSE = 0.6;
+const MIN_RIVAL_RESPONSE = 0.35;
 
 /** Returns the mean likelihood of each column over the rows in which the skater is expected. */
 function projectColumns({ centerRow, heightInRows }: SearchWindow, likelihoods: Float32Array): Float32Array {
   const profile = new Float32Array(COLUMN_COUNT);
   const radius = heightInRows * VERTICAL_RADIUS;
   const [startRow, endRow] = getRowRange(centerRow, 2 * radius);
-  const rowWeights = Array.from({ length: endRow - startRow }, (_, index) =>
-    Math.max(1e-3, 1 - ((startRow + index + 0.5 - centerRow) / radius) ** 4),
-  );
+  const rowWeights = Array.from({ length: endRow - startRow }, (_, index) => {
+    const offset = (startRow + index + 0.5 - centerRow) / radius;
+    return Math.max(1e-3, Math.max(0, 1 - offset ** 4) * (1 + LEG_EMPHASIS * offset));
+  });
   const totalWeight = rowWeights.reduce((sum, weight) => sum + weight, 0);
   const rowCount = rowWeights.length;
   const stride = COLUMN_COUNT;

@@ -15,8 +15,10 @@ export interface Silhouette {
 
 /** The contrast from which a cell with the skater's colors counts fully. */
 const FULL_CONTRAST = 0.25;
-/** A row belongs to the figure when it is wider than this fraction of the mean row, and than MIN_ROW_WIDTH. */
-const ROW_WIDTH_THRESHOLD = 0.4;
+/** This fraction of the mean likelihood beside the strip is subtracted from each cell, so that the stands add no rows. */
+const BACKGROUND_WEIGHT = 0.4;
+/** A row belongs to the figure when it is wider than this fraction of the typical row, and than MIN_ROW_WIDTH. */
+const ROW_WIDTH_THRESHOLD = 0.28;
 const MIN_ROW_WIDTH = 0.012;
 /** One wide row, such as a line on the boards, counts at most this many thresholds. */
 const MAX_ROW_EVIDENCE = 2.5;
@@ -28,9 +30,26 @@ const WIDTH_PER_STANDARD_DEVIATION = 3.2;
 
 const MIN_LIMB_LIKELIHOOD = 0.45;
 /** From the center to each side, as a fraction of the height. */
-const MAX_LIMB_REACH = 0.7;
+const MAX_LIMB_REACH = 0.9;
 
 const weights = new Float32Array(CELL_COUNT);
+
+/** Returns the mean likelihood of every other cell of `row` outside the strip. */
+function measureBackgroundLikelihood(
+  { startColumn, endColumn }: ContrastStrip,
+  likelihoods: Float32Array,
+  row: number,
+): number {
+  const stride = COLUMN_COUNT;
+  let sum = 0;
+  let cellCount = 0;
+  for (let column = 0; column < stride; column += 2) {
+    if (column >= startColumn && column < endColumn) continue;
+    sum += likelihoods[row * stride + column]!;
+    cellCount++;
+  }
+  return sum / cellCount;
+}
 
 /** Fills `weights` inside the strip and returns their sum per row, tapered toward the strip's sides. */
 function weighCells(window: SearchWindow, strip: ContrastStrip, likelihoods: Float32Array | null): number[] {
@@ -52,7 +71,10 @@ function weighCells(window: SearchWindow, strip: ContrastStrip, likelihoods: Flo
       weights[index] = weight;
       sum += weight * (1 - offset * offset);
     }
-    rowWidths.push(sum / window.heightInColumns);
+    const background = likelihoods ? measureBackgroundLikelihood(strip, likelihoods, row) : 0;
+    rowWidths.push(
+      Math.max(0, sum - BACKGROUND_WEIGHT * background * (endColumn - startColumn)) / window.heightInColumns,
+    );
   }
   return rowWidths;
 }
@@ -61,8 +83,10 @@ function weighCells(window: SearchWindow, strip: ContrastStrip, likelihoods: Flo
 function findRowRange(rowWidths: number[], { centerRow, heightInRows }: SearchWindow): [number, number] {
   let bestRange = getRowRange(centerRow, heightInRows);
   const expectedWidths = rowWidths.slice(...bestRange);
-  const meanWidth = expectedWidths.reduce((sum, width) => sum + width, 0) / expectedWidths.length;
-  const threshold = Math.max(meanWidth * ROW_WIDTH_THRESHOLD, MIN_ROW_WIDTH);
+  // Each row is weighted by its width, so that background rows in too tall a figure do not lower the threshold.
+  const totalWidth = expectedWidths.reduce((sum, width) => sum + width, 1e-6);
+  const typicalWidth = expectedWidths.reduce((sum, width) => sum + width * width, 0) / totalWidth;
+  const threshold = Math.max(typicalWidth * ROW_WIDTH_THRESHOLD, MIN_ROW_WIDTH);
 
   let bestEvidence = 0;
   let evidence = 0;
@@ -119,7 +143,7 @@ export function measureSilhouette(
 export function measureLimbSpan(window: SearchWindow, likelihoods: Float32Array, column: number, row: number): number {
   const [startRow, endRow] = getRowRange(row, window.heightInRows);
   const stride = COLUMN_COUNT;
-  const holdsSkater = (other: number): boolean => {
+  const containsSkater = (other: number): boolean => {
     if (other < 0 || other >= stride) return false;
     for (let index = startRow * stride + other; index < endRow * stride; index += stride) {
       if (likelihoods[index]! > MIN_LIMB_LIKELIHOOD) return true;
@@ -128,7 +152,10 @@ export function measureLimbSpan(window: SearchWindow, likelihoods: Float32Array,
   };
   const measureReach = (direction: number): number => {
     let reach = 0;
-    while (reach < MAX_LIMB_REACH * window.heightInColumns && holdsSkater(Math.floor(column) + direction * (reach + 1)))
+    while (
+      reach < MAX_LIMB_REACH * window.heightInColumns &&
+      containsSkater(Math.floor(column) + direction * (reach + 1))
+    )
       reach++;
     return reach;
   };

@@ -85,6 +85,35 @@ test('does not take a skater in the middle for the one who left the frame', () =
   expect(track(40, (index) => ({ skaters: [{ ...SKATER, x: 400 + 8 * index }, SKATER] }))).toBeNull();
 });
 
+test('does not take a similar skater near the side for the one who left the frame', () => {
+  const getScene = (index: number) => ({
+    skaters: [
+      { ...SKATER, x: 440 + 8 * index },
+      { ...SKATER, x: 370 + 2 * index },
+    ],
+  });
+
+  expect(track(40, getScene)).toBeNull();
+});
+
+test('finds the skater who returns beside a similar skater', () => {
+  const getScene = (index: number) => ({
+    skaters: [
+      { ...SKATER, x: 560 - 8 * Math.abs(index - 15) },
+      { ...SKATER, x: 370 },
+    ],
+  });
+
+  expectBoxOn(track(30, getScene), getScene(30).skaters[0]);
+});
+
+test('does not move to a similar skater while the skater is hidden', () => {
+  const otherSkater = { ...SKATER, x: SKATER.x + 55 };
+  const getScene = (index: number) => ({ skaters: index >= 5 && index < 10 ? [otherSkater] : [SKATER, otherSkater] });
+
+  expectBoxOn(track(15, getScene), SKATER);
+});
+
 test('finds the skater again elsewhere in the frame after a loss', () => {
   const movedSkater = { ...SKATER, x: 400, y: 210 };
 

@@ -10,7 +10,9 @@ import type { TrackerFrame } from '@/lib/tracking/trackerFrame';
 
 import { AppearanceModel } from './appearanceModel';
 import { ContrastStrip } from './contrast';
-import { findInitialFigure, MIN_FIGURE_HEIGHT, MIN_FIGURE_WIDTH, type Figure } from './initialFigure';
+import { Distractor, isInEntryZone } from './distractor';
+import type { Figure } from './figureScore';
+import { findInitialFigure, MIN_FIGURE_HEIGHT, MIN_FIGURE_WIDTH } from './initialFigure';
 import { Neighbor } from './neighbor';
 import { findBestBlock, findPeaks, type Peak, type Peaks } from './peakSearch';
 import { getRowRange, SearchWindow } from './searchWindow';
@@ -18,16 +20,17 @@ import { ShapeTemplate } from './shapeTemplate';
 import { measureLimbSpan, measureSilhouette, type Silhouette } from './silhouette';
 
 // Rates are per frame at TRACKER_FRAME_RATE, and distances are in skater heights.
-const SEARCH_RADIUS = 0.45;
+const SEARCH_RADIUS = 0.4;
 const SEARCH_RADIUS_GROWTH = 0.3;
-const VELOCITY_RATE = 0.5;
+const VELOCITY_RATE = 0.4;
 const VELOCITY_RETENTION = 0.9;
 const VERTICAL_RATE = 0.5;
-const HEIGHT_RATE = 0.1;
+const HEIGHT_RATE = 0.08;
 const MAX_HEIGHT_RATIO = 1.6;
 const WIDTH_RATE = 0.3;
+const LIMB_EXTENSION_RATE = 0.6;
 const MAX_FIGURE_WIDTH = 0.9;
-const COLOR_RATE = 0.06;
+const COLOR_RATE = 0.1;
 const SHAPE_RATE = 0.15;
 const RESPONSE_RATE = 0.05;
 const SLOPE_RATE = 0.5;
@@ -39,9 +42,9 @@ const MAX_SLOPE = 0.4;
 const MISS_CONFIDENCE = 0.25;
 const REDETECTION_CONFIDENCE = 0.65;
 /** With this correlation the shape alone keeps the skater, as when the lighting changes color. */
-const MIN_SHAPE_CORRELATION = 0.45;
+const MIN_SHAPE_CORRELATION = 0.4;
 /** Below this response the silhouette is unreliable, and the shape takes over from it. */
-const CLEAR_RESPONSE = 0.25;
+const CLEAR_RESPONSE = 0.35;
 const MIN_SILHOUETTE_WEIGHT = 0.3;
 /** Keeps a model of the background, as after a tap on empty ice, from passing as a skater. */
 const MIN_USUAL_RESPONSE = 0.08;
@@ -49,13 +52,18 @@ const MIN_LEARNING_CONFIDENCE = 0.3;
 /** For this many missed frames, as behind another skater, the box continues at constant velocity. */
 const MAX_COAST_FRAME_COUNT = 3;
 const MAX_SPEED = 0.3;
+/** A skater who is first missed this near a side has left the frame. */
+const MAX_EXIT_DISTANCE = 0.5;
 /** A figure found again must stand on ground of at least this fraction of the usual brightness. */
 const MIN_GROUND_BRIGHTNESS = 0.8;
 
 /** A dark top against dark stands has no outline. The box is extended upward by at most this much to include it. */
 const MAX_HIDDEN_TOP = 0.45;
-const HIDDEN_TOP_RATE = 0.2;
 const FULL_TOP_COLOR_SHARE = 0.67;
+/** Neither have dark legs on unlit ice. The box is extended downward in proportion to the darkness of the ground. */
+const MAX_HIDDEN_BOTTOM = 0.7;
+const LIT_GROUND_BRIGHTNESS = 150;
+const EXTENSION_RATE = 0.2;
 
 /** Returns the rate of a running mean that is a plain mean until `frameCount` reaches its time constant. */
 function getRate(steadyRate: number, frameCount: number): number {
@@ -73,12 +81,14 @@ export class SkaterTracker {
   private readonly model = new AppearanceModel();
   private readonly shape = new ShapeTemplate();
   private readonly neighbor = new Neighbor();
+  private readonly distractor = new Distractor();
   private readonly frameSize: Size;
   private readonly figure: Figure;
   private velocityX = 0;
   /** The slope of the boards in the frame. */
   private slope = 0;
   private hiddenTop = 0;
+  private hiddenBottom = 0;
   /** The width with arms and free leg, in frame pixels. `figure.width` is that of the trunk. */
   private limbSpan = 0;
   private usualResponse: number;
@@ -99,7 +109,7 @@ export class SkaterTracker {
       this.updateSlope(1);
     }
 
-    this.figure = findInitialFigure(frame, tap, this.slope, window, strip);
+    this.figure = findInitialFigure(frame, tap, this.slope, window, strip).figure;
     window.sample(frame, this.figure, this.figure.height, this.slope);
     strip.measure(window, window.centerColumn, this.figure.width / window.cellWidth, null);
     model.learn(window, strip, window.centerRow, 1);
@@ -120,8 +130,16 @@ export class SkaterTracker {
     if (rival && isSwapped) this.velocityX = 0;
     const minConfidence = this.isLost() ? REDETECTION_CONFIDENCE : MISS_CONFIDENCE;
     const isFound = peak.response > minConfidence * this.usualResponse || peak.correlation > MIN_SHAPE_CORRELATION;
-    if (isFound) this.follow(rival && isSwapped ? rival : peak);
-    else this.handleMiss(frame);
+    const [match, other] = rival && isSwapped ? [rival, peak] : [peak, rival];
+    if (!isFound) {
+      this.distractor.observe(null, figure);
+      this.handleMiss(frame);
+    } else if (this.distractor.claimMatch(this.getFrameX(match), figure, this.hasLeftFrame)) {
+      this.handleMiss(frame);
+    } else {
+      this.follow(match);
+      this.distractor.observe(other ? this.getFrameX(other) : null, figure);
+    }
     return this.getBox();
   }
 
@@ -132,12 +150,16 @@ export class SkaterTracker {
     const left = Math.max(0, x - width / 2);
     const top = Math.max(0, y - height * (0.5 + this.hiddenTop));
     const right = clamp(x + width / 2, left, this.frameSize.width);
-    const bottom = clamp(y + height / 2, top, this.frameSize.height);
+    const bottom = clamp(y + height * (0.5 + this.hiddenBottom), top, this.frameSize.height);
     return normalizeBox({ x: left, y: top, width: right - left, height: bottom - top }, this.frameSize);
   }
 
   private isLost(): boolean {
     return this.missedFrameCount > MAX_COAST_FRAME_COUNT;
+  }
+
+  private getFrameX({ column }: Peak): number {
+    return this.window.getFramePoint(column, 0).x;
   }
 
   private search(frame: TrackerFrame, center: Point, searchRadius: number): Peaks {
@@ -168,10 +190,11 @@ export class SkaterTracker {
     this.sizedFrameCount = this.isLost() ? 2 : this.sizedFrameCount + 1;
     this.trackedFrameCount++;
     this.missedFrameCount = 0;
+    this.hasLeftFrame = false;
 
     this.updateSize(silhouette, silhouetteWeight);
     const limbSpan = measureLimbSpan(window, model.likelihoods, column, row) * window.cellWidth;
-    this.limbSpan = interpolate(this.limbSpan, limbSpan, WIDTH_RATE);
+    this.limbSpan = interpolate(this.limbSpan, limbSpan, limbSpan > this.limbSpan ? LIMB_EXTENSION_RATE : WIDTH_RATE);
     this.updateAppearance(column, row, peak.response);
     this.updateSlope(SLOPE_RATE);
   }
@@ -197,7 +220,7 @@ export class SkaterTracker {
     );
     const hiddenTop =
       MAX_HIDDEN_TOP * Math.min(1, model.measureTopColorShare(window, column, rowsAbove) / FULL_TOP_COLOR_SHARE);
-    this.hiddenTop = interpolate(this.hiddenTop, hiddenTop, HIDDEN_TOP_RATE);
+    this.hiddenTop = interpolate(this.hiddenTop, hiddenTop, EXTENSION_RATE);
 
     const confidence = clamp(response / this.usualResponse, MIN_LEARNING_CONFIDENCE, 1);
     model.learn(window, this.strip, row, confidence * getRate(COLOR_RATE, trackedFrameCount));
@@ -207,14 +230,14 @@ export class SkaterTracker {
     const groundBrightness = window.measureGroundBrightness(column, row, window.heightInRows);
     this.usualResponse = Math.max(MIN_USUAL_RESPONSE, interpolate(this.usualResponse, response, rate));
     this.usualGroundBrightness = interpolate(this.usualGroundBrightness, groundBrightness, rate);
-  }
 
-  private isNearSide(x: number, distance: number): boolean {
-    return Math.min(x, this.frameSize.width - x) < distance * this.figure.height;
+    const hiddenBottom = MAX_HIDDEN_BOTTOM * Math.max(0, 1 - this.usualGroundBrightness / LIT_GROUND_BRIGHTNESS);
+    this.hiddenBottom = interpolate(this.hiddenBottom, hiddenBottom, EXTENSION_RATE);
   }
 
   private handleMiss(frame: TrackerFrame): void {
-    if (this.missedFrameCount++ === 0) this.hasLeftFrame = this.isNearSide(this.figure.x, 0.5);
+    const { x, height } = this.figure;
+    if (this.missedFrameCount++ === 0) this.hasLeftFrame = Math.min(x, frame.width - x) < MAX_EXIT_DISTANCE * height;
     this.velocityX *= VELOCITY_RETENTION;
     if (this.isLost()) this.searchWholeFrame(frame);
   }
@@ -228,10 +251,11 @@ export class SkaterTracker {
     const rowCount = figure.height / window.cellHeight;
     const block = findBestBlock(model.likelihoods, 0.7 * rowCount, (column, row) => {
       const { x, y } = window.getFramePoint(column, row);
-      // A skater who left the frame comes back at a side, so a similar skater in the middle is someone else.
+      // A skater who left the frame returns at the same side, so a similar skater elsewhere is someone else.
       return (
         Math.hypot(x - figure.x, y - figure.y) < maxDistance &&
-        (!this.hasLeftFrame || this.isNearSide(x, 1)) &&
+        (!this.hasLeftFrame || isInEntryZone(x, figure)) &&
+        !this.distractor.isNear(x, figure) &&
         window.measureGroundBrightness(column, row, rowCount) >= MIN_GROUND_BRIGHTNESS * this.usualGroundBrightness
       );
     });
