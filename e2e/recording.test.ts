@@ -74,6 +74,15 @@ test.each(['regular', 'regularLandscape'] as const)(
   },
 );
 
+test('follows the nearest skater without a tap', async () => {
+  const phone = await openCamera();
+  await showTestScene(phone, 0.3);
+
+  await phone.tapButton('Follow nearest skater');
+
+  expect(isFramed(await waitForSkater(phone, isFramed))).toBe(true);
+});
+
 test('asks for another tap when the skater leaves, and follows again when the skater returns', async () => {
   const phone = await openCamera();
   await showTestScene(phone, 0.6);

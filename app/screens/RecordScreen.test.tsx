@@ -3,7 +3,7 @@ import { AppState, Linking, type AppStateStatus } from 'react-native';
 
 import { buildActivity, buildSkater, TEST_SKATER_ID } from '@/dev/testing/factories';
 import type { MemoryCamera } from '@/dev/testing/memoryCamera';
-import { createRecordedVideo } from '@/dev/testing/recordedVideo';
+import { createRecordedVideo, RECORDED_VIDEO_DURATION_MS } from '@/dev/testing/recordedVideo';
 import { renderApp, renderScreen, type RenderOptions } from '@/dev/testing/renderScreen';
 import type { TestServices } from '@/dev/testing/testServices';
 import { FREE_QUOTA_BYTES } from '@/domain/limits';
@@ -28,17 +28,15 @@ const TRACKING_OFF_TEXT = 'Tracking is off. Recording still works.';
 const SKATERS = [buildSkater({ id: TEST_SKATER_ID }), buildSkater({ id: 'skater-2', name: 'Mia' })];
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
-let clockOffsetMs = 0;
 
 beforeEach(() => {
-  const getTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getTime() + clockOffsetMs);
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
 });
-afterEach(() => jest.mocked(Date.now).mockRestore());
+afterEach(() => jest.useRealTimers());
 
 interface CameraOptions extends RenderOptions {
   camera?: Partial<MemoryCamera>;
@@ -68,7 +66,7 @@ function setAppState(status: AppStateStatus): Promise<void> {
 async function startRecording(): Promise<void> {
   await pressButton('Start recording');
   await screen.findByRole('button', { name: 'Stop recording' });
-  clockOffsetMs += 10_000;
+  jest.setSystemTime(Date.now() + RECORDED_VIDEO_DURATION_MS);
 }
 
 async function recordClip(): Promise<void> {

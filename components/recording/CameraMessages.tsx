@@ -1,10 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/recording/useAnnouncement';
+import { showToast } from '@/hooks/useToast';
 import type { Recorder } from '@/lib/recording/recorder';
 import type { RecorderNotice } from '@/lib/recording/recorderState';
 import type { LiveTracking } from '@/lib/tracking/liveTracking';
@@ -34,8 +36,12 @@ export function CameraMessages({ recorder, tracking }: { recorder: Recorder; tra
   const status = isLive ? liveStatus : phase.status === 'saving' ? 'saving' : 'starting';
   const noticeText = notice && phase.status !== 'saving' ? NOTICE_TEXTS[notice] : null;
 
-  const announcement = noticeText ?? (status === 'tracking' ? 'Following' : STATUS_MESSAGES[status].text);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  const statusText = status === 'tracking' ? 'Following' : STATUS_MESSAGES[status].text;
+  useAnnouncement(noticeText ? `${noticeText} ${statusText}` : statusText);
+
+  function followNearestSkater(): void {
+    if (!tracking.findTarget()) showToast({ message: 'No skater in view. Point the camera at them.', isError: true });
+  }
 
   return (
     <>
@@ -50,6 +56,14 @@ export function CameraMessages({ recorder, tracking }: { recorder: Recorder; tra
         />
       ) : (
         <CameraPill {...STATUS_MESSAGES[status]}>
+          {(status === 'noTarget' || status === 'lost') && (
+            <IconButton
+              icon="body"
+              variant="overlay"
+              accessibilityLabel="Follow nearest skater"
+              onPress={followNearestSkater}
+            />
+          )}
           {status === 'off' && phase.status === 'ready' && (
             <IconButton
               icon="refresh"

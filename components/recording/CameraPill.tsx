@@ -19,7 +19,7 @@ export function CameraPill({ icon, text, color = colors.text, children }: Camera
     <View pointerEvents="box-none" style={styles.row}>
       <View pointerEvents="none" style={styles.pill}>
         <Icon name={icon} size={18} color={color} />
-        <OverlayText numberOfLines={3} style={styles.text}>
+        <OverlayText numberOfLines={undefined} style={styles.text}>
           {text}
         </OverlayText>
       </View>

@@ -19,7 +19,7 @@ interface Problem {
   actions: { label: string; run: () => Promise<void> | void }[];
 }
 
-const PERMISSION_REASON = 'The camera films the skating, and the microphone picks up the music to match run-throughs.';
+const PERMISSION_REASON = 'The camera films the skating, and the microphone picks up the music to match rehearsals.';
 
 export function isProblemPhase(phase: RecorderPhase): phase is ProblemPhase {
   return phase.status === 'needsPermission' || phase.status === 'startFailed' || phase.status === 'saveFailed';

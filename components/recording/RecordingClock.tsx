@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { OverlayText } from '@/components/playback/OverlayText';
 import { Icon } from '@/components/ui/Icon';
 import { colors, radii, spacing } from '@/constants/theme';
+import { formatCount } from '@/domain/formatting';
 import { useElapsedMs } from '@/hooks/recording/useElapsedMs';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useLog } from '@/hooks/session/useLog';
@@ -19,6 +20,11 @@ interface RecordingClockProps {
   /** Null between takes. */
   startedAtMs: number | null;
   profile: RecordingProfile;
+}
+
+function describeCloudSpace(minutes: number, isOnline: boolean): string {
+  if (minutes === 0) return 'Cloud storage is full. Clips are saved on this phone.';
+  return `${isOnline ? '' : 'Offline. '}Cloud storage has room for ${formatCount(minutes, 'minute')} of video.`;
 }
 
 /** The elapsed time of the take, and how much more video fits in the cloud. */
@@ -44,7 +50,7 @@ export function RecordingClock({ startedAtMs, profile }: RecordingClockProps): R
         </View>
       )}
       {minutes !== null && (
-        <View style={styles.pill}>
+        <View accessible role="status" aria-label={describeCloudSpace(minutes, isOnline)} style={styles.pill}>
           <Icon name={isOnline ? 'cloud' : 'cloud-offline'} size={14} color={color} />
           <OverlayText color={color}>
             {minutes === 0 ? 'Full · saves on phone' : `${isOnline ? '' : 'Offline · '}${minutes} min left`}

@@ -77,12 +77,8 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
           <TrackingBox liveCrop={liveCrop} viewport={viewport} />
           <FrameOverview liveCrop={liveCrop} frameAspectRatio={frameAspectRatio} />
           <View
-            accessible
-            role="button"
-            accessibilityLabel="Camera view"
-            accessibilityHint="Follows the skater in the middle of the view"
-            accessibilityActions={[{ name: 'activate' }]}
-            onAccessibilityAction={() => selectTarget({ x: 0.5, y: 0.5 })}
+            // A screen reader uses the "Follow nearest skater" button instead.
+            aria-hidden
             // The skater has moved on by the time that the finger lifts.
             onStartShouldSetResponder={() => isTrackingAvailable}
             onResponderGrant={({ nativeEvent: { pageX, pageY } }) =>

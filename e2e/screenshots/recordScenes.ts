@@ -1,3 +1,4 @@
+import { createSampleClip } from '@/dev/seed/sampleClips';
 import { FREE_QUOTA_BYTES } from '@/domain/limits';
 import { createSkaterAccount } from '@/e2e/support/accounts';
 import { moveSkater, showTestScene, tapSkater } from '@/e2e/support/cameraScene';
@@ -57,6 +58,41 @@ export const scenes: Scenes = {
     await phone.tapButton('Start recording');
     await phone.waitForText(/^Your phone is almost full/);
     await capture(phone, 'record-tracking-off-disk-full');
+  },
+
+  async offline(capture) {
+    const account = await createSkaterAccount({}, LONG_NAME);
+    const phone = await openCamera({ account, display: 'regularLandscape' });
+    await slowDownScene(phone);
+    await phone.goOffline();
+    await phone.tapButton('Start recording');
+    await phone.waitForText(/^Offline/);
+    await capture(phone, 'record-landscape-offline');
+
+    await phone.setSwitch('isDiskFull', true);
+    await phone.tapButton('Stop recording');
+    await phone.waitForText("Your clip isn't saved yet");
+    await capture(phone, 'record-landscape-save-failed');
+  },
+
+  async startFailure(capture) {
+    const phone = await openPhone({ account: await createSkaterAccount() });
+    await phone.setSwitch('isCameraInUse', true);
+    await phone.launch({ screen: { name: 'Record' } });
+    await phone.waitForText("The camera didn't start");
+    await capture(phone, 'record-start-failed');
+  },
+
+  async importDuplicate(capture) {
+    const { file } = await createSampleClip('axel');
+    const phone = await openPhone({ account: await createSkaterAccount() });
+    await phone.tapButton('Add');
+    const [fileChooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tapButton(/^Import/)]);
+    await capture(phone, 'import-progress');
+
+    await fileChooser.setFiles([file, file]);
+    await phone.waitForText('Not imported');
+    await capture(phone, 'import-duplicate');
   },
 
   async permissions(capture) {

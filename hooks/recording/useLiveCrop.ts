@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
-import { useDerivedValue, useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  useDerivedValue,
+  useFrameCallback,
+  useReducedMotion,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { advanceCropState, createCropState, getCrop, type CropOptions } from '@/domain/tracking/crop';
 import { FULL_FRAME, interpolateBox, type NormalizedBox } from '@/domain/tracking/geometry';
@@ -19,6 +25,7 @@ const MIN_VISIBLE_OPACITY = 0.05;
 
 /** Runs the virtual camera on the UI thread, so that it stays smooth while JavaScript reads and tracks a frame. */
 export function useLiveCrop(tracking: LiveTracking, options: CropOptions): LiveCrop {
+  const isMotionReduced = useReducedMotion();
   const trackingState = useSharedValue(tracking.store.getState());
   const cropState = useSharedValue(createCropState(null, options));
   const box = useSharedValue(FULL_FRAME);
@@ -35,7 +42,10 @@ export function useLiveCrop(tracking: LiveTracking, options: CropOptions): LiveC
     boxOpacity.set(boxOpacity.get() + decay * ((trackedBox ? 1 : 0) - boxOpacity.get()));
     // Only a brief loss holds the crop. Without a target, and with the loss prompt, it zooms out at once.
     const state = status === 'tracking' ? cropState.get() : { ...cropState.get(), lostDurationMs: Infinity };
-    cropState.set(advanceCropState(state, trackedBox && box.get(), elapsedMs, options));
+    // With reduced motion, the view cuts to the skater and back to the full frame instead of zooming.
+    const shouldCut = isMotionReduced && state.lostDurationMs === Infinity;
+    const target = trackedBox && box.get();
+    cropState.set(shouldCut ? createCropState(target, options) : advanceCropState(state, target, elapsedMs, options));
   });
 
   return { crop, box, boxOpacity };

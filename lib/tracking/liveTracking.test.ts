@@ -66,6 +66,15 @@ test('changes the target on another tap', () => {
   expect(tracking.store.getState().box!.x).toBeGreaterThan(0.75);
 });
 
+test('finds a target without a tap', () => {
+  const { camera, tracking } = startTracking();
+  camera.skaters = [{ ...SKATER, x: 400 }];
+
+  tracking.findTarget();
+
+  expect(tracking.store.getState().box!.x).toBeGreaterThan(0.75);
+});
+
 test.each([
   [900, 'tracking'],
   [1500, 'lost'],

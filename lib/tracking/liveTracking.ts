@@ -4,6 +4,7 @@ import type { NormalizedBox, Point } from '@/domain/tracking/geometry';
 import { LOSS_TIMEOUT_MS } from '@/domain/tracking/trackingPath';
 
 import type { FrameRenderer } from './frameRenderer';
+import { findProminentSkater } from './tracker/prominentSkater';
 import { SkaterTracker } from './tracker/skaterTracker';
 import { TRACKER_INTERVAL_MS, type TrackerFrame } from './trackerFrame';
 
@@ -67,7 +68,7 @@ export class LiveTracking {
       if (unchangedDurationMs > 0) return;
       if (!hasFrames) listener.onFirstFrame();
       hasFrames = true;
-      if (this.tracker) this.publish(this.tracker.update(frame));
+      if (this.tracker) this.publishBox(this.tracker.update(frame));
     };
 
     const stop = (): void => {
@@ -97,9 +98,12 @@ export class LiveTracking {
 
   /** Follows the skater at `point`, a normalized point of the full frame, in place of any previous target. */
   setTarget(point: Point): void {
-    if (!this.renderer || !this.isAppActive()) return;
-    this.tracker = new SkaterTracker(this.renderer.readFrame(), point);
-    this.publish(this.tracker.getBox());
+    this.startTracker(() => point);
+  }
+
+  /** Follows the largest skater near the middle, without a tap. Returns false when there is none. */
+  findTarget(): boolean {
+    return this.startTracker(findProminentSkater);
   }
 
   clearTarget(): void {
@@ -108,7 +112,17 @@ export class LiveTracking {
     this.store.setState({ status: 'noTarget', box: null });
   }
 
-  private publish(box: NormalizedBox | null): void {
+  private startTracker(selectPoint: (frame: TrackerFrame) => Point | null): boolean {
+    if (!this.renderer || !this.isAppActive()) return false;
+    const frame = this.renderer.readFrame();
+    const point = selectPoint(frame);
+    if (!point) return false;
+    this.tracker = new SkaterTracker(frame, point);
+    this.publishBox(this.tracker.getBox());
+    return true;
+  }
+
+  private publishBox(box: NormalizedBox | null): void {
     if (box) this.lastSeenAtMs = Date.now();
     this.store.setState({ box, status: Date.now() - this.lastSeenAtMs > LOSS_TIMEOUT_MS ? 'lost' : 'tracking' });
     this.onSample(box);
