@@ -2,6 +2,7 @@ import { memo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ElementPickerSheet } from '@/components/elements/ElementPickerSheet';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { getCombinationParts } from '@/domain/elements/combinations';
 import type { SkatingElement } from '@/domain/elements/element';
 import type { DetectedKind } from '@/domain/records/log';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
@@ -19,7 +20,8 @@ interface ElementChipsProps {
 
 /** Spins share codes, and their names are what skaters say. */
 function getChipLabel(element: SkatingElement): string {
-  return element.category === 'jump' && element.hasIsuCode ? element.code : element.name;
+  const isCombination = getCombinationParts(element.id).length > 0;
+  return isCombination || (element.category === 'jump' && element.hasIsuCode) ? element.code : element.name;
 }
 
 interface ElementChipProps extends Pick<ElementChipsProps, 'onSelect'> {

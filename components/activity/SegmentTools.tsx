@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,6 +12,9 @@ import { setRangeEdge, type RangeEdge } from '@/lib/playback/rangeEditing';
 import { buildRangeChanges } from '@/lib/playback/segmentEdits';
 
 import { CommentButton } from './CommentButton';
+
+/** Fits the longest caption at the default text size. */
+const MIN_TOOL_WIDTH = 52;
 
 export type EditedField = 'times' | 'comment';
 
@@ -77,8 +80,9 @@ interface ToolProps {
 }
 
 function Tool({ icon, caption, label, color = colors.textSecondary, onPress }: ToolProps): ReactElement {
+  const flexBasis = MIN_TOOL_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Touchable accessibilityLabel={label} onPress={() => onPress()} style={styles.tool}>
+    <Touchable accessibilityLabel={label} onPress={() => onPress()} style={[styles.tool, { flexBasis }]}>
       <Icon name={icon} color={color} />
       <AppText variant="secondaryStrong" color={color} style={styles.caption}>
         {caption}
@@ -91,12 +95,11 @@ const styles = StyleSheet.create({
   tools: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md, marginTop: spacing.xs },
   tool: {
     flexGrow: 1,
-    minWidth: '19%',
     minHeight: sizes.touchTarget + 4,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    padding: 2,
+    paddingVertical: spacing.xs,
   },
   caption: { fontSize: 11 },
   comment: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -84,6 +84,11 @@ export function ElementBrowser({
     return searchElements(query, context).map((element) => ({ key: element.id, element }));
   }, [category, customElementsById, query, recentElements]);
 
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [category, query]);
+
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if ('title' in item) return <SectionHeader title={item.title} />;
     const { element } = item;
@@ -146,7 +151,7 @@ export function ElementBrowser({
       )}
       <View style={styles.list}>
         <FlashList
-          key={query === '' ? category : 'search'}
+          ref={listRef}
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.key}

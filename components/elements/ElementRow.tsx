@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { CATEGORY_STYLES } from '@/constants/categoryStyles';
 import { colors, spacing } from '@/constants/theme';
 import type { SkatingElement } from '@/domain/elements/element';
+import { MAX_ELEMENT_CODE_LENGTH } from '@/domain/limits';
 
 import { ElementBadge } from './ElementBadge';
 
@@ -20,6 +21,7 @@ interface ElementRowProps {
 
 export function ElementRow({ element, isSelected = false, onPress, action }: ElementRowProps): ReactElement {
   const { icon, color } = CATEGORY_STYLES[element.category];
+  const hasShortCode = element.code !== '' && element.code.length <= MAX_ELEMENT_CODE_LENGTH;
   return (
     <View style={styles.row}>
       <Touchable accessibilityLabel={element.name} aria-selected={isSelected} onPress={onPress} style={styles.target}>
@@ -28,7 +30,7 @@ export function ElementRow({ element, isSelected = false, onPress, action }: Ele
           {element.name}
         </AppText>
         {isSelected && <Icon name="checkmark" color={colors.accent} />}
-        {element.code !== '' && <ElementBadge element={element} />}
+        {hasShortCode && <ElementBadge element={element} />}
       </Touchable>
       {action}
     </View>

@@ -44,6 +44,7 @@ export function ClipView({ clip, isFollowingSkater = false, zoom, style, childre
   const status = useStore(controller.store, (state) => state.status);
   const isStalled = useStore(controller.store, (state) => state.isPlaying && state.isBuffering);
   const posterUri = useThumbnailUri(clip.media.id);
+  const isCropped = isFollowingSkater && clip.media.trackingPathRevision !== null;
   const video = <VideoLayer clip={clip} isFollowingSkater={isFollowingSkater} />;
 
   function renderOverlay(): ReactNode {
@@ -69,7 +70,7 @@ export function ClipView({ clip, isFollowingSkater = false, zoom, style, childre
     <View style={[styles.frame, style]}>
       {zoom ? <ZoomableView onTap={zoom.onTap}>{video}</ZoomableView> : video}
       {status !== 'ready' && posterUri !== null && (
-        <Image aria-hidden source={{ uri: posterUri }} contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Image aria-hidden source={{ uri: posterUri }} contentFit={isCropped ? 'cover' : 'contain'} style={StyleSheet.absoluteFill} />
       )}
       {renderOverlay()}
     </View>

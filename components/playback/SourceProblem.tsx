@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     backgroundColor: colors.overlayPanel,
   },
-  message: { maxWidth: 280 },
+  message: { maxWidth: 220 },
 });

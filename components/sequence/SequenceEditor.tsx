@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExportButtons } from '@/components/playback/ExportButtons';
-import { SourceProblem } from '@/components/playback/SourceProblem';
 import { Stepper } from '@/components/playback/Stepper';
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -90,6 +90,17 @@ export function SequenceEditor({ media, segment, positionMs }: SequenceEditorPro
   };
   const previewBounds = { width: window.width - 2 * spacing.lg, height: window.height * PREVIEW_HEIGHT_FRACTION };
 
+  const header = <ScreenHeader title="Sequence picture" subtitle={formatRange(range)} onBack={navigation.goBack} />;
+  const retryButton = <Button label="Try again" variant="secondary" onPress={source.reload} />;
+
+  if (source.state === 'unavailable') {
+    return (
+      <Screen header={header}>
+        <EmptyState icon="cloud-offline" title="The clip isn’t on this phone" message={source.message}>{retryButton}</EmptyState>
+      </Screen>
+    );
+  }
+
   function renderPreview(): ReactNode {
     if (!hasEnoughFrames) {
       const countText = formatCount(countRangeFrames(range, timing), 'frame');
@@ -97,11 +108,8 @@ export function SequenceEditor({ media, segment, positionMs }: SequenceEditorPro
         <EmptyState icon="film" title={`This range has only ${countText}`} message="Widen it or choose fewer frames." />
       );
     }
-    if (source.state === 'unavailable') {
-      return <SourceProblem code={source.code} message={source.message} onRetry={source.reload} />;
-    }
     if (frames.state === 'failed') {
-      return <SourceProblem message="Couldn’t read the frames of this video." onRetry={source.reload} />;
+      return <EmptyState icon="alert-circle" title="No picture yet" message="Couldn’t read the frames of this video.">{retryButton}</EmptyState>;
     }
     const sheetAspectRatio = 1 / computeSheetLayout(frameCount, content.cellAspectRatio, 1).height;
     return (
@@ -116,7 +124,7 @@ export function SequenceEditor({ media, segment, positionMs }: SequenceEditorPro
     <View style={styles.fill}>
       {images && <SequenceExportSheet {...content} ref={viewRef} onDisplayed={() => setDisplayedImages(images)} />}
       <Screen
-        header={<ScreenHeader title="Sequence picture" subtitle={formatRange(range)} onBack={navigation.goBack} />}
+        header={header}
         footer={<ExportButtons fileExport={fileExport} isDisabled={displayedImages !== images} />}
       >
         <View style={[styles.preview, { minHeight: previewBounds.height }]}>{renderPreview()}</View>
@@ -139,9 +147,7 @@ export function SequenceEditor({ media, segment, positionMs }: SequenceEditorPro
             />
           )}
         </View>
-        {source.state !== 'unavailable' && (
-          <SequenceRangePicker clip={clip} range={range} isFollowingSkater={isCropped} onChange={setRange} />
-        )}
+        <SequenceRangePicker clip={clip} range={range} isFollowingSkater={isCropped} onChange={setRange} />
       </Screen>
     </View>
   );

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { ClipView } from '@/components/playback/ClipView';
 import { StepCapsule } from '@/components/playback/StepCapsule';
@@ -22,7 +23,10 @@ export function SequenceRangePicker({
   range,
   isFollowingSkater,
   onChange,
-}: SequenceRangePickerProps): ReactElement {
+}: SequenceRangePickerProps): ReactNode {
+  const hasFailed = useStore(clip.controller.store, ({ status }) => status === 'error');
+  if (hasFailed) return null;
+
   const setEdgeToPlayhead = (edge: RangeEdge): void =>
     onChange(setRangeEdge(range, edge, clip.controller.getPositionMs(), clip.timing.durationMs));
 

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
 import type { RangeEdge, RangeFieldError, RangeText } from '@/lib/playback/rangeEditing';
 import { formatTime } from '@/lib/playback/timeText';
+
+/** Fits "10:15.566" at the default text size. */
+const MIN_FIELD_WIDTH = 104;
 
 const EDGES: { edge: RangeEdge; label: string }[] = [
   { edge: 'startMs', label: 'Start' },
@@ -22,10 +25,11 @@ interface RangeFieldsProps {
 
 /** The typed start and end of a range. `parseRangeText` validates them. */
 export function RangeFields({ text, error, onChange, getPositionMs }: RangeFieldsProps): ReactElement {
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {EDGES.map(({ edge, label }) => (
-        <View key={edge} style={styles.column}>
+        <View key={edge} style={[styles.column, { flexBasis }]}>
           <TextField
             label={label}
             value={text[edge]}
@@ -51,6 +55,6 @@ export function RangeFields({ text, error, onChange, getPositionMs }: RangeField
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  column: { flex: 1, gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  column: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
 });

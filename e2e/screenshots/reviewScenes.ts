@@ -1,12 +1,17 @@
 import { join } from 'node:path';
 
+import type { Route } from 'playwright-core';
+
 import { createSampleClip } from '@/dev/seed/sampleClips';
 import { CACHE_DIRECTORY } from '@/dev/stack/directories';
 import { createSkaterAccount, type ArrangedAccount } from '@/e2e/support/accounts';
 import { openPhone, type Phone } from '@/e2e/support/phone';
 import { runFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
+import type { RootParamList } from '@/lib/navigation/routes';
 
 import type { Scenes } from './scene';
+
+const ORIGINAL_URL_PATTERN = /\/original\b/;
 
 /** Opens a session with two labelled videos and one without segments. */
 async function openSession(account: ArrangedAccount, title = 'Lesson with Coach Dana'): Promise<Phone> {
@@ -45,6 +50,15 @@ async function openAxelInPlayer(): Promise<Phone> {
   return phone;
 }
 
+/** Arranges an account whose only attempt has the minimum length. */
+async function arrangeShortAttempt(): Promise<{ account: ArrangedAccount; params: RootParamList['ClipPlayer'] }> {
+  const account = await createSkaterAccount({}, 'Maya');
+  const activity = await account.writer.addActivity(account.skater, { date: '2026-10-05' });
+  const video = await account.writer.addVideo(activity, await createSampleClip('axel'));
+  const segment = await account.writer.addSegment(video, { startMs: 1500, endMs: 1800, elementId: '1A' });
+  return { account, params: { mediaId: video.id, segmentId: segment.id } };
+}
+
 export const scenes: Scenes = {
   async details(capture) {
     const phone = await openSession(await createSkaterAccount({}, 'Maya'));
@@ -52,7 +66,7 @@ export const scenes: Scenes = {
     await phone.getByRole('slider', 'Timeline').getByText('2S+2T').click();
     await phone.tapButton('Next frame');
     await capture(phone, 'details-selected');
-    await phone.getByRole('button', 'Remove segment').scrollIntoViewIfNeeded();
+    await phone.getByRole('button', 'Element').evaluate((element) => element.scrollIntoView({ block: 'start' }));
     await capture(phone, 'details-panel');
     await phone.tapButton('Edit times and comment');
     await phone.fillField('Start', '5,000');
@@ -63,6 +77,9 @@ export const scenes: Scenes = {
     await phone.tapButton('Discard');
     await phone.getByRole('button', 'Delete video').scrollIntoViewIfNeeded();
     await capture(phone, 'details-options');
+    await phone.tapButton('Delete video');
+    await capture(phone, 'details-delete');
+    await phone.tapButton('Cancel');
     await phone.tapButton('Video 3 of 3');
     await waitForVideos(phone);
     await capture(phone, 'details-no-segments');
@@ -81,6 +98,7 @@ export const scenes: Scenes = {
     await phone.fillField('Search elements', '3lz 2');
     await capture(phone, 'picker-search');
     await phone.fillField('Search elements', 'Backflip');
+    await capture(phone, 'picker-no-match');
     await phone.tapButton('Add as a custom element');
     await capture(phone, 'picker-custom');
     await phone.tapButton('Back');
@@ -89,19 +107,28 @@ export const scenes: Scenes = {
     await capture(phone, 'picker-combination');
     await phone.tapButton('Use combination');
     await capture(phone, 'details-long-names');
+    await phone.tapButton('Move to another skater');
+    await capture(phone, 'details-move');
   },
 
   async player(capture) {
     const phone = await openAxelInPlayer();
     await capture(phone, 'player');
+    await phone.tapButton(/^Edit attempt/);
+    await capture(phone, 'player-attempt-editor');
+    await phone.tapButton('Close');
     await phone.tapButton('Air time');
     await phone.tapButton(/^Speed/);
     await capture(phone, 'player-air-time');
     await phone.tapButton('0.25× speed');
     await phone.setDisplay('regularLandscape');
-    await capture(phone, 'player-air-time');
+    await capture(phone, 'player-air-time-landscape');
+    await phone.tapButton('Mark take-off');
+    await phone.tapButton('Next frame');
+    await phone.tapButton('Mark landing');
+    await capture(phone, 'player-implausible-air-time');
     await phone.tapButton('Close air time');
-    await capture(phone, 'player');
+    await capture(phone, 'player-landscape');
   },
 
   async sequence(capture) {
@@ -130,7 +157,7 @@ export const scenes: Scenes = {
     await capture(phone, 'comparison-whole-frame');
     await phone.tapButton('Follow skater');
     await phone.setDisplay('regularLandscape');
-    await capture(phone, 'comparison');
+    await capture(phone, 'comparison-landscape');
   },
 
   async photoAndOffline(capture) {
@@ -143,10 +170,57 @@ export const scenes: Scenes = {
     await capture(phone, 'details-photo');
     await phone.tapButton('Open full screen');
     await capture(phone, 'photo');
+    await phone.setDisplay('regularLandscape');
+    await capture(phone, 'photo-landscape');
+    await phone.setDisplay('regular');
     await phone.tapButton('Close');
     await phone.goOffline();
     await phone.tapButton('Video 2 of 4');
     await phone.waitForText('This clip is in the cloud and needs a connection.');
     await capture(phone, 'details-offline');
+    await phone.tapButton(/^Single Axel, /);
+    await phone.tapButton('Analyze in the player');
+    await capture(phone, 'player-offline');
+    await phone.tapButton('Sequence picture');
+    await capture(phone, 'sequence-offline');
+    await phone.tapButton('Back');
+    await phone.tapButton('Compare');
+    await phone.tapButton(/^Single Axel, /);
+    await capture(phone, 'comparison-offline');
+  },
+
+  async loadingAndErrors(capture) {
+    const { account, params } = await arrangeShortAttempt();
+    const heldRoutes: Route[] = [];
+    const phone = await openPhone({
+      account,
+      screen: { name: 'ClipPlayer', params },
+      prepare: (page) => page.route(ORIGINAL_URL_PATTERN, (route) => void heldRoutes.push(route)),
+    });
+    await phone.page.getByLabel('Loading video').waitFor();
+    await capture(phone, 'player-loading');
+    await phone.page.route(ORIGINAL_URL_PATTERN, (route) => route.abort());
+    await Promise.all(heldRoutes.map((route) => route.abort()));
+    await phone.waitForText('Couldn’t play this video.');
+    await capture(phone, 'player-error');
+    await phone.tapButton('Sequence picture');
+    await phone.waitForText('Couldn’t read the frames of this video.');
+    await capture(phone, 'sequence-error');
+  },
+
+  async emptyStates(capture) {
+    const { account, params } = await arrangeShortAttempt();
+    const emptyActivity = await account.writer.addActivity(account.skater, { date: '2026-10-06' });
+    const phone = await openPhone({ account, screen: { name: 'ClipPlayer', params } });
+    await phone.tapButton('Compare');
+    await capture(phone, 'comparison-empty');
+    await phone.tapButton('Back to the clip');
+    await phone.tapButton('Sequence picture');
+    for (let tapCount = 0; tapCount < 6; tapCount++) await phone.tapButton('More frames');
+    await capture(phone, 'sequence-too-few-frames');
+    await phone.launch({ screen: { name: 'ActivityDetails', params: { activityId: emptyActivity.id } } });
+    await capture(phone, 'details-empty');
+    await phone.launch({ screen: { name: 'ActivityDetails', params: { activityId: 'deleted' } } });
+    await capture(phone, 'details-deleted');
   },
 };

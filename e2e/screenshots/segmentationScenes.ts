@@ -49,6 +49,10 @@ export const scenes: Scenes = {
     await captureAt(capture, phone, 'Auto-segment needs a connection.', 'offline');
   },
 
+  async notUploaded(capture) {
+    await captureAt(capture, await openClip({ uploadState: 'pending' }), 'Not backed up yet', 'not-uploaded');
+  },
+
   async tooLong(capture) {
     await captureAt(capture, await openClip({ durationMs: 420_000 }), /up to 6 minutes/, 'too-long');
   },
