@@ -14,9 +14,20 @@ import { useLog } from '@/hooks/session/useLog';
 import { selectSegmentsOfMedia } from '@/lib/log/selectors';
 import { buildRangeChanges } from '@/lib/playback/segmentEdits';
 
-function toTimelineRange({ id, startMs, endMs }: Segment, element: SkatingElement | undefined): TimelineRange {
+const UNLABELLED_CAPTIONS = { jump: 'Jump?', spin: 'Spin?', other: '?' };
+
+function toTimelineRange(
+  { id, startMs, endMs, detectedKind }: Segment,
+  element: SkatingElement | undefined,
+): TimelineRange {
   const color = element ? CATEGORY_STYLES[element.category].color : UNLABELLED_COLOR;
-  return { id, startMs, endMs, color, label: element ? getShortLabel(element) : '?' };
+  return {
+    id,
+    startMs,
+    endMs,
+    color,
+    label: element ? getShortLabel(element) : UNLABELLED_CAPTIONS[detectedKind ?? 'other'],
+  };
 }
 
 /** The timeline of a video's segments, with handles on the selected one. */

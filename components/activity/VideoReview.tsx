@@ -62,7 +62,12 @@ export function VideoReview({ media, skaterId, onShowPlayer, onShowNextClip }: V
             onShowNextClip={onShowNextClip}
           />
           <WholeClipCard mediaId={media.id} skaterId={skaterId} onSelect={selection.labelWholeClip} />
-          <AutoSegmentPanel mediaId={media.id} controller={controller} onSegmentsFound={selection.suggestSegment} />
+          <AutoSegmentPanel
+            mediaId={media.id}
+            controller={controller}
+            onRunStart={selection.clearSelection}
+            onSegmentsFound={selection.suggestSegment}
+          />
           <SegmentList mediaId={media.id} selection={selection} />
         </>
       ) : (

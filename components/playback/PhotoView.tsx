@@ -25,7 +25,7 @@ export function PhotoView({ media, zoom }: PhotoViewProps): ReactElement {
   const thumbnailUri = useThumbnailUri(media.id);
   const [status, setStatus] = useState<'loading' | 'ready' | 'error'>('loading');
 
-  function retry(): void {
+  function retryLoading(): void {
     setStatus('loading');
     source.reload();
   }
@@ -51,10 +51,10 @@ export function PhotoView({ media, zoom }: PhotoViewProps): ReactElement {
       )}
       {zoom ? <ZoomableView onTap={status === 'ready' ? zoom.onTap : undefined}>{photo}</ZoomableView> : photo}
       {source.state === 'unavailable' ? (
-        <SourceProblem code={source.code} message={source.message} onRetry={retry} />
+        <SourceProblem code={source.code} message={source.message} onRetry={retryLoading} />
       ) : (
         <>
-          {status === 'error' && <SourceProblem message="Couldn’t show this photo." onRetry={retry} />}
+          {status === 'error' && <SourceProblem message="Couldn’t show this photo." onRetry={retryLoading} />}
           {status === 'loading' && (
             <ActivityIndicator
               accessibilityLabel="Loading photo"

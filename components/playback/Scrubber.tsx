@@ -25,9 +25,15 @@ interface ScrubberProps {
   range: TimeRange;
   /** A part of the track to tint, such as the jump between take-off and landing. */
   highlight?: TimeRange | null;
+  accessibilityLabel?: string;
 }
 
-export function Scrubber({ controller, range, highlight }: ScrubberProps): ReactElement {
+export function Scrubber({
+  controller,
+  range,
+  highlight,
+  accessibilityLabel = 'Position',
+}: ScrubberProps): ReactElement {
   const [{ width }, onLayout] = useLayoutSize();
   const positionMs = useStore(controller.store, (state) => state.positionMs);
   const { gesture, isScrubbing } = useScrubGesture(controller, range, width);
@@ -39,7 +45,7 @@ export function Scrubber({ controller, range, highlight }: ScrubberProps): React
   return (
     <GestureDetector gesture={gesture}>
       <View
-        {...getAdjustableProps('Position', formatTime(positionMs), adjustPosition)}
+        {...getAdjustableProps(accessibilityLabel, formatTime(positionMs), adjustPosition)}
         onLayout={onLayout}
         style={styles.target}
       >

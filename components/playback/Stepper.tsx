@@ -49,6 +49,7 @@ export function Stepper({ valueText, caption, decrementLabel, incrementLabel, on
 const styles = StyleSheet.create({
   capsule: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.pill,

@@ -107,6 +107,15 @@ describe('a run', () => {
     expect(await screen.findByRole('button', { name: /0:01.0 – 0:04.5/, selected: true })).toBeOnTheScreen();
   });
 
+  test('opens the new segment instead of one that was selected before the run', async () => {
+    stubSuccess(await renderPanel({ segments: [JUMP] }), [SPIN]);
+    await pressButton(/^Unlabelled jump/);
+
+    await pressButton('Auto-segment');
+
+    expect(await screen.findByRole('heading', { name: 'Unlabelled spin' })).toBeOnTheScreen();
+  });
+
   test('explains a split at the pauses', async () => {
     stubSuccess(await renderPanel(), [
       { ...JUMP, detectedKind: 'other' },

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice, OfflineNote } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
-import { findAutoSegmentLimitError } from '@/domain/api/segmentation';
+import { findAutoSegmentLimitError, type SkaterTap } from '@/domain/api/segmentation';
 import type { Media } from '@/domain/records/log';
 import { useAutoSegment } from '@/hooks/segmentation/useAutoSegment';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
@@ -24,6 +24,7 @@ interface AutoSegmentPanelProps {
   mediaId: string;
   /** The screen's player. The skater picker pauses it and opens at its position. */
   controller?: ClipController;
+  onRunStart?: () => void;
   /** Starts the review of the new segments. */
   onSegmentsFound?: (firstSegmentId: string) => void;
 }
@@ -52,7 +53,12 @@ function RunOutcome({ mediaId, run }: { mediaId: string; run: AutoSegmentRun }):
 }
 
 /** Starts auto-segment for one video, and shows its progress and its outcome. */
-export function AutoSegmentPanel({ mediaId, controller, onSegmentsFound }: AutoSegmentPanelProps): ReactNode {
+export function AutoSegmentPanel({
+  mediaId,
+  controller,
+  onRunStart,
+  onSegmentsFound,
+}: AutoSegmentPanelProps): ReactNode {
   const media = useLog((log) => log.media.get(mediaId));
   const hasAutoSegments = useLog((log) => selectSegmentsOfMedia(log, mediaId).some(({ source }) => source === 'auto'));
   const unavailableNote = useUnavailableNote(mediaId, media);
@@ -63,6 +69,12 @@ export function AutoSegmentPanel({ mediaId, controller, onSegmentsFound }: AutoS
   const isAvailable = unavailableNote === null;
   const hasRun = run !== undefined || hasAutoSegments;
   const hasFoundSkater = run?.state === 'finished' ? run.detectedCount > 0 : run === undefined;
+
+  function requestRun(tap: SkaterTap | null): void {
+    setPickerPositionMs(null);
+    onRunStart?.();
+    startRun(tap);
+  }
 
   function openPicker(): void {
     controller?.pause();
@@ -83,7 +95,7 @@ export function AutoSegmentPanel({ mediaId, controller, onSegmentsFound }: AutoS
               variant="accent"
               shape="pill"
               isDisabled={!isAvailable}
-              onPress={() => startRun(null)}
+              onPress={() => requestRun(null)}
               style={styles.action}
             />
             {hasRun && (
@@ -108,14 +120,7 @@ export function AutoSegmentPanel({ mediaId, controller, onSegmentsFound }: AutoS
         onClose={() => setPickerPositionMs(null)}
       >
         {pickerPositionMs !== null && (
-          <SkaterPicker
-            media={media}
-            initialPositionMs={pickerPositionMs}
-            onConfirm={(tap) => {
-              setPickerPositionMs(null);
-              startRun(tap);
-            }}
-          />
+          <SkaterPicker media={media} initialPositionMs={pickerPositionMs} onConfirm={requestRun} />
         )}
       </Sheet>
     </View>

@@ -212,6 +212,7 @@ export const scenes: Scenes = {
     const { account, params } = await arrangeShortAttempt();
     const emptyActivity = await account.writer.addActivity(account.skater, { date: '2026-10-06' });
     const phone = await openPhone({ account, screen: { name: 'ClipPlayer', params } });
+    await phone.waitForText('Single Axel');
     await phone.tapButton('Compare');
     await capture(phone, 'comparison-empty');
     await phone.tapButton('Back to the clip');

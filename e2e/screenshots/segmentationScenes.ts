@@ -1,8 +1,12 @@
+import type { Route } from 'playwright-core';
+
 import { createSampleClip } from '@/dev/seed/sampleClips';
 import { getToday } from '@/domain/calendarDates';
+import { FREE_QUOTA_BYTES } from '@/domain/limits';
 import type { Media } from '@/domain/records/log';
 import { createSkaterAccount } from '@/e2e/support/accounts';
 import { openPhone, type Phone } from '@/e2e/support/phone';
+import { importFiles } from '@/e2e/support/userActions';
 
 import type { Capture, Scenes } from './scene';
 
@@ -25,8 +29,10 @@ export const scenes: Scenes = {
     const phone = await openClip();
     await captureAt(capture, phone, 'Auto-segment', 'ready');
 
+    const heldCall = new Promise<Route>((resolve) => void phone.page.route(CALL_URL_PATTERN, resolve));
     await phone.tapButton('Auto-segment');
     await captureAt(capture, phone, 'Finding jumps and spins…', 'progress');
+    await (await heldCall).continue();
     await captureAt(capture, phone, /^Found /, 'found');
 
     await phone.tapButton('Wrong skater?');
@@ -50,7 +56,11 @@ export const scenes: Scenes = {
   },
 
   async notUploaded(capture) {
-    await captureAt(capture, await openClip({ uploadState: 'pending' }), 'Not backed up yet', 'not-uploaded');
+    const phone = await openPhone({ account: await createSkaterAccount({ usedBytes: FREE_QUOTA_BYTES }) });
+    await importFiles(phone, [(await createSampleClip('axel')).file]);
+    await phone.tapButton(/^Practice, /);
+    await captureAt(capture, phone, /^Auto-segment needs this clip backed up/, 'not-uploaded');
+    await captureAt(capture, phone, 'Retry upload', 'upload-failed');
   },
 
   async tooLong(capture) {

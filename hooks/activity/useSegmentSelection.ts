@@ -20,6 +20,7 @@ export interface SegmentSelection {
   reviewSegment: (segmentId: string) => void;
   /** Reviews the next unlabelled segment, or clears the selection if there is none. */
   reviewNextSegment: () => void;
+  clearSelection: () => void;
   /** For a segment that arrives without a tap. It keeps an existing selection, whose form may be open. */
   suggestSegment: (segmentId: string) => void;
   addSegmentAtPlayhead: () => void;
@@ -63,6 +64,7 @@ export function useSegmentSelection(clip: Clip, onShowPlayer: () => void): Segme
       selectedId,
       reviewSegment,
       reviewNextSegment,
+      clearSelection: () => setRequestedId(''),
       suggestSegment(segmentId) {
         if (selectedId !== null) return;
         // On iOS, playback under the Record screen would take the audio session from the camera.

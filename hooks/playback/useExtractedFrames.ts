@@ -19,16 +19,16 @@ export function useExtractedFrames(request: FrameRequest | null): ExtractedFrame
     const currentRequest = getRequest();
     if (!currentRequest) return;
     let isCurrent = true;
-    const publish = (frames: ExtractedFrames): unknown => isCurrent && setResult({ requestKey, frames });
-    const timer = setTimeout(() => {
+    const publishFrames = (frames: ExtractedFrames): unknown => isCurrent && setResult({ requestKey, frames });
+    const timeout = setTimeout(() => {
       frameExtractor.extractFrames(currentRequest).then(
-        (images) => publish({ state: 'ready', images }),
-        () => publish({ state: 'failed' }),
+        (images) => publishFrames({ state: 'ready', images }),
+        () => publishFrames({ state: 'failed' }),
       );
     }, DEBOUNCE_DELAY_MS);
     return () => {
       isCurrent = false;
-      clearTimeout(timer);
+      clearTimeout(timeout);
       setResult(null);
     };
   }, [frameExtractor, requestKey]);

@@ -20,15 +20,15 @@ function getFrameThumbnails(session: AccountSession, services: AppServices): Fra
 export function useFrameThumbnailUri(mediaId: string, timeMs: number | undefined): string | undefined {
   const thumbnails = getFrameThumbnails(useSession(), useServices());
   const isOnline = useIsOnline();
-  const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const uri = timeMs === undefined ? undefined : thumbnails.findUri(mediaId, timeMs);
 
   useEffect(() => {
     if (timeMs === undefined || uri !== undefined) return;
     const controller = new AbortController();
     // After a failure the caller keeps the poster, and a change of connection retries.
-    void Promise.allSettled([thumbnails.load(mediaId, timeMs, controller.signal)]).then(([result]) => {
-      if (result.status === 'fulfilled' && !controller.signal.aborted) rerender();
+    void Promise.allSettled([thumbnails.loadThumbnail(mediaId, timeMs, controller.signal)]).then(([result]) => {
+      if (result.status === 'fulfilled' && !controller.signal.aborted) requestRender();
     });
     return () => controller.abort();
   }, [thumbnails, mediaId, timeMs, uri, isOnline]);

@@ -6,12 +6,15 @@ const LOAD_TIMEOUT_MS = 30_000;
 
 function waitUntilLoaded(player: VideoPlayer): Promise<void> {
   return new Promise((resolve, reject) => {
-    const timeout = setTimeout(() => settle(`The video did not load within ${LOAD_TIMEOUT_MS} ms`), LOAD_TIMEOUT_MS);
+    const timeout = setTimeout(
+      () => settlePromise(`The video did not load within ${LOAD_TIMEOUT_MS} ms`),
+      LOAD_TIMEOUT_MS,
+    );
     const subscription = player.addListener('statusChange', ({ status, error }) =>
       handleStatus(status, error?.message),
     );
 
-    function settle(errorMessage?: string): void {
+    function settlePromise(errorMessage?: string): void {
       clearTimeout(timeout);
       subscription.remove();
       if (errorMessage === undefined) resolve();
@@ -19,8 +22,8 @@ function waitUntilLoaded(player: VideoPlayer): Promise<void> {
     }
 
     function handleStatus(status: VideoPlayer['status'], errorMessage = 'The video failed to load'): void {
-      if (status === 'readyToPlay') settle();
-      if (status === 'error') settle(errorMessage);
+      if (status === 'readyToPlay') settlePromise();
+      if (status === 'error') settlePromise(errorMessage);
     }
 
     handleStatus(player.status);

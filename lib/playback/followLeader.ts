@@ -12,7 +12,7 @@ const SPEED_CORRECTION_FRACTION = 0.3;
  * function is called.
  */
 export function followLeader(leader: ClipController, follower: ClipController, offsetMs: number): () => void {
-  function synchronize(state: ClipState, previousState: ClipState): void {
+  function synchronizeFollower(state: ClipState, previousState: ClipState): void {
     const targetMs = state.positionMs + offsetMs;
     if (!state.isPlaying) return follower.pauseAt(targetMs + getJitterToleranceMs(leader.getTiming()));
 
@@ -29,6 +29,6 @@ export function followLeader(leader: ClipController, follower: ClipController, o
   }
 
   const initialState = leader.store.getState();
-  synchronize(initialState, { ...initialState, isPlaying: false });
-  return leader.store.subscribe(synchronize);
+  synchronizeFollower(initialState, { ...initialState, isPlaying: false });
+  return leader.store.subscribe(synchronizeFollower);
 }

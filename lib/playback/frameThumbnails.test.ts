@@ -15,7 +15,10 @@ function createThumbnails() {
 test('decodes a frame once for two requests', async () => {
   const { thumbnails, createThumbnail } = createThumbnails();
 
-  await Promise.all([thumbnails.load('media-1', 500, activeSignal), thumbnails.load('media-1', 500, activeSignal)]);
+  await Promise.all([
+    thumbnails.loadThumbnail('media-1', 500, activeSignal),
+    thumbnails.loadThumbnail('media-1', 500, activeSignal),
+  ]);
 
   expect(createThumbnail).toHaveBeenCalledTimes(1);
   expect(thumbnails.findUri('media-1', 500)).toBeDefined();
@@ -25,7 +28,7 @@ test('skips a request that is aborted while it is queued', async () => {
   const { thumbnails, createThumbnail } = createThumbnails();
   const controller = new AbortController();
 
-  const loading = thumbnails.load('media-1', 500, controller.signal);
+  const loading = thumbnails.loadThumbnail('media-1', 500, controller.signal);
   controller.abort();
   await loading;
 
@@ -34,9 +37,9 @@ test('skips a request that is aborted while it is queued', async () => {
 
 test('deletes the pictures of the previous session', async () => {
   const { device, thumbnails } = createThumbnails();
-  await thumbnails.load('media-1', 500, activeSignal);
+  await thumbnails.loadThumbnail('media-1', 500, activeSignal);
 
-  await new FrameThumbnails('account-1', mediaFiles, device).load('media-1', 900, activeSignal);
+  await new FrameThumbnails('account-1', mediaFiles, device).loadThumbnail('media-1', 900, activeSignal);
 
   expect(await device.fileStore.listFileNames('accounts/account-1/frames')).toEqual(['media-1.900.jpg']);
 });

@@ -24,7 +24,7 @@ export class FrameThumbnails {
   }
 
   /** Resolves when `findUri` has the picture, or without decoding it if `signal` aborts while it is queued. */
-  load(mediaId: string, timeMs: number, signal: AbortSignal): Promise<void> {
+  loadThumbnail(mediaId: string, timeMs: number, signal: AbortSignal): Promise<void> {
     const fileName = buildFileName(mediaId, timeMs);
     return this.enqueue(async () => {
       if (signal.aborted || this.urisByFileName.has(fileName)) return;
