@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getServiceUrl, type StackAddresses } from '@/dev/stack/stackAddresses';
 import type { LocalServices } from '@/lib/device/createDeviceServices';
 
+import { createPreviewAudioPlayer } from './audioPlayer';
 import { createPreviewCamera } from './camera';
 import { CAMERA_CLIP_PATH } from './cameraClip';
 import { createPreviewFileStore } from './fileStore';
@@ -25,6 +26,7 @@ export function createPreviewServices(addresses: StackAddresses): LocalServices 
     createThumbnail: createPreviewThumbnail,
     createId: randomUUID,
     camera: createPreviewCamera({ videoUrl: getServiceUrl(addresses, 'sampleMedia') + CAMERA_CLIP_PATH }),
+    createAudioPlayer: createPreviewAudioPlayer,
     frameExtractor: createPreviewFrameExtractor(),
     mediaPicker: previewMediaPicker,
     photoLibrary: previewPhotoLibrary,

@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AuthService } from '@/lib/auth/authService';
+import { createDeviceAudioPlayer } from '@/lib/device/audioPlayer';
 import type { MediaPicker } from '@/lib/import/mediaPicker';
 import type { FrameExtractor } from '@/lib/playback/frameExtractor';
 import type { PhotoLibrary, ShareSheet } from '@/lib/sharing/sharingServices';
+import type { CreateAudioPlayer } from '@/lib/studio/audioPlayer';
 
 import type { MemoryDevice } from './memory/memoryDevice';
 import { MemoryCamera } from './memoryCamera';
@@ -12,6 +14,7 @@ import { MemoryCamera } from './memoryCamera';
 export interface TestServices extends MemoryDevice {
   auth: AuthService;
   camera: MemoryCamera;
+  createAudioPlayer: CreateAudioPlayer;
   frameExtractor: jest.Mocked<FrameExtractor>;
   mediaPicker: jest.Mocked<MediaPicker>;
   photoLibrary: jest.Mocked<PhotoLibrary>;
@@ -37,6 +40,7 @@ export function createTestServices(device: MemoryDevice, { isSignedIn = true } =
     ...device,
     auth: createMemoryAuth(isSignedIn ? device.cloud.accountId : null),
     camera: new MemoryCamera(device.fileStore),
+    createAudioPlayer: createDeviceAudioPlayer,
     frameExtractor: {
       extractFrames: jest.fn(async ({ uri, timesMs }) => timesMs.map((timeMs) => ({ uri: `${uri}#${timeMs}` }))),
     },

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { AppServices } from '@/lib/services';
 import type { CloudServices } from '@/lib/session/sessionServices';
 
+import { createDeviceAudioPlayer } from './audioPlayer';
 import { deviceCamera } from './camera';
 import { createDeviceFileStore } from './fileStore';
 import { createDeviceFrameExtractor } from './frameExtractor';
@@ -29,6 +30,7 @@ export function createDeviceServices(reachabilityUrl = FIRESTORE_URL): LocalServ
     createThumbnail: createDeviceThumbnail,
     createId: randomUUID,
     camera: deviceCamera,
+    createAudioPlayer: createDeviceAudioPlayer,
     frameExtractor: createDeviceFrameExtractor(),
     mediaPicker: deviceMediaPicker,
     photoLibrary: devicePhotoLibrary,
