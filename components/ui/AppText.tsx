@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, typography } from '@/constants/theme';
@@ -13,7 +13,7 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = colors.text,
   isTabular = false,
@@ -28,7 +28,7 @@ export function AppText({
       style={[typography[variant], { color }, isTabular && styles.tabular, isCentered && styles.centered, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

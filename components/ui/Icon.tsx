@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 import { colors } from '@/constants/theme';
 
@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** A decorative icon. Screen readers skip it, so the enclosing control carries the label. */
-export function Icon({ name, size = 20, color = colors.text }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = colors.text }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,14 @@ interface SheetProps {
   footer?: ReactNode;
   children: ReactNode;
 }
+
+/** Keeps its last content while the sheet fades out, so that closing renders only the screen below. */
+const SheetContent = memo(
+  function SheetContent({ children }: Pick<SheetProps, 'isVisible' | 'children'>): ReactNode {
+    return children;
+  },
+  (_previousProps, { isVisible }) => !isVisible,
+);
 
 export function Sheet({
   isVisible,
@@ -69,20 +77,22 @@ export function Sheet({
       onRequestClose={requestClose}
       onDismiss={onDismissed}
     >
-      <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable aria-hidden focusable={false} onPress={requestClose} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
-          <SheetPanel title={title} onRequestClose={requestClose} style={[margins, layout === 'fill' && styles.fill]}>
-            {layout === 'fill' ? (
-              <View style={[contentStyle, styles.fill]}>{children}</View>
-            ) : (
-              <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
-                {children}
-              </ScrollView>
-            )}
-            {visibleFooter && <View style={styles.footer}>{visibleFooter}</View>}
-          </SheetPanel>
-        </KeyboardAvoidingView>
+      <GestureHandlerRootView pointerEvents={isVisible ? 'auto' : 'none'} style={styles.backdrop}>
+        <SheetContent isVisible={isVisible}>
+          <Pressable aria-hidden focusable={false} onPress={requestClose} style={StyleSheet.absoluteFill} />
+          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
+            <SheetPanel title={title} onRequestClose={requestClose} style={[margins, layout === 'fill' && styles.fill]}>
+              {layout === 'fill' ? (
+                <View style={[contentStyle, styles.fill]}>{children}</View>
+              ) : (
+                <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+                  {children}
+                </ScrollView>
+              )}
+              {visibleFooter && <View style={styles.footer}>{visibleFooter}</View>}
+            </SheetPanel>
+          </KeyboardAvoidingView>
+        </SheetContent>
         {isVisible && <ToastOutlet position={{ top: insets.top + spacing.sm }} />}
       </GestureHandlerRootView>
     </Modal>

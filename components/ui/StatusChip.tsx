@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, withOpacity } from '@/constants/theme';
@@ -13,7 +13,7 @@ interface StatusChipProps {
   icon?: IconName;
 }
 
-export function StatusChip({ label, color, icon }: StatusChipProps): ReactElement {
+export const StatusChip = memo(function StatusChip({ label, color, icon }: StatusChipProps): ReactElement {
   const textColor = color ?? colors.textSecondary;
   return (
     <View style={[styles.chip, color !== undefined && { borderColor: withOpacity(color, 0.6) }]}>
@@ -23,7 +23,7 @@ export function StatusChip({ label, color, icon }: StatusChipProps): ReactElemen
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {
