@@ -88,6 +88,11 @@ describe('the state', () => {
 });
 
 describe('the manual offset', () => {
+  async function openOffsetField(): Promise<void> {
+    await pressButton('Set the offset by hand');
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Fine-tune' })));
+  }
+
   async function pauseSideAt(label: 'Reference' | 'Rehearsal', seconds: number): Promise<void> {
     await pressButton(`Play ${label}`);
     act(() =>
@@ -132,8 +137,7 @@ describe('the manual offset', () => {
 
   test('is saved as typed', async () => {
     const { cloud } = await renderRehearsal({ state: 'unmatched', unmatchedReason: 'silence' });
-    await pressButton('Set the offset by hand');
-    fireEvent.press(screen.getByRole('radio', { name: 'Fine-tune' }));
+    await openOffsetField();
 
     typeText('Offset in seconds', '-3,5');
     await pressButton('Save');
@@ -143,8 +147,7 @@ describe('the manual offset', () => {
 
   test('cannot be saved while the text is not a time', async () => {
     await renderRehearsal({ state: 'unmatched', unmatchedReason: 'silence' });
-    await pressButton('Set the offset by hand');
-    fireEvent.press(screen.getByRole('radio', { name: 'Fine-tune' }));
+    await openOffsetField();
 
     typeText('Offset in seconds', 'abc');
 

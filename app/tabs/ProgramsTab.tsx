@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { LogDownloadState } from '@/components/log/LogDownloadState';
 import { ProgramCard } from '@/components/programs/ProgramCard';
 import { ProgramLimitSheet } from '@/components/programs/ProgramLimitSheet';
 import { SkaterSwitcherButton } from '@/components/skaters/SkaterSwitcherButton';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineNote } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -57,7 +58,7 @@ export function ProgramsTab(): ReactElement {
           {newProgramAction}
         </EmptyState>
       ) : (
-        <LoadingState label="Getting your programs…" />
+        <LogDownloadState />
       )}
       <ProgramLimitSheet isVisible={isLimitVisible} onClose={() => setIsLimitVisible(false)} />
     </Screen>

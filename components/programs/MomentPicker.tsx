@@ -60,7 +60,11 @@ function MomentPlayer({ clip, label }: { clip: Clip; label: string }): ReactElem
           onPress={controller.togglePlayback}
         />
         <View style={styles.scrubber}>
-          <Scrubber controller={controller} range={{ startMs: 0, endMs: timing.durationMs }} />
+          <Scrubber
+            accessibilityLabel={`${label} position`}
+            controller={controller}
+            range={{ startMs: 0, endMs: timing.durationMs }}
+          />
         </View>
       </View>
     </View>

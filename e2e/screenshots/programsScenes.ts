@@ -1,9 +1,12 @@
 import { addSession } from '@/dev/seed/demoLog';
 import { createSampleClip } from '@/dev/seed/sampleClips';
+import { FREE_QUOTA_BYTES } from '@/domain/limits';
 import type { Media } from '@/domain/records/log';
 import { QUEUED_MATCH_RESULT, type Program, type Rehearsal } from '@/domain/records/programs';
 import { createSkaterAccount, getSharedDemoAccount, type ArrangedAccount } from '@/e2e/support/accounts';
 import { openPhone, type Phone } from '@/e2e/support/phone';
+import { withUpdatedAt } from '@/functions/src/database/records';
+import { getAccountReference, getRecordReference } from '@/functions/src/database/references';
 import { buildItem } from '@/lib/programs/programItems';
 
 import type { Scenes } from './scene';
@@ -159,6 +162,10 @@ export const scenes: Scenes = {
     const phone = await openPhone({ account, screen: { name: 'Rehearsal', params: { rehearsalId } } });
     await phone.waitForText('Match again');
     await capture(phone, 'match-failed');
+    // Only the creation of a queued rehearsal starts a match, so this one stays queued.
+    await getRecordReference(account.id, 'rehearsals', rehearsalId).update(withUpdatedAt(QUEUED_MATCH_RESULT));
+    await phone.waitForText('Matching…');
+    await capture(phone, 'matching');
 
     await phone.launch({ screen: { name: 'Programs' } });
     await phone.tapButton(/^Winter Waltz/);
@@ -172,6 +179,11 @@ export const scenes: Scenes = {
     await phone.goOffline();
     await phone.waitForText(/when you have a connection/);
     await capture(phone, 'waiting-offline');
+    await getAccountReference(account.id).update(withUpdatedAt({ usedBytes: FREE_QUOTA_BYTES }));
+    await phone.page.unroute('**/createUpload');
+    await phone.goOnline();
+    await phone.waitForText('Not uploaded');
+    await capture(phone, 'storage-full');
   },
 
   async unmatched(capture) {
