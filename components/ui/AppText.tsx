@@ -25,12 +25,13 @@ export const AppText = memo(function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[typography[variant], { color }, isTabular && styles.tabular, isCentered && styles.centered, style]}
+      style={[styles[variant], { color }, isTabular && styles.tabular, isCentered && styles.centered, style]}
     />
   );
 });
 
 const styles = StyleSheet.create({
+  ...typography,
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });
