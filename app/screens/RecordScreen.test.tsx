@@ -243,6 +243,20 @@ test('says that clips stay on the phone when the cloud is full', async () => {
   expect(screen.getByText('Full · saves on phone')).toBeOnTheScreen();
 });
 
+test('keeps an unsaved clip for Retry while the user frees up space', async () => {
+  const services = await renderReadyCamera();
+  const moveIn = jest.spyOn(services.fileStore, 'moveIn').mockRejectedValue(new Error('ENOSPC'));
+  await startRecording();
+  await pressButton('Stop recording');
+
+  await pressButton('Free up space');
+  moveIn.mockRestore();
+  await pressButton('Back');
+  await pressButton('Retry');
+
+  await waitForOneVideo(services);
+});
+
 test('recovers at the next launch a clip whose save failed', async () => {
   const services = await renderReadyCamera();
   const moveIn = jest.spyOn(services.fileStore, 'moveIn').mockRejectedValue(new Error('ENOSPC'));

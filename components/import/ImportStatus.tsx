@@ -20,7 +20,7 @@ export function ImportStatus(): ReactNode {
 
   if (progressText !== null) {
     return (
-      <View pointerEvents="none" style={styles.host}>
+      <View pointerEvents="none" style={[styles.host, styles.progressHost]}>
         <Card style={[styles.card, styles.progress]}>
           <ActivityIndicator color={colors.accent} aria-hidden />
           <AppText variant="secondaryStrong" style={styles.progressText}>
@@ -51,6 +51,8 @@ export function ImportStatus(): ReactNode {
 
 const styles = StyleSheet.create({
   host: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  // At about the height of a toast: above the tab bar and the Log's add button.
+  progressHost: { bottom: '20%', justifyContent: 'flex-end' },
   backdrop: { backgroundColor: colors.backdrop },
   card: { borderColor: colors.borderStrong, backgroundColor: colors.sheet },
   progress: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md, borderRadius: radii.pill },

@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/recording/useAnnouncement';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { showToast } from '@/hooks/useToast';
 import type { Recorder } from '@/lib/recording/recorder';
 import type { RecorderNotice } from '@/lib/recording/recorderState';
@@ -29,6 +30,7 @@ const STATUS_MESSAGES = {
 
 /** Says why the last take ended, and what the camera and the tracker are doing. */
 export function CameraMessages({ recorder, tracking }: { recorder: Recorder; tracking: LiveTracking }): ReactElement {
+  const navigation = useRootNavigation();
   const { phase, notice, isTrackingAvailable } = useStore(recorder.store);
   const trackingStatus = useStore(tracking.store, (state) => state.status);
   const liveStatus = isTrackingAvailable ? trackingStatus : 'off';
@@ -45,7 +47,18 @@ export function CameraMessages({ recorder, tracking }: { recorder: Recorder; tra
 
   return (
     <>
-      {noticeText && <CameraPill icon="warning" color={colors.warning} text={noticeText} />}
+      {noticeText && (
+        <CameraPill icon="warning" color={colors.warning} text={noticeText}>
+          {notice === 'lowDisk' && (
+            <IconButton
+              icon="chevron-forward"
+              variant="overlay"
+              accessibilityLabel="Free up space"
+              onPress={() => navigation.navigate('Storage')}
+            />
+          )}
+        </CameraPill>
+      )}
       {status === 'tracking' ? (
         <IconButton
           icon="contract"
@@ -58,7 +71,7 @@ export function CameraMessages({ recorder, tracking }: { recorder: Recorder; tra
         <CameraPill {...STATUS_MESSAGES[status]}>
           {(status === 'noTarget' || status === 'lost') && (
             <IconButton
-              icon="body"
+              icon="locate"
               variant="overlay"
               accessibilityLabel="Follow nearest skater"
               onPress={followNearestSkater}

@@ -5,7 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
-import { getUserMessage } from '@/domain/errors';
+import { getErrorCode, getUserMessage } from '@/domain/errors';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { showErrorToast } from '@/hooks/useToast';
 import type { Recorder } from '@/lib/recording/recorder';
 import type { RecorderPhase } from '@/lib/recording/recorderState';
@@ -16,7 +17,7 @@ interface Problem {
   icon: IconName;
   title: string;
   message: string;
-  actions: { label: string; run: () => Promise<void> | void }[];
+  actions: { label: string; onPress: () => Promise<void> | void }[];
 }
 
 const PERMISSION_REASON = 'The camera films the skating, and the microphone picks up the music to match rehearsals.';
@@ -31,7 +32,7 @@ function describeProblem(phase: ProblemPhase, recorder: Recorder): Problem {
       icon: 'videocam-off',
       title: "The camera didn't start",
       message: 'Another app or a call may be using it.',
-      actions: [{ label: 'Retry', run: recorder.restartCamera }],
+      actions: [{ label: 'Retry', onPress: recorder.restartCamera }],
     };
   }
   if (phase.status === 'saveFailed') {
@@ -39,20 +40,23 @@ function describeProblem(phase: ProblemPhase, recorder: Recorder): Problem {
       icon: 'alert-circle',
       title: "Your clip isn't saved yet",
       message: `${getUserMessage(phase.error)} If you close the camera, Rinkreel tries again the next time it starts.`,
-      actions: [{ label: 'Retry', run: () => recorder.retrySave() }],
+      actions: [{ label: 'Retry', onPress: () => recorder.retrySave() }],
     };
   }
-  const request = (): Promise<void> => recorder.requestPermission();
+  const requestPermission = (): Promise<void> => recorder.requestPermission();
   if (phase.permission === 'undetermined') {
-    const actions = [{ label: 'Continue', run: request }];
+    const actions = [{ label: 'Continue', onPress: requestPermission }];
     return { icon: 'videocam', title: 'Camera and microphone', message: PERMISSION_REASON, actions };
   }
-  const openSettings = { label: 'Open Settings', run: () => Linking.openSettings() };
+  const openSettings = { label: 'Open Settings', onPress: () => Linking.openSettings() };
   return {
     icon: 'lock-closed',
     title: 'Allow the camera and microphone',
     message: `${PERMISSION_REASON} Rinkreel needs both to record.`,
-    actions: phase.permission === 'denied' ? [{ label: 'Allow access', run: request }, openSettings] : [openSettings],
+    actions:
+      phase.permission === 'denied'
+        ? [{ label: 'Allow access', onPress: requestPermission }, openSettings]
+        : [openSettings],
   };
 }
 
@@ -62,20 +66,25 @@ interface CameraProblemProps {
   onClose: () => void;
 }
 
-/** Takes the camera's place when recording cannot go on without the user. */
+/** Replaces the camera when recording cannot continue without the user. */
 export function CameraProblem({ phase, recorder, onClose }: CameraProblemProps): ReactElement {
+  const navigation = useRootNavigation();
+  const isDiskFull = phase.status === 'saveFailed' && getErrorCode(phase.error) === 'diskFull';
   const { actions, ...description } = describeProblem(phase, recorder);
   return (
     <Screen>
       <EmptyState {...description}>
-        {actions.map(({ label, run }, index) => (
+        {actions.map(({ label, onPress }, index) => (
           <Button
             key={label}
             label={label}
             variant={index === 0 ? 'primary' : 'secondary'}
-            onPress={() => void run()?.catch(showErrorToast)}
+            onPress={() => void onPress()?.catch(showErrorToast)}
           />
         ))}
+        {isDiskFull && (
+          <Button label="Free up space" variant="secondary" onPress={() => navigation.navigate('Storage')} />
+        )}
         <Button label="Close camera" variant="plain" onPress={onClose} />
       </EmptyState>
     </Screen>

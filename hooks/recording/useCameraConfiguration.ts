@@ -41,13 +41,13 @@ export function useCameraConfiguration(recorder: Recorder): (orientation: Orient
   useEffect(() => {
     if (!isFocused) return;
     const profile = getRecordingProfile(isStorageSaverEnabled);
-    const configure = (): void => {
+    const updateConfiguration = (): void => {
       camera
         .getInterfaceOrientation()
         .then((orientation) => recorder.configure({ orientation, profile }), showErrorToast);
     };
-    configure();
-    const timer = setInterval(configure, ORIENTATION_POLL_INTERVAL_MS);
+    updateConfiguration();
+    const timer = setInterval(updateConfiguration, ORIENTATION_POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [camera, isFocused, isStorageSaverEnabled, recorder, width]);
 

@@ -136,15 +136,15 @@ test.each(['heic', 'heix', 'mif1', 'msf1'])('accepts a HEIC photo of the brand %
 });
 
 describe('refusals', () => {
-  const truncate = (content) => content.subarray(0, content.length - 1500);
+  const truncateFile = (content) => content.subarray(0, content.length - 1500);
 
   test.each([
     ['an empty file', () => Buffer.alloc(0), 'empty'],
     ['text', () => Buffer.from('Not a video\n'), "isn't a video or photo"],
-    ['a video without its index', () => truncate(encodeVideo()), 'cut off'],
+    ['a video without its index', () => truncateFile(encodeVideo()), 'cut off'],
     [
       'a video without its end',
-      () => truncate(encodeVideo({ outputArguments: ['-movflags', 'faststart'] })),
+      () => truncateFile(encodeVideo({ outputArguments: ['-movflags', 'faststart'] })),
       'cut off',
     ],
     ['audio', () => runFfmpeg(['-f', 'lavfi', '-i', 'sine=duration=1']), 'no picture'],

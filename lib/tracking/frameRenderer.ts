@@ -103,7 +103,7 @@ export function createFrameRenderer(gl: ExpoWebGLRenderingContext, options: Fram
   const verticalSignLocation = gl.getUniformLocation(program, 'verticalSign');
   const sampleOffsetLocation = gl.getUniformLocation(program, 'sampleOffset');
 
-  function draw(target: WebGLFramebuffer | null, { width, height }: Size): void {
+  function drawFrame(target: WebGLFramebuffer | null, { width, height }: Size): void {
     const { xAxis, yAxis } = transform;
     const offsetPx = target ? 0.25 : 0;
     gl.bindFramebuffer(gl.FRAMEBUFFER, target);
@@ -124,11 +124,11 @@ export function createFrameRenderer(gl: ExpoWebGLRenderingContext, options: Fram
 
   return {
     drawPreview() {
-      draw(null, { width: gl.drawingBufferWidth, height: gl.drawingBufferHeight });
+      drawFrame(null, { width: gl.drawingBufferWidth, height: gl.drawingBufferHeight });
       gl.endFrameEXP();
     },
     readFrame() {
-      draw(framebuffer, frameSize);
+      drawFrame(framebuffer, frameSize);
       gl.readPixels(0, 0, frameSize.width, frameSize.height, gl.RGBA, gl.UNSIGNED_BYTE, frame.pixels);
       gl.bindFramebuffer(gl.FRAMEBUFFER, null);
       return frame;

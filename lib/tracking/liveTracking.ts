@@ -71,7 +71,7 @@ export class LiveTracking {
       if (this.tracker) this.publishBox(this.tracker.update(frame));
     };
 
-    const stop = (): void => {
+    const stopLoop = (): void => {
       cancelAnimationFrame(requestId);
       this.renderer = null;
       this.clearTarget();
@@ -87,13 +87,13 @@ export class LiveTracking {
       // A slow GPU lowers the frame rate, and leaves at least half of the thread to Stop and to saving.
       resumeAtMs = Date.now() + Math.min(Date.now() - startedAtMs, MAX_IDLE_MS);
       if (unchangedDurationMs < FRAME_TIMEOUT_MS) return;
-      stop();
+      stopLoop();
       listener.onFramesUnavailable();
     };
 
     let requestId = requestAnimationFrame(runFrame);
     this.renderer = renderer;
-    return stop;
+    return stopLoop;
   }
 
   /** Follows the skater at `point`, a normalized point of the full frame, in place of any previous target. */

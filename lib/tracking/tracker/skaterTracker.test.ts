@@ -7,7 +7,7 @@ const SKATER = { x: 200, y: 170, height: 60 };
 const BLUE = [30, 70, 200] as const;
 
 /** Taps the first skater of frame 0, or `tap`, and returns the box in pixels after `frameCount` more frames. */
-function track(frameCount: number, getScene: (frameIndex: number) => RinkScene, tap?: Point): Box | null {
+function trackScene(frameCount: number, getScene: (frameIndex: number) => RinkScene, tap?: Point): Box | null {
   const { x, y } = tap ?? getScene(0).skaters[0];
   const point = { x: x / RINK_FRAME_SIZE.width, y: y / RINK_FRAME_SIZE.height };
   const tracker = new SkaterTracker(drawRinkFrame(getScene(0)), point);
@@ -23,7 +23,7 @@ function expectBoxOn(box: Box | null, skater: DrawnSkater): void {
 }
 
 test.each([20, 60, 120])('finds the height of a skater of %i px from one tap', (height) => {
-  const box = track(0, () => ({ skaters: [{ x: 200, y: 200, height }] }));
+  const box = trackScene(0, () => ({ skaters: [{ x: 200, y: 200, height }] }));
 
   expect(box!.height / height).toBeGreaterThan(0.8);
   expect(box!.height / height).toBeLessThan(1.2);
@@ -32,24 +32,24 @@ test.each([20, 60, 120])('finds the height of a skater of %i px from one tap', (
 test('includes legs in light tights below a dark dress', () => {
   const skater = { x: 200, y: 200, height: 80, legColor: [220, 165, 130] as const };
 
-  expect(track(10, () => ({ skaters: [skater] }), { x: 200, y: 185 })!.height).toBeGreaterThan(70);
+  expect(trackScene(10, () => ({ skaters: [skater] }), { x: 200, y: 185 })!.height).toBeGreaterThan(70);
 });
 
 test('finds the skater from a tap just beside them', () => {
   expectBoxOn(
-    track(0, () => ({ skaters: [SKATER] }), { x: SKATER.x + 14, y: SKATER.y }),
+    trackScene(0, () => ({ skaters: [SKATER] }), { x: SKATER.x + 14, y: SKATER.y }),
     SKATER,
   );
 });
 
 test('follows a fast skater while the camera pans', () => {
-  const box = track(15, (index) => ({ skaters: [{ ...SKATER, x: 100 + 15 * index }], panX: 9 * index }));
+  const box = trackScene(15, (index) => ({ skaters: [{ ...SKATER, x: 100 + 15 * index }], panX: 9 * index }));
 
   expectBoxOn(box, { ...SKATER, x: 325 });
 });
 
 test('grows the box as the skater approaches', () => {
-  const box = track(40, (index) => ({ skaters: [{ x: 200, y: 160 + index, height: 40 + 1.5 * index }] }));
+  const box = trackScene(40, (index) => ({ skaters: [{ x: 200, y: 160 + index, height: 40 + 1.5 * index }] }));
 
   expect(box!.height).toBeGreaterThan(80);
 });
@@ -58,7 +58,7 @@ test('follows a black costume against dark stands with a tilted camera', () => {
   const getSkater = (index: number) => ({ x: 180 + 4 * index, y: 120, height: 90 });
 
   expectBoxOn(
-    track(25, (index) => ({ skaters: [getSkater(index)], slope: 0.15, panX: 5 * index })),
+    trackScene(25, (index) => ({ skaters: [getSkater(index)], slope: 0.15, panX: 5 * index })),
     getSkater(25),
   );
 });
@@ -74,15 +74,15 @@ test.each([
     ],
   });
 
-  expectBoxOn(track(30, getScene), getScene(30).skaters[0]);
+  expectBoxOn(trackScene(30, getScene), getScene(30).skaters[0]);
 });
 
 test('reports a loss when the skater leaves the frame', () => {
-  expect(track(20, (index) => ({ skaters: [{ ...SKATER, x: 400 + 8 * index }] }))).toBeNull();
+  expect(trackScene(20, (index) => ({ skaters: [{ ...SKATER, x: 400 + 8 * index }] }))).toBeNull();
 });
 
 test('does not take a skater in the middle for the one who left the frame', () => {
-  expect(track(40, (index) => ({ skaters: [{ ...SKATER, x: 400 + 8 * index }, SKATER] }))).toBeNull();
+  expect(trackScene(40, (index) => ({ skaters: [{ ...SKATER, x: 400 + 8 * index }, SKATER] }))).toBeNull();
 });
 
 test('does not take a similar skater near the side for the one who left the frame', () => {
@@ -93,7 +93,7 @@ test('does not take a similar skater near the side for the one who left the fram
     ],
   });
 
-  expect(track(40, getScene)).toBeNull();
+  expect(trackScene(40, getScene)).toBeNull();
 });
 
 test('finds the skater who returns beside a similar skater', () => {
@@ -104,24 +104,24 @@ test('finds the skater who returns beside a similar skater', () => {
     ],
   });
 
-  expectBoxOn(track(30, getScene), getScene(30).skaters[0]);
+  expectBoxOn(trackScene(30, getScene), getScene(30).skaters[0]);
 });
 
 test('does not move to a similar skater while the skater is hidden', () => {
   const otherSkater = { ...SKATER, x: SKATER.x + 55 };
   const getScene = (index: number) => ({ skaters: index >= 5 && index < 10 ? [otherSkater] : [SKATER, otherSkater] });
 
-  expectBoxOn(track(15, getScene), SKATER);
+  expectBoxOn(trackScene(15, getScene), SKATER);
 });
 
 test('finds the skater again elsewhere in the frame after a loss', () => {
   const movedSkater = { ...SKATER, x: 400, y: 210 };
 
-  const box = track(22, (index) => ({ skaters: index < 5 ? [SKATER] : index < 15 ? [] : [movedSkater] }));
+  const box = trackScene(22, (index) => ({ skaters: index < 5 ? [SKATER] : index < 15 ? [] : [movedSkater] }));
 
   expectBoxOn(box, movedSkater);
 });
 
 test('reports a loss after a tap on empty ice', () => {
-  expect(track(6, () => ({ skaters: [] }), { x: 470, y: 265 })).toBeNull();
+  expect(trackScene(6, () => ({ skaters: [] }), { x: 470, y: 265 })).toBeNull();
 });

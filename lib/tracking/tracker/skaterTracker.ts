@@ -63,6 +63,8 @@ const FULL_TOP_COLOR_SHARE = 0.67;
 /** Neither have dark legs on unlit ice. The box is extended downward in proportion to the darkness of the ground. */
 const MAX_HIDDEN_BOTTOM = 0.7;
 const LIT_GROUND_BRIGHTNESS = 150;
+/** Nor have white boots on ice. */
+const BOOT_HEIGHT = 0.12;
 const EXTENSION_RATE = 0.2;
 
 /** Returns the rate of a running mean that is a plain mean until `frameCount` reaches its time constant. */
@@ -231,7 +233,10 @@ export class SkaterTracker {
     this.usualResponse = Math.max(MIN_USUAL_RESPONSE, interpolate(this.usualResponse, response, rate));
     this.usualGroundBrightness = interpolate(this.usualGroundBrightness, groundBrightness, rate);
 
-    const hiddenBottom = MAX_HIDDEN_BOTTOM * Math.max(0, 1 - this.usualGroundBrightness / LIT_GROUND_BRIGHTNESS);
+    const hiddenBottom = Math.max(
+      BOOT_HEIGHT,
+      MAX_HIDDEN_BOTTOM * (1 - this.usualGroundBrightness / LIT_GROUND_BRIGHTNESS),
+    );
     this.hiddenBottom = interpolate(this.hiddenBottom, hiddenBottom, EXTENSION_RATE);
   }
 
