@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
-import { SAMPLE_RATE_HZ } from '@/functions/src/alignment/spectralFeatures';
+import { SAMPLE_RATE_HZ } from '@/functions/src/alignment/spectrogram';
 import { runFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
 
 const NOTE_DURATION_SECONDS = 0.25;

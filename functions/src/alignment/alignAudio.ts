@@ -1,13 +1,13 @@
 import { correlateBlocks, SEARCH_FRAME_INTERVAL_MS } from './blockCorrelation';
 import { REHEARSAL_FRAME_INTERVAL_MS, refineCandidate } from './candidateRefinement';
 import { searchCandidates } from './candidateSearch';
-import { decodeFingerprint } from './fingerprint';
+import { decodeFingerprint, FRAME_INTERVAL_MS } from './fingerprint';
 import { computeMarginZScore, computeMatchZScore } from './significance';
-import { computeSpectralFeatures, decimateFrames, FRAME_INTERVAL_MS } from './spectralFeatures';
+import { computeSpectralFeatures, decimateFrames } from './spectralFeatures';
 
 /** Confidence is 0.5 where the weaker of the two z-scores equals its threshold. */
 const MATCH_Z_THRESHOLD = 7.5;
-const MARGIN_Z_THRESHOLD = 2;
+const MARGIN_Z_THRESHOLD = 2.3;
 const TIE_Z_THRESHOLD = 1;
 const LOG_ODDS_PER_Z = 1.5;
 /** MATCH_Z_THRESHOLD holds for a rehearsal up to this length. */

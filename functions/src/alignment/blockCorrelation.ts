@@ -1,6 +1,6 @@
 import FFT from 'fft.js';
 
-import { BAND_COUNT, type SpectralFeatures } from './spectralFeatures';
+import { BAND_COUNT, type Spectrogram } from './spectrogram';
 
 export const SEARCH_FRAME_INTERVAL_MS = 100;
 /** The rehearsal is correlated in blocks of 4 s, within which a speed error of 2% drifts by less than one frame. */
@@ -14,8 +14,8 @@ const SPECTRUM_LENGTH = 2 * FFT_SIZE;
 
 const fft = new FFT(FFT_SIZE);
 
-/** Returns the spectra over time of all band pairs, for `frameCount` frames, padded with zeros. */
-function transformFrames(features: SpectralFeatures, firstFrameIndex: number, frameCount: number): Float32Array {
+/** Returns the spectra over time of `frameCount` frames, padded with zeros: one row of all band pairs for each bin. */
+function transformFrames(features: Spectrogram, firstFrameIndex: number, frameCount: number): Float32Array {
   const spectra = new Float32Array(BAND_PAIR_COUNT * SPECTRUM_LENGTH);
   const series = new Float64Array(SPECTRUM_LENGTH);
   const spectrum = new Float64Array(SPECTRUM_LENGTH);
@@ -28,7 +28,11 @@ function transformFrames(features: SpectralFeatures, firstFrameIndex: number, fr
       series[2 * index + 1] = features.values[pairStart + 1]!;
     }
     fft.transform(spectrum, series);
-    spectra.set(spectrum, pairIndex * SPECTRUM_LENGTH);
+    for (let bin = 0; bin < FFT_SIZE; bin++) {
+      const pairStart = 2 * (bin * BAND_PAIR_COUNT + pairIndex);
+      spectra[pairStart] = spectrum[2 * bin]!;
+      spectra[pairStart + 1] = spectrum[2 * bin + 1]!;
+    }
   }
   return spectra;
 }
@@ -36,25 +40,30 @@ function transformFrames(features: SpectralFeatures, firstFrameIndex: number, fr
 /** Returns the cross-correlation summed over all bands, as interleaved real and imaginary parts. */
 function correlateSpectra(referenceSpectra: Float32Array, blockSpectra: Float32Array): Float64Array {
   const crossSpectrum = new Float64Array(SPECTRUM_LENGTH);
-  for (let pairStart = 0; pairStart < blockSpectra.length; pairStart += SPECTRUM_LENGTH) {
-    for (let index = 0; index < SPECTRUM_LENGTH; index += 2) {
-      const referenceReal = referenceSpectra[pairStart + index]!;
-      const referenceImaginary = referenceSpectra[pairStart + index + 1]!;
-      const blockReal = blockSpectra[pairStart + index]!;
-      const blockImaginary = blockSpectra[pairStart + index + 1]!;
-      crossSpectrum[index]! += referenceReal * blockReal + referenceImaginary * blockImaginary;
-      crossSpectrum[index + 1]! += referenceImaginary * blockReal - referenceReal * blockImaginary;
+  for (let bin = 0; bin < FFT_SIZE; bin++) {
+    let real = 0;
+    let imaginary = 0;
+    for (let index = 2 * bin * BAND_PAIR_COUNT; index < 2 * (bin + 1) * BAND_PAIR_COUNT; index += 2) {
+      const referenceReal = referenceSpectra[index]!;
+      const referenceImaginary = referenceSpectra[index + 1]!;
+      const blockReal = blockSpectra[index]!;
+      const blockImaginary = blockSpectra[index + 1]!;
+      real += referenceReal * blockReal + referenceImaginary * blockImaginary;
+      imaginary += referenceImaginary * blockReal - referenceReal * blockImaginary;
     }
+    crossSpectrum[2 * bin] = real;
+    crossSpectrum[2 * bin + 1] = imaginary;
   }
   const correlation = new Float64Array(SPECTRUM_LENGTH);
   fft.inverseTransform(correlation, crossSpectrum);
   return correlation;
 }
 
-function computeRms(values: Float32Array): number {
+function scaleToUnitRms(values: Float32Array): void {
   let energy = 0;
   for (let index = 0; index < values.length; index++) energy += values[index]! * values[index]!;
-  return Math.sqrt(energy / values.length);
+  const rms = Math.sqrt(energy / values.length) || 1;
+  for (let index = 0; index < values.length; index++) values[index]! /= rms;
 }
 
 /**
@@ -62,7 +71,7 @@ function computeRms(values: Float32Array): number {
  * scaled to unit RMS. Column `c` scores the block when it ends at reference frame `c`. Both inputs have one frame every
  * SEARCH_FRAME_INTERVAL_MS.
  */
-export function correlateBlocks(reference: SpectralFeatures, rehearsal: SpectralFeatures): Float32Array[] {
+export function correlateBlocks(reference: Spectrogram, rehearsal: Spectrogram): Float32Array[] {
   const columnCount = reference.frameCount + BLOCK_FRAME_COUNT;
   const referenceSections = Array.from({ length: Math.ceil(columnCount / LAGS_PER_TRANSFORM) }, (_, sectionIndex) =>
     transformFrames(reference, sectionIndex * LAGS_PER_TRANSFORM - BLOCK_FRAME_COUNT, FFT_SIZE),
@@ -79,7 +88,7 @@ export function correlateBlocks(reference: SpectralFeatures, rehearsal: Spectral
       const lagCount = Math.min(LAGS_PER_TRANSFORM, columnCount - firstColumn);
       for (let lag = 0; lag < lagCount; lag++) row[firstColumn + lag] = correlation[2 * lag]!;
     });
-    const rms = computeRms(row);
-    return rms > 0 ? row.map((score) => score / rms) : row;
+    scaleToUnitRms(row);
+    return row;
   });
 }

@@ -1,5 +1,6 @@
 import type { Candidate } from './candidateSearch';
-import { BAND_COUNT, FRAME_INTERVAL_MS, type SpectralFeatures } from './spectralFeatures';
+import { FRAME_INTERVAL_MS } from './fingerprint';
+import { BAND_COUNT, type Spectrogram } from './spectrogram';
 
 export const REHEARSAL_FRAME_INTERVAL_MS = 25;
 
@@ -15,9 +16,9 @@ const MAX_TRIAL_FRAME_COUNT = 800;
 
 export interface MatchedRange {
   /** One frame every FRAME_INTERVAL_MS. */
-  reference: SpectralFeatures;
+  reference: Spectrogram;
   /** One frame every REHEARSAL_FRAME_INTERVAL_MS. */
-  rehearsal: SpectralFeatures;
+  rehearsal: Spectrogram;
   startMs: number;
   endMs: number;
 }

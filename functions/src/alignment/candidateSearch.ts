@@ -51,7 +51,9 @@ function findBestRun(rows: Float32Array[], columnCount: number, speedRatio: numb
       const offsetIndex = firstOffsetIndex + column;
       const previousScore = runScores[offsetIndex]!;
       if (previousScore === 0) runStartBlocks[offsetIndex] = blockIndex;
-      const score = Math.max(0, previousScore + row[column]! - BLOCK_SCORE_THRESHOLD);
+      const sum = previousScore + row[column]! - BLOCK_SCORE_THRESHOLD;
+      // Equal to Math.max(0, sum), whose branch is mispredicted so often that it doubles the loop's time.
+      const score = (sum + Math.abs(sum)) / 2;
       runScores[offsetIndex] = score;
       if (score > bestRun.score) {
         bestRun.score = score;

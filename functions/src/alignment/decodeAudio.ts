@@ -2,13 +2,22 @@ import { buildInputArguments } from '@/functions/src/ffmpeg/inputArguments';
 import { probeMedia } from '@/functions/src/ffmpeg/probeMedia';
 import { runFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
 
-import { SAMPLE_RATE_HZ } from './spectralFeatures';
+import { SAMPLE_RATE_HZ } from './spectrogram';
 
 /** About -70 dB relative to full scale, which is below the noise floor of a phone's microphone. */
 const SILENCE_AMPLITUDE = 0.0003;
 const MIN_AUDIBLE_SAMPLE_COUNT = SAMPLE_RATE_HZ / 2;
 
 export type DecodedAudio = { status: 'audible'; samples: Float32Array } | { status: 'noAudioTrack' | 'silence' };
+
+function isAudible(samples: Float32Array): boolean {
+  let audibleSampleCount = 0;
+  for (const sample of samples) {
+    if (Math.abs(sample) > SILENCE_AMPLITUDE) audibleSampleCount += 1;
+    if (audibleSampleCount >= MIN_AUDIBLE_SAMPLE_COUNT) return true;
+  }
+  return false;
+}
 
 /**
  * Decodes up to `maxDurationMs` of the audio at `source` to mono at SAMPLE_RATE_HZ. Sample 0 is at time 0 of the
@@ -25,6 +34,5 @@ export async function decodeAudio(source: string, maxDurationMs: number): Promis
   ]);
   // The copy aligns the bytes for the Float32Array view.
   const samples = new Float32Array(new Uint8Array(output).buffer);
-  const audibleSampleCount = samples.reduce((count, sample) => count + Number(Math.abs(sample) > SILENCE_AMPLITUDE), 0);
-  return audibleSampleCount < MIN_AUDIBLE_SAMPLE_COUNT ? { status: 'silence' } : { status: 'audible', samples };
+  return isAudible(samples) ? { status: 'audible', samples } : { status: 'silence' };
 }

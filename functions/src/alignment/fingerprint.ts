@@ -1,5 +1,8 @@
-import { BAND_COUNT, computeSpectralFeatures, FRAME_INTERVAL_MS, type SpectralFeatures } from './spectralFeatures';
+import { computeSpectralFeatures } from './spectralFeatures';
+import { BAND_COUNT, type Spectrogram } from './spectrogram';
 
+/** The interval between the frames of a fingerprint. */
+export const FRAME_INTERVAL_MS = 50;
 /** The first byte of a fingerprint. Increment it whenever the features or their encoding change. */
 const FORMAT_VERSION = 1;
 const BITS_PER_VALUE = 2;
@@ -24,7 +27,7 @@ export function hasCurrentFormat(fingerprint: Uint8Array): boolean {
   return fingerprint[0] === FORMAT_VERSION;
 }
 
-export function decodeFingerprint(fingerprint: Uint8Array): SpectralFeatures {
+export function decodeFingerprint(fingerprint: Uint8Array): Spectrogram {
   if (!hasCurrentFormat(fingerprint)) {
     throw new RangeError(`fingerprint must have format version ${FORMAT_VERSION}, received ${fingerprint[0]}`);
   }

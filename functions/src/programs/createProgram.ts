@@ -33,8 +33,9 @@ export function createProgram(
     await requireNoTombstone(accountId, request.id, transaction);
     await requireRecord(accountId, 'skaterProfiles', request.skaterId, transaction);
     const { kind } = await requireRecord(accountId, 'media', request.referenceMediaId, transaction);
-    if (kind !== 'video')
+    if (kind !== 'video') {
       throw new AppError('invalidRequest', `referenceMediaId must name a video, received a ${kind}`);
+    }
 
     const programCount = await countPrograms(accountId, transaction);
     if (isProgramLimitReached(plan, programCount)) {
