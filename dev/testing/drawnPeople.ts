@@ -1,5 +1,6 @@
 import type { Point } from '@/domain/tracking/geometry';
-import type { VideoFrame } from '@/functions/src/segmentation/frames/readFrames';
+import { UPRIGHT_AXES } from '@/functions/src/ffmpeg/probeMedia';
+import { createVideoFrame, type VideoFrame } from '@/functions/src/segmentation/frames/videoFrame';
 import { computeDistance, type CropRegion } from '@/functions/src/segmentation/geometry';
 import type { PoseEstimate, PoseModels } from '@/functions/src/segmentation/inference/poseModels';
 
@@ -28,7 +29,7 @@ export function drawPeople(timeMs: number, people: readonly DrawnPerson[]): Vide
       planes.fill(person.luma, y * width + person.x - halfWidth, y * width + person.x + halfWidth);
     }
   }
-  return { timeMs, width, height, planes };
+  return createVideoFrame(timeMs, planes, DRAWN_FRAME_SIZE, UPRIGHT_AXES);
 }
 
 export function estimateDrawnPerson({ x, y, height }: DrawnPerson): PoseEstimate {

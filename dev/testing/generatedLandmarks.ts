@@ -61,6 +61,17 @@ export function createJump(airTimeMs: number, turnCount: number): Move {
   };
 }
 
+/** Returns `move` as a slow-motion video shows it. */
+export function slowDownMove(move: Move, factor: number): Move {
+  return {
+    durationMs: move.durationMs * factor,
+    getPosture(elapsedMs) {
+      const { speed = 0, turnRate = 0, ...posture } = move.getPosture(elapsedMs / factor);
+      return { ...posture, speed: speed / factor, turnRate: turnRate / factor };
+    },
+  };
+}
+
 /** Returns a pose whose hips are at `hipCenter` when the knees are straight. `bodyHeight` is in pixels. */
 export function buildPose(
   hipCenter: Point,

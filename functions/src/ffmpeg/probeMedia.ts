@@ -1,9 +1,19 @@
 import { z } from 'zod';
 
+import type { Point } from '@/domain/tracking/geometry';
+
 import { buildInputArguments } from './inputArguments';
 import { FfmpegError, type FfmpegOptions, runFfprobe } from './runFfmpeg';
 
 const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
+
+/** The directions of the displayed picture's axes in the stored picture. They express rotation and mirroring. */
+export interface DisplayAxes {
+  right: Point;
+  down: Point;
+}
+
+export const UPRIGHT_AXES: DisplayAxes = { right: { x: 1, y: 0 }, down: { x: 0, y: 1 } };
 
 export interface VideoStreamInfo {
   /** For `-map 0:{streamIndex}`. Cover art is never the video stream. */
@@ -12,8 +22,7 @@ export interface VideoStreamInfo {
   /** The displayed size: after rotation, which ffmpeg applies when it decodes, and with square pixels. */
   width: number;
   height: number;
-  /** Clockwise: 0, 90, 180 or 270. */
-  rotationDegrees: number;
+  displayAxes: DisplayAxes;
   /** The average, so it also describes variable frame rate video. Null when the container does not state it. */
   frameRate: number | null;
   /** The stream's own duration, which can be shorter than the container's. */
@@ -54,7 +63,7 @@ const streamSchema = z.object({
   sample_rate: z.coerce.number().default(0),
   channels: z.number().default(0),
   disposition: z.object({ attached_pic: z.number() }).optional(),
-  side_data_list: z.array(z.object({ rotation: z.number().optional() })).default([]),
+  side_data_list: z.array(z.object({ displaymatrix: z.string().optional() })).default([]),
 });
 const probeOutputSchema = z.object({
   streams: z.array(streamSchema),
@@ -72,17 +81,28 @@ function convertToMs(seconds: number | undefined): number | null {
   return seconds ? Math.round(seconds * 1000) : null;
 }
 
+/** Parses ffprobe's text of a display matrix, in which each row is an index, a colon and three integers. */
+function parseDisplayAxes(matrixText = ''): DisplayAxes {
+  const [firstRow, secondRow] = matrixText.matchAll(/:\s+(-?\d+)\s+(-?\d+)/g);
+  if (!firstRow || !secondRow) return UPRIGHT_AXES;
+  // The nearest horizontal or vertical direction, because a matrix can also scale.
+  const readDirection = (column: number): Point => {
+    const [x, y] = [Number(firstRow[column]), Number(secondRow[column])];
+    return Math.abs(x) >= Math.abs(y) ? { x: Math.sign(x), y: 0 } : { x: 0, y: Math.sign(y) };
+  };
+  return { right: readDirection(1), down: readDirection(2) };
+}
+
 function describeVideoStream(stream: Stream): VideoStreamInfo {
-  const counterclockwiseDegrees = stream.side_data_list.find((sideData) => sideData.rotation)?.rotation ?? 0;
-  const rotationDegrees = (360 - (Math.round(counterclockwiseDegrees) % 360)) % 360;
+  const displayAxes = parseDisplayAxes(stream.side_data_list.find(({ displaymatrix }) => displaymatrix)?.displaymatrix);
   const unrotatedWidth = Math.round(stream.width * (parseRatio(stream.sample_aspect_ratio) ?? 1));
-  const isTransposed = rotationDegrees % 180 === 90;
+  const isTransposed = displayAxes.right.y !== 0;
   return {
     streamIndex: stream.index,
     codec: stream.codec_name ?? '',
     width: isTransposed ? stream.height : unrotatedWidth,
     height: isTransposed ? unrotatedWidth : stream.height,
-    rotationDegrees,
+    displayAxes,
     frameRate: parseRatio(stream.avg_frame_rate),
     durationMs: convertToMs(stream.duration),
     pixelFormat: stream.pix_fmt ?? null,

@@ -11,9 +11,8 @@ import { computeFrameSize } from './frames/readFrames';
 import { computePoseBox, type FrameObservation } from './pose';
 import { type PoseJob, runPoseJob } from './poseJob';
 import { type DetectedSegment, detectSegments } from './rules/detectSegments';
+import { computeDecoderThreadCount, CPU_COUNT, findWorkloadError } from './workload';
 
-/** The most vCPUs that a Cloud Function can have. */
-export const MAX_WORKER_COUNT = 8;
 /** A tap on the last frame is moved back by this much, so that there are frames to search. */
 const TAP_END_MARGIN_MS = 150;
 
@@ -75,12 +74,14 @@ export async function analyzeVideo(
 ): Promise<VideoAnalysis> {
   const { video: stream, durationMs } = await probeMedia(location, { signal });
   if (!stream || durationMs === null) throw new Error('The source has no video stream with a duration');
-  const limitError = findAutoSegmentLimitError({ ...stream, durationMs });
+  const limitError = findAutoSegmentLimitError({ ...stream, durationMs }) ?? findWorkloadError(stream, durationMs);
   if (limitError) throw limitError;
 
-  const chunks = planChunks(durationMs, Math.min(MAX_WORKER_COUNT, availableParallelism()));
+  const cpuCount = Math.min(CPU_COUNT, availableParallelism());
+  const chunks = planChunks(durationMs, cpuCount);
+  const video = { location, stream, decoderThreadCount: computeDecoderThreadCount(stream, cpuCount / chunks.length) };
   const clampedTap = tap && { ...tap, timeMs: Math.max(0, Math.min(tap.timeMs, durationMs - TAP_END_MARGIN_MS)) };
-  const observations = await observeChunks(chunks, { video: { location, stream }, tap: clampedTap, guidePath }, signal);
+  const observations = await observeChunks(chunks, { video, tap: clampedTap, guidePath }, signal);
   return {
     segments: detectSegments(observations, Math.min(durationMs, maxEndMs)),
     path: buildPath(observations, computeFrameSize(stream)),

@@ -26,7 +26,7 @@ beforeEach(async () => {
   media = await putRecord(account, 'media', buildVideo({ id: randomUUID(), trackingPathRevision: null }));
 });
 
-function commit(overrides: Partial<AnalysisCommit> = {}): ReturnType<typeof commitAnalysis> {
+function commitTestAnalysis(overrides: Partial<AnalysisCommit> = {}): ReturnType<typeof commitAnalysis> {
   const deadlineSignal = new AbortController().signal;
   return commitAnalysis({
     accountId: account.id,
@@ -54,7 +54,7 @@ async function addRecordedPath(): Promise<void> {
 }
 
 test('writes unlabelled automatic segments, with the air time marked as an estimate', async () => {
-  await commit();
+  await commitTestAnalysis();
 
   expect(await listSegments()).toMatchObject([
     {
@@ -76,7 +76,7 @@ test('adds only what is missing, and leaves an existing segment as it is', async
     buildSegment({ mediaId: media.id, startMs: 1500, endMs: 4000, elementId: '1A' }),
   );
 
-  const { segmentIds, detectedCount } = await commit();
+  const { segmentIds, detectedCount } = await commitTestAnalysis();
 
   expect(detectedCount).toBe(2);
   expect(await listSegments()).toEqual([
@@ -86,13 +86,15 @@ test('adds only what is missing, and leaves an existing segment as it is', async
 });
 
 test('writes no duplicates when two runs commit at once', async () => {
-  await Promise.all([commit(), commit()]);
+  await Promise.all([commitTestAnalysis(), commitTestAnalysis()]);
 
   expect(await listSegments()).toHaveLength(2);
 });
 
 test('writes nothing after the deadline', async () => {
-  await expect(commit({ deadlineSignal: AbortSignal.abort() })).rejects.toMatchObject({ name: 'AbortError' });
+  await expect(commitTestAnalysis({ deadlineSignal: AbortSignal.abort() })).rejects.toMatchObject({
+    name: 'AbortError',
+  });
 
   expect(await listSegments()).toEqual([]);
 });
@@ -100,12 +102,12 @@ test('writes nothing after the deadline', async () => {
 test('writes nothing for a clip that was deleted during the analysis', async () => {
   await removeRecord(account, 'media', media.id);
 
-  await expect(commit()).rejects.toMatchObject({ code: 'notFound' });
+  await expect(commitTestAnalysis()).rejects.toMatchObject({ code: 'notFound' });
   expect(await listSegments()).toEqual([]);
 });
 
 test('saves the path of a clip that has none', async () => {
-  await commit();
+  await commitTestAnalysis();
 
   const pathRecord = await findRecord(account.id, 'trackingPaths', media.id);
   expect(decodeTrackingPath(pathRecord!.encodedSamples)).toEqual(ANALYSIS.path);
@@ -115,7 +117,7 @@ test('saves the path of a clip that has none', async () => {
 test('keeps the path that was tracked during recording', async () => {
   await addRecordedPath();
 
-  await commit();
+  await commitTestAnalysis();
 
   expect(await findRecord(account.id, 'trackingPaths', media.id)).toMatchObject({ encodedSamples: '1' });
 });
@@ -123,7 +125,7 @@ test('keeps the path that was tracked during recording', async () => {
 test('replaces the path after the user has tapped the right skater', async () => {
   await addRecordedPath();
 
-  await commit({ pathSource: 'tap' });
+  await commitTestAnalysis({ pathSource: 'tap' });
 
   const pathRecord = await findRecord(account.id, 'trackingPaths', media.id);
   expect(decodeTrackingPath(pathRecord!.encodedSamples)).toEqual(ANALYSIS.path);

@@ -13,8 +13,9 @@ import { findRecord, requireRecord } from '@/functions/src/database/records';
 import type { FunctionDependencies } from '@/functions/src/dependencies';
 import { signSourceUrl } from '@/functions/src/storage/storagePaths';
 
-import { analyzeVideo, MAX_WORKER_COUNT } from './analyzeVideo';
+import { analyzeVideo } from './analyzeVideo';
 import { commitAnalysis } from './commitAnalysis';
+import { CPU_COUNT } from './workload';
 
 /** From `getAutoSegmentDeadline` on. The rest of the app's timeout is for the commit and the response. */
 const REQUEST_TIMEOUT_MS = AUTO_SEGMENT_TIMEOUT_MS - 3000;
@@ -46,7 +47,7 @@ export function createSegmentationFunctions({ objectStorage }: FunctionDependenc
   const autoSegment = createSignedInCallable(
     autoSegmentContract,
     {
-      cpu: MAX_WORKER_COUNT,
+      cpu: CPU_COUNT,
       memory: '8GiB',
       concurrency: 1,
       timeoutSeconds: AUTO_SEGMENT_TIMEOUT_MS / 1000,

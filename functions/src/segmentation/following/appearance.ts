@@ -1,6 +1,6 @@
 import { computeMean } from '@/domain/statistics';
-import { cropFrame } from '@/functions/src/segmentation/frames/cropFrame';
-import type { VideoFrame } from '@/functions/src/segmentation/frames/readFrames';
+import { createRgbImage, cropFrame } from '@/functions/src/segmentation/frames/cropFrame';
+import type { VideoFrame } from '@/functions/src/segmentation/frames/videoFrame';
 import { computeBodyHeight, computeMeanPosition, type JointName, type Pose } from '@/functions/src/segmentation/pose';
 
 /** The mean red, green and blue of each body part. */
@@ -21,14 +21,15 @@ const BODY_PARTS: readonly JointName[][][] = [
 ];
 const PATCH_SIDE_BODY_HEIGHTS = 0.04;
 const PATCH_SIDE_PIXELS = 4;
-/** The mean color difference, in levels of 255, at which the similarity is 1/e. */
-const COLOR_DIFFERENCE_SCALE = 25;
+/** The mean color difference, as a fraction of white, at which the similarity is 1/e. */
+const COLOR_DIFFERENCE_SCALE = 0.1;
 
 export function measureAppearance(frame: VideoFrame, pose: Pose): Appearance {
   const side = PATCH_SIDE_BODY_HEIGHTS * computeBodyHeight(pose);
+  const patchImage = createRgbImage(PATCH_SIDE_PIXELS);
   return BODY_PARTS.flatMap((patches) => {
     const values = patches.flatMap((jointNames) => [
-      ...cropFrame(frame, { center: computeMeanPosition(pose, jointNames), side, angle: 0 }, PATCH_SIDE_PIXELS),
+      ...cropFrame(frame, { center: computeMeanPosition(pose, jointNames), side, angle: 0 }, patchImage),
     ]);
     return [0, 1, 2].map((channel) => computeMean(values.filter((_, index) => index % 3 === channel)));
   });

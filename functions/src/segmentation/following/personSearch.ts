@@ -1,5 +1,5 @@
 import { type Box, containsPoint, getBoxCenter, type Point } from '@/domain/tracking/geometry';
-import type { VideoFrame } from '@/functions/src/segmentation/frames/readFrames';
+import type { VideoFrame } from '@/functions/src/segmentation/frames/videoFrame';
 import { computeBoxOverlap, computeDistance, type CropRegion } from '@/functions/src/segmentation/geometry';
 import type { PoseEstimate, PoseModels } from '@/functions/src/segmentation/inference/poseModels';
 import { computeBodyHeight, computePoseBox } from '@/functions/src/segmentation/pose';

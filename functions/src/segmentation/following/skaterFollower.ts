@@ -1,6 +1,6 @@
 import { scaleBox } from '@/domain/tracking/geometry';
 import { getBoxAt, type TrackingSample } from '@/domain/tracking/trackingPath';
-import type { VideoFrame } from '@/functions/src/segmentation/frames/readFrames';
+import type { VideoFrame } from '@/functions/src/segmentation/frames/videoFrame';
 import type { PoseEstimate, PoseModels } from '@/functions/src/segmentation/inference/poseModels';
 import { computePoseBox } from '@/functions/src/segmentation/pose';
 

@@ -1,6 +1,6 @@
 import type { Box } from '@/domain/tracking/geometry';
 import { findFigureProposals } from '@/functions/src/segmentation/frames/figureProposals';
-import type { VideoFrame } from '@/functions/src/segmentation/frames/readFrames';
+import type { VideoFrame } from '@/functions/src/segmentation/frames/videoFrame';
 import type { Thumbnail } from '@/functions/src/segmentation/frames/thumbnail';
 import type { PoseEstimate, PoseModels } from '@/functions/src/segmentation/inference/poseModels';
 import { computePoseBox } from '@/functions/src/segmentation/pose';

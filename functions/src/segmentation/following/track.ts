@@ -1,5 +1,5 @@
 import { interpolate, type Point } from '@/domain/tracking/geometry';
-import type { VideoFrame } from '@/functions/src/segmentation/frames/readFrames';
+import type { VideoFrame } from '@/functions/src/segmentation/frames/videoFrame';
 import { computeDistance, type CropRegion } from '@/functions/src/segmentation/geometry';
 import type { PoseEstimate, PoseModels } from '@/functions/src/segmentation/inference/poseModels';
 import type { Pose } from '@/functions/src/segmentation/pose';
@@ -10,6 +10,9 @@ import { findPeople } from './personSearch';
 const MIN_TRACKED_PRESENCE = 0.3;
 /** Below this similarity to the track's clothing, the detector looks for a better match nearby. */
 const MIN_SIMILARITY = 0.25;
+/** Clothing also changes as the skater turns, so a certain estimate this near the prediction, in sides, is accepted. */
+const MAX_UNCHECKED_CENTER_OFFSET = 0.08;
+const MIN_UNCHECKED_PRESENCE = 0.9;
 /** Between two estimates, the largest believable change of the region's side and move of its center, in sides. */
 const MAX_SIDE_RATIO = 1.8;
 const MAX_CENTER_OFFSET = 0.5;
@@ -28,11 +31,13 @@ export interface Track {
   /** Horizontal, in pixels per millisecond. Vertical movement reverses too quickly to be extrapolated. */
   velocityX: number;
   appearance: Appearance;
+  /** The person was found where the previous state predicted. */
+  isPredictable: boolean;
 }
 
 export function startTrack(frame: VideoFrame, person: PoseEstimate): Track {
   const appearance = measureAppearance(frame, person.pose);
-  return { timeMs: frame.timeMs, person, region: person.region, velocityX: 0, appearance };
+  return { timeMs: frame.timeMs, person, region: person.region, velocityX: 0, appearance, isPredictable: false };
 }
 
 function predictRegion({ region, velocityX, timeMs }: Track, targetTimeMs: number): CropRegion {
@@ -52,6 +57,12 @@ function isContinuation({ presence, region }: PoseEstimate, predictedRegion: Cro
   );
 }
 
+function isAtPrediction({ presence, region }: PoseEstimate, { center, side }: CropRegion): boolean {
+  return (
+    presence >= MIN_UNCHECKED_PRESENCE && computeDistance(region.center, center) <= MAX_UNCHECKED_CENTER_OFFSET * side
+  );
+}
+
 /** Returns the person of `track` in `frame`, or null when nobody continues the track. */
 async function findContinuation(models: PoseModels, frame: VideoFrame, track: Track): Promise<PoseEstimate | null> {
   const predictedRegion = predictRegion(track, frame.timeMs);
@@ -59,7 +70,8 @@ async function findContinuation(models: PoseModels, frame: VideoFrame, track: Tr
     computeSimilarity(track.appearance, measureAppearance(frame, pose));
 
   const person = await models.estimatePose(frame, predictedRegion);
-  if (isContinuation(person, predictedRegion) && computeResemblance(person) >= MIN_SIMILARITY) return person;
+  const isRecognized = isAtPrediction(person, predictedRegion) || computeResemblance(person) >= MIN_SIMILARITY;
+  if (isContinuation(person, predictedRegion) && isRecognized) return person;
 
   // The landmark model has lost the person, or has moved to someone who crossed the crop.
   const searchRegion = { ...predictedRegion, side: RECOVERY_SIDE_FACTOR * predictedRegion.side, angle: 0 };
@@ -82,6 +94,7 @@ export async function advanceTrack(models: PoseModels, frame: VideoFrame, track:
     region: { ...person.region, side: interpolate(track.region.side, person.region.side, SIDE_GAIN) },
     velocityX: interpolate(track.velocityX, measuredVelocityX, VELOCITY_GAIN),
     appearance: track.appearance.map((value, index) => interpolate(value, appearance[index]!, APPEARANCE_GAIN)),
+    isPredictable: isAtPrediction(person, predictRegion(track, frame.timeMs)),
   };
 }
 

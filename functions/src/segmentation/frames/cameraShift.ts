@@ -25,8 +25,10 @@ function computeStripGradients(thumbnail: Thumbnail, axis: Axis, excludedBox: Bo
   const stripBreadth = Math.floor(breadth / STRIP_COUNT);
   const isExcluded = (position: number, stripStart: number): boolean => {
     if (!excludedBox) return false;
-    const [left, top] = axis === 'x' ? [position, stripStart] : [stripStart, position];
-    const [right, bottom] = axis === 'x' ? [left, top + stripBreadth] : [left + stripBreadth, top];
+    const left = axis === 'x' ? position : stripStart;
+    const top = axis === 'x' ? stripStart : position;
+    const right = axis === 'x' ? left : left + stripBreadth;
+    const bottom = axis === 'x' ? top + stripBreadth : top;
     return (
       right * scale >= excludedBox.x &&
       left * scale <= excludedBox.x + excludedBox.width &&
@@ -73,20 +75,25 @@ function correlateStrips(previousStrips: Float32Array[], currentStrips: Float32A
 }
 
 function findBestShift(previous: Float32Array[], current: Float32Array[], maxShift: number): number {
-  const correlations = Array.from({ length: 2 * maxShift + 1 }, (_, index) =>
-    correlateStrips(previous, current, index - maxShift),
+  const correlateAt = (shift: number): number => correlateStrips(previous, current, shift);
+  const selectBestShift = (shifts: number[]): number => {
+    const correlations = shifts.map(correlateAt);
+    return shifts[correlations.indexOf(Math.max(...correlations))]!;
+  };
+  // A gradient spans two pixels, so a search of every other shift cannot miss a peak.
+  const coarseShift = selectBestShift(
+    Array.from({ length: maxShift + 1 }, (_, index) => 2 * (index - (maxShift >> 1))),
   );
-  const peak = Math.max(...correlations);
+  const shift = selectBestShift([coarseShift - 1, coarseShift, coarseShift + 1]);
+  const [before, peak, after] = [correlateAt(shift - 1), correlateAt(shift), correlateAt(shift + 1)];
+
   const energy = Math.sqrt(correlateStrips(previous, previous, 0) * correlateStrips(current, current, 0));
   const texture = energy / (STRIP_COUNT * current[0]!.length);
   if (texture < MIN_TEXTURE || peak < MIN_CORRELATION * energy) return 0;
 
   // The vertex of the parabola through the peak and its neighbors gives subpixel precision.
-  const peakIndex = correlations.indexOf(peak);
-  const before = correlations[peakIndex - 1] ?? peak;
-  const after = correlations[peakIndex + 1] ?? peak;
   const curvature = before - 2 * peak + after;
-  return peakIndex - maxShift + (curvature < 0 ? (before - after) / (2 * curvature) : 0);
+  return shift + (curvature < 0 ? clamp((before - after) / (2 * curvature), -0.5, 0.5) : 0);
 }
 
 /**

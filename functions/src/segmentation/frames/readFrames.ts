@@ -1,14 +1,17 @@
 import type { TimeRange } from '@/domain/segments';
+import { computeDurationMs } from '@/domain/timeRanges';
 import type { Size } from '@/domain/tracking/geometry';
 import { buildInputArguments } from '@/functions/src/ffmpeg/inputArguments';
 import type { VideoStreamInfo } from '@/functions/src/ffmpeg/probeMedia';
 import { streamFfmpeg } from '@/functions/src/ffmpeg/runFfmpeg';
 
+import { computeStoredSize, createVideoFrame, type VideoFrame } from './videoFrame';
+
 /** The shortest flight of interest, 0.3 s, then has three frames. */
 const FRAME_RATE = 10;
 const FRAME_INTERVAL_MS = 1000 / FRAME_RATE;
-/** From this source frame rate on, the reference frames alone are dense enough, so the others are not decoded. */
-const HIGH_FRAME_RATE = 48;
+/** Every second or third frame is usually a reference frame. From this rate on, no other is decoded. */
+const MIN_SKIPPING_FRAME_RATE = 29;
 /** A skater across the rink is about 80 px tall at 1080p, so a smaller frame would lose the limbs. */
 const MAX_FRAME_SIDE = 1920;
 /** ffmpeg runs for as long as the consumer works, which takes minutes on few cores. `signal` carries the deadline. */
@@ -18,12 +21,7 @@ export interface VideoSource {
   /** A local path or a signed URL. */
   location: string;
   stream: VideoStreamInfo;
-}
-
-/** A decoded frame in planar YUV 4:2:0. Only the crops are converted to RGB, which is cheaper than whole frames. */
-export interface VideoFrame extends Size {
-  timeMs: number;
-  planes: Uint8Array;
+  decoderThreadCount: number;
 }
 
 /** Returns the size of the frames that `readFrames` yields for a video of `displayedSize`. */
@@ -33,40 +31,44 @@ export function computeFrameSize(displayedSize: Size): Size {
   return { width: scaleToEven(displayedSize.width), height: scaleToEven(displayedSize.height) };
 }
 
-/** Yields the upright frames of `range` at FRAME_RATE. ffmpeg waits for the consumer, so memory use is constant. */
-export async function* readFrames(
-  video: VideoSource,
-  { startMs, endMs }: TimeRange,
-  signal?: AbortSignal,
-): AsyncGenerator<VideoFrame> {
-  const { width, height } = computeFrameSize(video.stream);
-  const ffmpegArguments = [
-    // The worker threads already occupy every core. Skipping the deblocking filter saves a quarter of the decoding.
-    ...['-threads', '1', '-filter_threads', '1', '-skip_loop_filter', 'all'],
-    ...((video.stream.frameRate ?? 0) >= HIGH_FRAME_RATE ? ['-skip_frame', 'noref'] : []),
-    ...buildInputArguments(video.location, { startMs, durationMs: endMs - startMs }),
-    ...['-map', `0:${video.stream.streamIndex}`],
+function buildDecodingArguments({ location, stream, decoderThreadCount }: VideoSource, range: TimeRange): string[] {
+  const { width, height } = computeStoredSize(computeFrameSize(stream), stream.displayAxes);
+  return [
+    ...['-threads', `${decoderThreadCount}`, '-filter_threads', '1', '-noautorotate'],
+    // Skipping the deblocking filter saves a quarter of the decoding.
+    ...['-skip_loop_filter', 'all'],
+    ...((stream.frameRate ?? 0) >= MIN_SKIPPING_FRAME_RATE ? ['-skip_frame', 'noref'] : []),
+    ...buildInputArguments(location, { startMs: range.startMs, durationMs: computeDurationMs(range) }),
+    ...['-map', `0:${stream.streamIndex}`],
     // `round=up` selects the last source frame at or before each output time, whatever the source's frame rate.
     ...['-vf', `fps=${FRAME_RATE}:round=up:start_time=0,scale=${width}:${height}:flags=fast_bilinear`],
     ...['-pix_fmt', 'yuv420p', '-threads', '1', '-f', 'rawvideo', 'pipe:1'],
   ];
+}
 
-  const frameByteCount = (width * height * 3) / 2;
+/** Yields the frames of `range` at FRAME_RATE. ffmpeg waits for the consumer, so memory use is constant. */
+export async function* readFrames(
+  video: VideoSource,
+  range: TimeRange,
+  signal?: AbortSignal,
+): AsyncGenerator<VideoFrame> {
+  const size = computeFrameSize(video.stream);
+  const frameByteCount = (size.width * size.height * 3) / 2;
   let planes = Buffer.allocUnsafe(frameByteCount);
   let filledByteCount = 0;
-  let frameIndex = 0;
-  for await (const chunk of streamFfmpeg(ffmpegArguments, { signal, timeoutMs: PROCESS_TIMEOUT_MS })) {
+  let timeMs = range.startMs;
+  const chunks = streamFfmpeg(buildDecodingArguments(video, range), { signal, timeoutMs: PROCESS_TIMEOUT_MS });
+  for await (const chunk of chunks) {
     for (let chunkOffset = 0; chunkOffset < chunk.length;) {
       const copiedByteCount = chunk.copy(planes, filledByteCount, chunkOffset);
       chunkOffset += copiedByteCount;
       filledByteCount += copiedByteCount;
       if (filledByteCount < frameByteCount) continue;
-      const timeMs = startMs + frameIndex * FRAME_INTERVAL_MS;
-      if (timeMs >= endMs) return;
-      yield { timeMs, width, height, planes };
+      if (timeMs >= range.endMs) return;
+      yield createVideoFrame(timeMs, planes, size, video.stream.displayAxes);
       planes = Buffer.allocUnsafe(frameByteCount);
       filledByteCount = 0;
-      frameIndex += 1;
+      timeMs += FRAME_INTERVAL_MS;
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { Point, Size } from '@/domain/tracking/geometry';
 
-import type { VideoFrame } from './readFrames';
+import type { VideoFrame } from './videoFrame';
 
 const MAX_THUMBNAIL_SIDE = 480;
 
@@ -12,16 +12,17 @@ export interface Thumbnail extends Size {
 
 export function createThumbnail(frame: VideoFrame): Thumbnail {
   const { planes } = frame;
+  const { origin, xStride, yStride } = frame.lumaLayout;
   const scale = Math.ceil(Math.max(frame.width, frame.height) / MAX_THUMBNAIL_SIDE);
   const width = Math.floor(frame.width / scale);
   const height = Math.floor(frame.height / scale);
   const luma = new Uint8Array(width * height);
   // The mean of four pixels spread over the cell is nearly as smooth as the mean of the whole cell.
-  const columnStep = scale >> 1;
-  const rowStep = columnStep * frame.width;
+  const columnStep = (scale >> 1) * xStride;
+  const rowStep = (scale >> 1) * yStride;
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
-      const index = (row * frame.width + column) * scale;
+      const index = origin + (column * xStride + row * yStride) * scale;
       const sum =
         planes[index]! + planes[index + columnStep]! + planes[index + rowStep]! + planes[index + rowStep + columnStep]!;
       luma[row * width + column] = sum >> 2;

@@ -5,10 +5,14 @@ import { compileFunction } from 'node:vm';
 
 import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 
+import { createRgbImage, cropFrame } from '@/functions/src/segmentation/frames/cropFrame';
+import type { VideoFrame } from '@/functions/src/segmentation/frames/videoFrame';
+import type { CropRegion } from '@/functions/src/segmentation/geometry';
+
 import { pruneModel } from './pruneModel';
 
-/** Runs a model on one square RGB image and returns the outputs that `loadModel` selected. */
-export type RunModel = (pixels: Uint8ClampedArray) => Promise<Float32Array[]>;
+/** Runs a model on `region` of `frame` and returns the outputs that `loadModel` selected. */
+export type RunModel = (frame: VideoFrame, region: CropRegion) => Promise<Float32Array[]>;
 
 export interface ModelDescription {
   /** A file of the `@mediapipe/pose` package. */
@@ -40,12 +44,10 @@ export async function loadModel({
 }: ModelDescription): Promise<RunModel> {
   const modelBytes = await readFile(require.resolve(`@mediapipe/pose/${fileName}`));
   const model = await loadAndCompile(pruneModel(modelBytes, outputIndices), { accelerator: 'wasm' });
-  const inputValues = new Float32Array(inputSide * inputSide * 3);
-  const inputScale = (1 - inputMinimum) / 255;
+  const inputImage = createRgbImage(inputSide, inputMinimum);
 
-  return async (pixels) => {
-    for (let index = 0; index < pixels.length; index++) inputValues[index] = inputMinimum + pixels[index]! * inputScale;
-    const input = new Tensor(inputValues, [1, inputSide, inputSide, 3]);
+  return async (frame, region) => {
+    const input = new Tensor(cropFrame(frame, region, inputImage), [1, inputSide, inputSide, 3]);
     const outputs = await model.run(input);
     const outputValues = outputs.map((output) => output.toTypedArray() as Float32Array);
     for (const tensor of [input, ...outputs]) tensor.delete();

@@ -1,5 +1,4 @@
 import type { Point } from '@/domain/tracking/geometry';
-import { cropFrame } from '@/functions/src/segmentation/frames/cropFrame';
 import { computeDistance, convertCropToFrame, type CropRegion } from '@/functions/src/segmentation/geometry';
 
 import { loadModel } from './liteRt';
@@ -46,10 +45,7 @@ export async function loadPersonDetector(): Promise<PoseModels['detectPeople']> 
   });
 
   return async (frame, searchRegion) => {
-    const [offsets, scoreLogits] = (await runModel(cropFrame(frame, searchRegion, INPUT_SIDE))) as [
-      Float32Array,
-      Float32Array,
-    ];
+    const [offsets, scoreLogits] = (await runModel(frame, searchRegion)) as [Float32Array, Float32Array];
     const anchorIndices = [...scoreLogits.keys()]
       .filter((index) => scoreLogits[index]! >= MIN_SCORE_LOGIT)
       .sort((first, second) => scoreLogits[second]! - scoreLogits[first]!);

@@ -1,5 +1,4 @@
 import type { Point } from '@/domain/tracking/geometry';
-import { cropFrame } from '@/functions/src/segmentation/frames/cropFrame';
 import { convertCropToFrame, rotatePoint } from '@/functions/src/segmentation/geometry';
 import { JOINT_INDICES, JOINT_NAMES, type Landmark, type Pose } from '@/functions/src/segmentation/pose';
 
@@ -21,7 +20,7 @@ export async function loadPoseEstimator(): Promise<PoseModels['estimatePose']> {
   });
 
   return async (frame, region) => {
-    const outputs = await runModel(cropFrame(frame, region, INPUT_SIDE));
+    const outputs = await runModel(frame, region);
     const [cropValues, presenceValues, worldValues] = outputs as [Float32Array, Float32Array, Float32Array];
 
     const decodePoint = (index: number): Point => {

@@ -1,5 +1,5 @@
 import type { Point } from '@/domain/tracking/geometry';
-import type { VideoFrame } from '@/functions/src/segmentation/frames/readFrames';
+import type { VideoFrame } from '@/functions/src/segmentation/frames/videoFrame';
 import { computeDistance, type CropRegion } from '@/functions/src/segmentation/geometry';
 import type { Pose } from '@/functions/src/segmentation/pose';
 

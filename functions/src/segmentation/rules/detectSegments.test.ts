@@ -7,6 +7,7 @@ import {
   createMove,
   generateObservations,
   type Move,
+  slowDownMove,
 } from '@/dev/testing/generatedLandmarks';
 import { findRangeViolation } from '@/domain/segments';
 import { computeSum } from '@/domain/statistics';
@@ -101,6 +102,25 @@ describe('jumps', () => {
     ]);
   });
 
+  test('finds a waltz jump whose ankles are placed too low during the flight', () => {
+    const jump = createJump(400, 0.6);
+    const blurredJump: Move = {
+      ...jump,
+      getPosture(elapsedMs) {
+        const { lift = 0, kneeBend = 0, ...posture } = jump.getPosture(elapsedMs);
+        return { ...posture, lift: 0.4 * lift, kneeBend: kneeBend - 0.6 * lift };
+      },
+    };
+
+    expect(listKinds(detectBetweenGlides([blurredJump]))).toEqual(['jump']);
+  });
+
+  test.each([3, 5])('finds a jump that is slowed %d times, and estimates no air time for it', (factor) => {
+    const segments = detectBetweenGlides([slowDownMove(createJump(600, 2), factor)]);
+
+    expect(segments).toMatchObject([{ detectedKind: 'jump', flight: null }]);
+  });
+
   test('takes no camera shake for a jump', () => {
     const getTilt = (timeMs: number): number => 0.4 * Math.sin(timeMs / 150);
 
@@ -183,6 +203,10 @@ describe('spins', () => {
 
     expect(listKinds(segments)).toEqual(['spin']);
     expect(segments[0]!.startMs).toBeLessThanOrEqual(4300);
+  });
+
+  test('finds a spin that seems to travel because the camera circles it', () => {
+    expect(listKinds(detectBetweenGlides([createMove(6000, { speed: 3, turnRate: 1.5 })]))).toEqual(['spin']);
   });
 
   test('takes no travelling turns for a spin', () => {

@@ -23,10 +23,12 @@ const MAX_JUMP_GROUND_MS = 4400;
 const MIN_MARGIN_SCALE = 0.4;
 /** A flight that lands this soon before a spin is the entry of a flying spin. */
 const FLYING_ENTRY_MS = 1000;
+/** A longer flight is in slow motion, so its duration is not an air time. */
+const MAX_AIR_TIME_MS = 850;
 
 export interface DetectedSegment extends TimeRange {
   detectedKind: DetectedKind;
-  /** From take-off to landing of the segment's first jump. */
+  /** From take-off to landing of the segment's first jump, unless that is in slow motion. */
   flight: TimeRange | null;
 }
 
@@ -41,7 +43,9 @@ function buildJumpSegments(flights: readonly TimeRange[]): DetectedSegment[] {
       Math.round(marginScale * JUMP_ENTRY_MS),
       Math.round(marginScale * JUMP_EXIT_MS),
     );
-    return { ...paddedRange, detectedKind: 'jump', flight: ownFlights[0] ?? null };
+    const firstFlight = ownFlights[0]!;
+    const flight = computeDurationMs(firstFlight) <= MAX_AIR_TIME_MS ? firstFlight : null;
+    return { ...paddedRange, detectedKind: 'jump', flight };
   });
 }
 

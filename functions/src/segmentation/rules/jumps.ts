@@ -1,6 +1,6 @@
 import type { TimeRange } from '@/domain/segments';
 import { computeMean, computeMedian, computeSum } from '@/domain/statistics';
-import { selectAround } from '@/domain/timeRanges';
+import { computeOverlapMs, selectAround } from '@/domain/timeRanges';
 
 import { interpolateField, type MotionSample } from './motionSeries';
 
@@ -15,8 +15,17 @@ const MIN_COMBINED_RISE = 0.26;
 const MIN_ONE_SIDED_RISE = 0.06;
 /** A waltz jump has half a turn. Rising from a knee bend onto the toes has none. */
 const MIN_TURN_COUNT = 0.35;
+/** The ankles of a small or blurred skater are placed too low, so a clear rise with half a turn needs less of them. */
+const CLEAR_TORSO_RISE = 0.15;
+const CLEAR_TURN_COUNT = 0.5;
+const MIN_BLURRED_FOOT_RISE = 0.04;
 /** A flight this high needs no rotation: it is a split jump, or its rotation is too fast for the frame rate. */
 const HIGH_RISE = 0.15;
+/** Together they cover playback that is slowed 2 to 6 times. A slower flight resembles a lap of the rink. */
+const SLOW_MOTION_FACTORS = [2.5, 5];
+/** Perspective also lifts a skater over several seconds, so a slow flight has to be higher and to turn more. */
+const MIN_SLOW_TORSO_RISE = 0.22;
+const MIN_SLOW_TURN_COUNT = 0.9;
 /** In flight the legs hang below the torso. Shorter legs are a lifted leg or a failed estimate. */
 const MIN_LEG_EXTENSION = 0.4;
 /** The ankle is already above the ice by this fraction of its rise when the toe pick leaves. */
@@ -63,20 +72,20 @@ function countTurns(samples: readonly MotionSample[]): number {
 function measureApex(series: readonly MotionSample[], index: number): Apex {
   const { timeMs } = series[index]!;
   const nearbySamples = selectAround(series, index, 2 * MAX_HALF_FLIGHT_MS);
-  const sample = (field: keyof MotionSample, offsetsMs: number[], direction = 1): number[] =>
+  const sampleField = (field: keyof MotionSample, offsetsMs: number[], direction = 1): number[] =>
     offsetsMs.map((offsetMs) => interpolateField(nearbySamples, field, timeMs + direction * offsetMs));
-  const torsoTop = computeMean(sample('elevation', APEX_OFFSETS_MS));
+  const torsoTop = computeMean(sampleField('elevation', APEX_OFFSETS_MS));
   // Ankles are often misplaced for one frame, which a median ignores.
-  const footTop = computeMedian(sample('footElevation', FLIGHT_OFFSETS_MS));
+  const footTop = computeMedian(sampleField('footElevation', FLIGHT_OFFSETS_MS));
   return {
     timeMs,
     torsoRise: {
-      before: torsoTop - computeMean(sample('elevation', KNEE_BEND_OFFSETS_MS, -1)),
-      after: torsoTop - computeMean(sample('elevation', KNEE_BEND_OFFSETS_MS)),
+      before: torsoTop - computeMean(sampleField('elevation', KNEE_BEND_OFFSETS_MS, -1)),
+      after: torsoTop - computeMean(sampleField('elevation', KNEE_BEND_OFFSETS_MS)),
     },
     footRise: {
-      before: footTop - computeMedian(sample('footElevation', GROUND_OFFSETS_MS, -1)),
-      after: footTop - computeMedian(sample('footElevation', GROUND_OFFSETS_MS)),
+      before: footTop - computeMedian(sampleField('footElevation', GROUND_OFFSETS_MS, -1)),
+      after: footTop - computeMedian(sampleField('footElevation', GROUND_OFFSETS_MS)),
     },
     legExtension: torsoTop - footTop,
     turnCount: countTurns(selectAround(series, index, TURN_RADIUS_MS)),
@@ -85,15 +94,26 @@ function measureApex(series: readonly MotionSample[], index: number): Apex {
 
 function isFlight({ torsoRise, footRise, legExtension, turnCount }: Apex): boolean {
   const [torsoHeight, footHeight] = [computeMeanRise(torsoRise), computeMeanRise(footRise)];
+  const isClearRise = computeSmallerRise(torsoRise) >= CLEAR_TORSO_RISE && turnCount >= CLEAR_TURN_COUNT;
   // The feet climb the picture as the skater recedes, which hides their rise on one side. More height makes up for it.
   const areFeetLifted =
     computeSmallerRise(footRise) >= MIN_FOOT_RISE ||
-    (footHeight >= MIN_FOOT_RISE && torsoHeight + footHeight >= MIN_COMBINED_RISE);
+    (footHeight >= MIN_FOOT_RISE && torsoHeight + footHeight >= MIN_COMBINED_RISE) ||
+    (footHeight >= MIN_BLURRED_FOOT_RISE && isClearRise);
   const isHighEnough =
     turnCount >= MIN_TURN_COUNT
       ? torsoHeight >= MIN_TORSO_RISE && areFeetLifted
       : torsoHeight >= HIGH_RISE && footHeight >= HIGH_RISE;
   return isHighEnough && computeSmallerRise(torsoRise) >= MIN_ONE_SIDED_RISE && legExtension >= MIN_LEG_EXTENSION;
+}
+
+function isSlowMotionFlight(apex: Apex): boolean {
+  return (
+    isFlight(apex) &&
+    computeSmallerRise(apex.torsoRise) >= MIN_SLOW_TORSO_RISE &&
+    computeSmallerRise(apex.footRise) >= HIGH_RISE &&
+    apex.turnCount >= MIN_SLOW_TURN_COUNT
+  );
 }
 
 /** Returns the time nearest to the apex, in `direction`, at which the foot is back near the ice. */
@@ -108,19 +128,36 @@ function findFlightEdgeMs(series: readonly MotionSample[], { timeMs, footRise }:
   return timeMs + direction * offsetMs;
 }
 
-/** Returns the flights in `series`, each from take-off to landing: the torso and both feet rise and fall together. */
-export function findFlights(series: readonly MotionSample[]): TimeRange[] {
+function findFlightsWhere(series: readonly MotionSample[], predicate: (apex: Apex) => boolean): TimeRange[] {
   const candidates = series
     .map((_, index) => measureApex(series, index))
-    .filter(isFlight)
+    .filter(predicate)
     .sort((first, second) => computeSmallerRise(second.torsoRise) - computeSmallerRise(first.torsoRise));
 
   const apexes: Apex[] = [];
   for (const candidate of candidates) {
-    if (apexes.every(({ timeMs }) => Math.abs(timeMs - candidate.timeMs) > MIN_APEX_SEPARATION_MS))
-      apexes.push(candidate);
+    const isSeparate = apexes.every(({ timeMs }) => Math.abs(timeMs - candidate.timeMs) > MIN_APEX_SEPARATION_MS);
+    if (isSeparate) apexes.push(candidate);
   }
-  return apexes
-    .sort((first, second) => first.timeMs - second.timeMs)
-    .map((apex) => ({ startMs: findFlightEdgeMs(series, apex, -1), endMs: findFlightEdgeMs(series, apex, 1) }));
+  return apexes.map((apex) => ({
+    startMs: findFlightEdgeMs(series, apex, -1),
+    endMs: findFlightEdgeMs(series, apex, 1),
+  }));
+}
+
+function findSlowMotionFlights(series: readonly MotionSample[], factor: number): TimeRange[] {
+  const realTimeSeries = series.map((sample) => ({ ...sample, timeMs: sample.timeMs / factor }));
+  return findFlightsWhere(realTimeSeries, isSlowMotionFlight).map(({ startMs, endMs }) => ({
+    startMs: Math.round(startMs * factor),
+    endMs: Math.round(endMs * factor),
+  }));
+}
+
+/** Returns the flights in `series`, each from take-off to landing: the torso and both feet rise and fall together. */
+export function findFlights(series: readonly MotionSample[]): TimeRange[] {
+  const flights = findFlightsWhere(series, isFlight);
+  for (const slowFlight of SLOW_MOTION_FACTORS.flatMap((factor) => findSlowMotionFlights(series, factor))) {
+    if (flights.every((flight) => computeOverlapMs(flight, slowFlight) === 0)) flights.push(slowFlight);
+  }
+  return flights.sort((first, second) => first.startMs - second.startMs);
 }

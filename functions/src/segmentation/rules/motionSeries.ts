@@ -42,7 +42,7 @@ export interface MotionSample {
   limbChange: number;
 }
 
-interface PlacedPose {
+interface PoseSample {
   timeMs: number;
   pose: Pose;
   bodyHeight: number;
@@ -81,12 +81,10 @@ function computeLimbChange(previous: Pose, current: Pose): number {
   return computeMean(moves) / 2;
 }
 
-function isContinuous(previous: PlacedPose, current: PlacedPose): boolean {
+function isContinuous(previous: PoseSample, current: PoseSample): boolean {
   const step = computeDistance(computeTorsoCenter(previous.pose), computeTorsoCenter(current.pose));
-  const [smallerHeight, largerHeight] = [previous.bodyHeight, current.bodyHeight].sort((a, b) => a - b) as [
-    number,
-    number,
-  ];
+  const smallerHeight = Math.min(previous.bodyHeight, current.bodyHeight);
+  const largerHeight = Math.max(previous.bodyHeight, current.bodyHeight);
   return (
     current.timeMs - previous.timeMs <= MAX_GAP_MS &&
     step <= MAX_STEP_BODY_HEIGHTS * largerHeight &&
@@ -94,26 +92,26 @@ function isContinuous(previous: PlacedPose, current: PlacedPose): boolean {
   );
 }
 
-function splitIntoRuns(observations: readonly FrameObservation[]): PlacedPose[][] {
-  const runs: PlacedPose[][] = [];
+function splitIntoRuns(observations: readonly FrameObservation[]): PoseSample[][] {
+  const runs: PoseSample[][] = [];
   let cameraOffset: Point = { x: 0, y: 0 };
   for (const { timeMs, cameraShift, pose } of observations) {
     cameraOffset = { x: cameraOffset.x + cameraShift.x, y: cameraOffset.y + cameraShift.y };
     if (!pose) continue;
-    const placedPose = { timeMs, pose, bodyHeight: computeBodyHeight(pose), cameraOffset };
+    const poseSample = { timeMs, pose, bodyHeight: computeBodyHeight(pose), cameraOffset };
     const run = runs.at(-1);
-    if (run && isContinuous(run.at(-1)!, placedPose)) run.push(placedPose);
-    else runs.push([placedPose]);
+    if (run && isContinuous(run.at(-1)!, poseSample)) run.push(poseSample);
+    else runs.push([poseSample]);
   }
   return runs;
 }
 
-function locateTorso({ pose, cameraOffset }: PlacedPose): Point {
+function locateTorso({ pose, cameraOffset }: PoseSample): Point {
   const center = computeTorsoCenter(pose);
   return { x: center.x - cameraOffset.x, y: center.y - cameraOffset.y };
 }
 
-function convertRun(run: readonly PlacedPose[]): MotionSample[] {
+function convertRun(run: readonly PoseSample[]): MotionSample[] {
   let positionX = 0;
   let elevation = 0;
   return run.map((current, index) => {

@@ -10,6 +10,8 @@ const WINDOW_RADIUS_MS = 800;
 /** A spin stays on its spot. The allowance covers a camera operator who moves, and still excludes twizzles. */
 const MAX_TRAVEL_SPEED = 1.2;
 const MAX_SUSTAINING_TRAVEL_SPEED = 0.5;
+/** Twizzles are shorter. A skater who turns for this long and seems to travel is filmed by someone who circles them. */
+const MIN_ORBIT_DURATION_MS = 4500;
 /** A beginner's two-foot spin is this slow, and has at least MIN_TURN_COUNT turns. */
 const MIN_TURN_RATE = 0.55;
 const MIN_TURN_COUNT = 1.8;
@@ -60,6 +62,24 @@ function removeJumpMovement(series: readonly MotionSample[], flights: readonly T
   return series.map((sample) => (jumpSamples.has(sample) ? { ...sample, turnChange: 0, limbChange: 0 } : sample));
 }
 
+/** Holds wherever the skater turns in one direction or erratically, on the spot or not. */
+function isRotating({ netTurnRate, totalTurnRate, limbSpeed }: MotionRates): boolean {
+  return (
+    totalTurnRate >= MIN_BLURRED_TURN_RATE &&
+    (netTurnRate >= MIN_NET_TURN_FRACTION * totalTurnRate || limbSpeed >= MIN_BLURRED_LIMB_SPEED)
+  );
+}
+
+/** An orbiting camera moves the background as travel does, so travel during a long rotation is taken to be the camera's. */
+function removeCameraOrbits(ratesList: readonly MotionRates[]): MotionRates[] {
+  const orbitRates = new Set(
+    findRangesWhere(ratesList, isRotating, MAX_SAMPLE_GAP_MS)
+      .filter((range) => computeDurationMs(range) >= MIN_ORBIT_DURATION_MS)
+      .flatMap((range) => selectInRange(ratesList, range)),
+  );
+  return ratesList.map((rates) => (orbitRates.has(rates) ? { ...rates, travelSpeed: 0 } : rates));
+}
+
 /** `rates` are those of one stretch that sustains a spin throughout. */
 function isSpin(rates: readonly MotionRates[]): boolean {
   const countTurns = (range: TimeRange): number =>
@@ -78,8 +98,8 @@ function isSpin(rates: readonly MotionRates[]): boolean {
 
 /** Returns the spins in `seriesList`, each from its first turn to its last. */
 export function findSpins(seriesList: readonly MotionSample[][], flights: readonly TimeRange[]): TimeRange[] {
-  const rates = seriesList.flatMap((series) =>
-    computeMotionRates(removeJumpMovement(series, flights), WINDOW_RADIUS_MS),
+  const rates = removeCameraOrbits(
+    seriesList.flatMap((series) => computeMotionRates(removeJumpMovement(series, flights), WINDOW_RADIUS_MS)),
   );
   const candidates = findRangesWhere(rates, isSustainingSpin, MAX_SAMPLE_GAP_MS);
   return mergeRanges(
