@@ -10,6 +10,8 @@ export const OUTPUT_SIZES: Record<StudioFormat, Size> = {
 
 export const TITLE_DURATION_MS = 2000;
 export const CLOSING_CARD_DURATION_MS = 2000;
+/** Of the blurred copy behind a clip that does not fill the frame. */
+export const BACKDROP_BRIGHTNESS = 0.35;
 
 /** Output pixels per source pixel beyond which a crop looks soft. */
 const MAX_UPSCALE_FACTOR = 3;

@@ -97,9 +97,9 @@ test('frees the bytes once, and keeps the other clips, when the trigger is deliv
   await uploadObject(account, keptVideo.key, CONTENT);
   await uploadObject(account, originalKey, CONTENT);
   const objectStorage = await openStackObjectStorage();
-  const deliver = () => cascadeDeletion(objectStorage, account.id, { id: records.media.id, collection: 'media' });
+  const deliverEvent = () => cascadeDeletion(objectStorage, account.id, { id: records.media.id, collection: 'media' });
 
-  await Promise.all([deliver(), deliver()]);
+  await Promise.all([deliverEvent(), deliverEvent()]);
 
   expect(await readUsage(account.id)).toEqual({ usedBytes: CONTENT.length, reservedBytes: 0 });
   expect(await downloadObject(account, keptVideo.key)).toEqual(CONTENT);
@@ -109,10 +109,10 @@ test('deletes the object at the retry after the storage failed', async () => {
   await uploadObject(account, originalKey, CONTENT);
   const objectStorage = await openStackObjectStorage();
   jest.spyOn(objectStorage, 'deleteObject').mockRejectedValueOnce(new Error('storage is unreachable'));
-  const deliver = () => cascadeDeletion(objectStorage, account.id, { id: records.media.id, collection: 'media' });
+  const deliverEvent = () => cascadeDeletion(objectStorage, account.id, { id: records.media.id, collection: 'media' });
 
-  await expect(deliver()).rejects.toThrow('storage is unreachable');
-  await deliver();
+  await expect(deliverEvent()).rejects.toThrow('storage is unreachable');
+  await deliverEvent();
 
   expect(await isStorageEmpty(account.id)).toBe(true);
 });

@@ -11,7 +11,7 @@ import type { MultipartUpload, ObjectStorage } from './objectStorage';
 const CONTENT = Buffer.from('0123456789');
 const expiresInSeconds = 60;
 
-async function collect<Item>(items: AsyncIterable<Item>): Promise<Item[]> {
+async function collectItems<Item>(items: AsyncIterable<Item>): Promise<Item[]> {
   return Readable.from(items).toArray();
 }
 
@@ -85,7 +85,7 @@ describe.each(listTestStorages())('$name', ({ open }) => {
       await expect(storage.putObject(path, Readable.from(generateFailingBody()), 'video/mp4')).rejects.toThrow();
 
       expect(await storage.getObjectBytes(path)).toBeNull();
-      expect(await collect(storage.listMultipartUploads(prefix))).toEqual([]);
+      expect(await collectItems(storage.listMultipartUploads(prefix))).toEqual([]);
     });
 
     test('deletes an object idempotently', async () => {
@@ -100,7 +100,7 @@ describe.each(listTestStorages())('$name', ({ open }) => {
     test('lists only the objects below the prefix, in ascending order', async () => {
       for (const name of ['in/b', 'in/a/nested', 'out/c']) await putContent(prefix + name);
 
-      const objects = await collect(storage.listObjects(`${prefix}in/`));
+      const objects = await collectItems(storage.listObjects(`${prefix}in/`));
 
       expect(objects).toMatchObject([
         { path: `${prefix}in/a/nested`, bytes: CONTENT.length },
@@ -111,7 +111,7 @@ describe.each(listTestStorages())('$name', ({ open }) => {
     test('continues a listing after a path', async () => {
       for (const name of ['a', 'b']) await putContent(prefix + name);
 
-      expect(await collect(storage.listObjects(prefix, `${prefix}a`))).toMatchObject([{ path: `${prefix}b` }]);
+      expect(await collectItems(storage.listObjects(prefix, `${prefix}a`))).toMatchObject([{ path: `${prefix}b` }]);
     });
   });
 
@@ -221,8 +221,8 @@ describe.each(listTestStorages())('$name', ({ open }) => {
     });
 
     test('lists the unfinished uploads below a prefix', async () => {
-      expect(await collect(storage.listMultipartUploads(prefix))).toEqual([upload]);
-      expect(await collect(storage.listMultipartUploads(`${prefix}other/`))).toEqual([]);
+      expect(await collectItems(storage.listMultipartUploads(prefix))).toEqual([upload]);
+      expect(await collectItems(storage.listMultipartUploads(`${prefix}other/`))).toEqual([]);
     });
   });
 });

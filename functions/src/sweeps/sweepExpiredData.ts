@@ -12,9 +12,14 @@ import { deleteObject } from '@/functions/src/uploads/deleteObject';
 import { type LedgerEntry, removeEntry } from '@/functions/src/uploads/uploadLedger';
 
 /** A document that fails is logged and left for the next run, so that it never blocks the others. */
-async function sweepDocuments(query: Query, sweep: (document: QueryDocumentSnapshot) => Promise<void>): Promise<void> {
+async function sweepDocuments(
+  query: Query,
+  sweepDocument: (document: QueryDocumentSnapshot) => Promise<void>,
+): Promise<void> {
   for await (const document of iterateDocuments(query)) {
-    await sweep(document).catch((error: unknown) => logError('sweep', error, { documentPath: document.ref.path }));
+    await sweepDocument(document).catch((error: unknown) =>
+      logError('sweep', error, { documentPath: document.ref.path }),
+    );
   }
 }
 

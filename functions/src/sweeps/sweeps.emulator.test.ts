@@ -104,7 +104,7 @@ describe('sweepExpiredData', () => {
 });
 
 describe('sweepOrphanedObjects', () => {
-  async function sweep({ now = addDays(new Date(), 1), maxObjectCount = 100 } = {}): Promise<number> {
+  async function sweepAndCountObjects({ now = addDays(new Date(), 1), maxObjectCount = 100 } = {}): Promise<number> {
     for (const prefix of getAccountPrefixes(account.id)) {
       await sweepOrphanedObjects(objectStorage, { now, maxObjectCount, prefix });
     }
@@ -116,14 +116,14 @@ describe('sweepOrphanedObjects', () => {
     async (kind) => {
       await putObject(account.id, buildObjectKey(kind, 'unknown'), CONTENT);
 
-      expect(await sweep()).toBe(0);
+      expect(await sweepAndCountObjects()).toBe(0);
     },
   );
 
   test('deletes an object that no upload accounts for', async () => {
     await putObject(account.id, (await putPendingVideo(account)).key, CONTENT);
 
-    expect(await sweep()).toBe(0);
+    expect(await sweepAndCountObjects()).toBe(0);
   });
 
   test('deletes an object that is larger than its reservation', async () => {
@@ -131,7 +131,7 @@ describe('sweepOrphanedObjects', () => {
     await account.call(createUploadContract, { key, bytes: 1 });
     await putObject(account.id, key, CONTENT);
 
-    expect(await sweep()).toBe(0);
+    expect(await sweepAndCountObjects()).toBe(0);
   });
 
   test('frees the bytes of a deleted clip whose trigger never ran', async () => {
@@ -139,7 +139,7 @@ describe('sweepOrphanedObjects', () => {
     await uploadObject(account, key, CONTENT);
     await getRecordReference(account.id, 'media', id).delete();
 
-    expect(await sweep()).toBe(0);
+    expect(await sweepAndCountObjects()).toBe(0);
     expect(await readUsage(account.id)).toEqual({ usedBytes: 0, reservedBytes: 0 });
   });
 
@@ -150,26 +150,29 @@ describe('sweepOrphanedObjects', () => {
     }
     await putObject(account.id, buildObjectKey('archive', (await queueArchive(account.id))!), CONTENT);
 
-    expect(await sweep()).toBe(4);
+    expect(await sweepAndCountObjects()).toBe(4);
   });
 
   test('keeps the objects of an account that this database does not know', async () => {
     await putObject(account.id, buildObjectKey('original', 'clip'), CONTENT);
     await getAccountReference(account.id).delete();
 
-    expect(await sweep()).toBe(1);
+    expect(await sweepAndCountObjects()).toBe(1);
   });
 
   test('keeps an orphan that was written a moment ago', async () => {
     await putObject(account.id, buildObjectKey('original', 'unknown'), CONTENT);
 
-    expect(await sweep({ now: new Date() })).toBe(1);
+    expect(await sweepAndCountObjects({ now: new Date() })).toBe(1);
   });
 
   test('continues where the previous run ended', async () => {
     await uploadObject(account, (await putPendingVideo(account, { id: 'a-kept' })).key, CONTENT);
     await putObject(account.id, buildObjectKey('original', 'b-orphan'), CONTENT);
 
-    expect([await sweep({ maxObjectCount: 1 }), await sweep({ maxObjectCount: 1 })]).toEqual([2, 1]);
+    expect([
+      await sweepAndCountObjects({ maxObjectCount: 1 }),
+      await sweepAndCountObjects({ maxObjectCount: 1 }),
+    ]).toEqual([2, 1]);
   });
 });

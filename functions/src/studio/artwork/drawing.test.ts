@@ -43,3 +43,9 @@ test('shrinks a paragraph to keep a long word whole', () => {
 
   expect(lines).toEqual(['Regional', 'Championships']);
 });
+
+test('does not leave a final emoji alone on a line', () => {
+  const { lines } = fitParagraph('Regional Championships 🥇', { ...STYLE, sizePx: 136 }, { width: 912, height: 480 });
+
+  expect(lines).toEqual(['Regional', 'Championships 🥇']);
+});

@@ -10,11 +10,15 @@ function splitGraphemes(text: string): string[] {
   return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
 }
 
-/** Splits `text` where a line may break: after a space, and before a word of a script that has no spaces. */
+/**
+ * Splits `text` where a line may break: after a space, and before a word of a script that has no spaces. A final emoji or
+ * punctuation mark stays with the word before it.
+ */
 function splitAtBreakOpportunities(text: string): string[] {
   const pieces: string[] = [];
-  for (const { segment } of wordSegmenter.segment(text)) {
-    const startsPiece = pieces.at(-1)?.endsWith(' ') || UNSPACED_SCRIPT_START.test(segment);
+  for (const { segment, index, isWordLike } of wordSegmenter.segment(text)) {
+    const isFinalSymbol = !isWordLike && index + segment.length === text.length;
+    const startsPiece = !isFinalSymbol && (pieces.at(-1)?.endsWith(' ') || UNSPACED_SCRIPT_START.test(segment));
     pieces.push((startsPiece ? '' : (pieces.pop() ?? '')) + segment);
   }
   return pieces;

@@ -1,10 +1,10 @@
+import { BACKDROP_BRIGHTNESS } from '@/domain/studio/videoLayout';
 import type { Size } from '@/domain/tracking/geometry';
 import type { VideoStreamInfo } from '@/functions/src/ffmpeg/probeMedia';
 
 /** A picture within this fraction of the output's size is cropped to fill it, and shows no thin bars. */
 const FILL_TOLERANCE = 0.02;
 const BACKDROP_DOWNSCALE_FACTOR = 12;
-const BACKDROP_BRIGHTNESS = 0.7;
 const OUTPUT_COLOR_OPTIONS = 'out_color_matrix=bt709:out_range=tv';
 const OUTPUT_COLOR_TAG_FILTER = 'setparams=colorspace=bt709:color_primaries=bt709:color_trc=bt709:range=tv';
 

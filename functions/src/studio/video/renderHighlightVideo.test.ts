@@ -32,7 +32,7 @@ function buildClip(source: string, overrides: Partial<HighlightClip> = {}): High
   return { source, displayName: basename(source), startMs: 0, endMs: 1000, caption, trackingSamples: [], ...overrides };
 }
 
-async function render(
+async function renderVideo(
   fileName: string,
   video: Pick<HighlightVideo, 'clips'> & Partial<HighlightVideo>,
 ): Promise<string> {
@@ -58,7 +58,7 @@ describe('a mix of phone formats, one second each from 2 s', () => {
       ),
       generateHdrVideo(getPath('hlg.mp4'), 'arib-std-b67', HLG_RED),
     ]);
-    await render('mix.mp4', { clips: sources.map((source) => buildClip(source)) });
+    await renderVideo('mix.mp4', { clips: sources.map((source) => buildClip(source)) });
   });
 
   test('lasts as long as the title, the clips and the closing card', async () => {
@@ -112,7 +112,7 @@ describe('music of 2 s whose first second is silent, started at 1 s', () => {
       'color=red:size=128x72:duration=1',
       `${TONE}:duration=1`,
     ]);
-    await render('music.mp4', {
+    await renderVideo('music.mp4', {
       clips: [buildClip(clipPath)],
       music: { source, displayName: 'short.wav', startMs: 1000 },
     });
@@ -146,7 +146,7 @@ test.each([
   }));
 
   const clips = [buildClip(source, { startMs: 200, endMs: 1400, trackingSamples })];
-  const outputPath = await render('tracked.mp4', { format: 'vertical', clips });
+  const outputPath = await renderVideo('tracked.mp4', { format: 'vertical', clips });
 
   const colors = [2350, 2850].map((timeMs) => readColorName(outputPath, timeMs, { x: 540, y: 800 }));
   expect(await Promise.all(colors)).toEqual(['blue', 'blue']);
@@ -166,7 +166,7 @@ test("requests a long source from the clip's position, and not the part before i
   await once(server, 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/long`;
 
-  await render('range.mp4', { clips: [buildClip(url, { startMs: 45_500, endMs: 45_800 })] }).finally(() =>
+  await renderVideo('range.mp4', { clips: [buildClip(url, { startMs: 45_500, endMs: 45_800 })] }).finally(() =>
     server.close(),
   );
 
@@ -183,7 +183,7 @@ describe('refusals', () => {
   test('names a clip that is not a video', async () => {
     await writeFile(getPath('text.mp4'), 'Not a video');
 
-    await expectUnreadable(render('unused.mp4', { clips: [buildClip(getPath('text.mp4'))] }), 'text.mp4');
+    await expectUnreadable(renderVideo('unused.mp4', { clips: [buildClip(getPath('text.mp4'))] }), 'text.mp4');
   });
 
   test('names a clip whose data ends before its index does', async () => {
@@ -195,7 +195,7 @@ describe('refusals', () => {
     await truncate(path, Math.round((await stat(path)).size / 2));
 
     await expectUnreadable(
-      render('unused.mp4', { clips: [buildClip(path, { startMs: 18_000, endMs: 19_000 })] }),
+      renderVideo('unused.mp4', { clips: [buildClip(path, { startMs: 18_000, endMs: 19_000 })] }),
       'cut.mp4',
     );
   });
@@ -204,13 +204,13 @@ describe('refusals', () => {
     const source = await generateMedia(getPath('mute.mp4'), ['color=size=128x72:duration=1']);
     const music = { source, displayName: 'song.m4a', startMs: 0 };
 
-    await expectUnreadable(render('unused.mp4', { clips: [buildClip(source)], music }), 'song.m4a');
+    await expectUnreadable(renderVideo('unused.mp4', { clips: [buildClip(source)], music }), 'song.m4a');
   });
 
   test('refuses clips beyond the total duration', async () => {
     const source = await generateMedia(getPath('slow.mp4'), ['color=size=16x16:rate=1:duration=200']);
 
-    await expect(render('unused.mp4', { clips: [buildClip(source, { endMs: Infinity })] })).rejects.toMatchObject({
+    await expect(renderVideo('unused.mp4', { clips: [buildClip(source, { endMs: Infinity })] })).rejects.toMatchObject({
       code: 'limitExceeded',
     });
   });
