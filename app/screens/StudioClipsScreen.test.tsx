@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildActivity, buildSegment, buildVideo, TEST_ACTIVITY_ID, TEST_MEDIA_ID } from '@/dev/testing/factories';
 import { renderApp, renderScreen } from '@/dev/testing/renderScreen';
@@ -41,7 +41,7 @@ test('a wider date range adds an older short video', async () => {
   await renderClips();
 
   pressButton(/^Dates:/);
-  pressButton('All time');
+  await act(async () => pressButton('All time'));
   pressButton('Done');
 
   expect(listTileNames()).toContain('Full video');
@@ -101,7 +101,7 @@ test('the selection survives a restart', async () => {
   screen.unmount();
 
   await renderApp(services, { name: 'Studio' });
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue draft' }));
+  await act(async () => pressButton('Continue draft'));
 
-  expect(await screen.findByRole('checkbox', { name: /Axel/ })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /Axel/ })).toBeChecked();
 });

@@ -53,6 +53,24 @@ export function StudioClipsScreen({ navigation }: RootScreenProps<'StudioClips'>
     draft.updateDraft({ dateRange: getFullDateRange(allClips, today) });
   }
 
+  if (allClips.length === 0) {
+    return (
+      <Screen header={<ScreenHeader title="Pick clips" onBack={navigation.goBack} />}>
+        <EmptyState
+          icon="cut"
+          title="No clips yet"
+          message="Mark attempts in a session, or add a video of a minute or less."
+        >
+          <Button
+            label="Open the Log"
+            variant="secondary"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Log' })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
   const listHeader = (
     <View style={styles.listHeader}>
       <ChipGroup>
@@ -83,20 +101,11 @@ export function StudioClipsScreen({ navigation }: RootScreenProps<'StudioClips'>
       />
     </View>
   );
-  const emptyState =
-    allClips.length === 0 ? (
-      <EmptyState
-        icon="cut"
-        title="No clips yet"
-        message="Mark attempts in a session, or add a video of a minute or less."
-      >
-        <Button label="Open the Log" variant="secondary" onPress={() => navigation.popTo('Tabs', { screen: 'Log' })} />
-      </EmptyState>
-    ) : (
-      <EmptyState icon="search" title="No clips match" message="Try other dates or filters.">
-        <Button label="Show all clips" variant="secondary" onPress={showAllClips} />
-      </EmptyState>
-    );
+  const emptyState = (
+    <EmptyState icon="search" title="No clips match" message="Try other dates or filters.">
+      <Button label="Show all clips" variant="secondary" onPress={showAllClips} />
+    </EmptyState>
+  );
 
   return (
     <Screen

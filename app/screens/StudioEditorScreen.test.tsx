@@ -143,6 +143,27 @@ test('plays the music from its start point', async () => {
   expect(getNewestVideoPlayer()).toMatchObject({ playing: true, currentTime: 1 });
 });
 
+test('choosing the rink sound silences and releases the music', async () => {
+  await openEditor();
+  fireEvent.press(screen.getByRole('radio', { name: 'Bolero.mp3' }));
+  await finishLoadingVideo();
+  pressButton('Play music from the start point');
+  const player = getNewestVideoPlayer();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Rink sound' }));
+
+  expect(player).toMatchObject({ playing: false, isReleased: true });
+});
+
+test('says so when the phone cannot play the music', async () => {
+  await openEditor();
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Bolero.mp3' })));
+
+  act(() => getNewestVideoPlayer().failLoading('Unsupported format'));
+
+  expect(screen.getByText(/You can still export with it/)).toBeOnTheScreen();
+});
+
 test('uploads picked music and selects it', async () => {
   pickMusic(await openEditor(), 1000);
 

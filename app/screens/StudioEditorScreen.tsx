@@ -123,6 +123,7 @@ export function StudioEditorScreen({ navigation }: RootScreenProps<'StudioEditor
       <MusicList selectedId={musicFile?.id ?? null} upload={musicUpload} onSelect={selectMusic} />
       {musicFile && (
         <MusicStartControl
+          key={musicFile.id}
           musicFile={musicFile}
           startMs={musicStartMs}
           videoDurationMs={durationMs}

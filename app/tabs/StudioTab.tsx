@@ -2,11 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LogDownloadState } from '@/components/log/LogDownloadState';
 import { SkaterSwitcherButton } from '@/components/skaters/SkaterSwitcherButton';
 import { ExportRow } from '@/components/studio/ExportRow';
 import { NewVideoCard } from '@/components/studio/NewVideoCard';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { OfflineNote } from '@/components/ui/Notice';
 import { Screen, useBottomInset } from '@/components/ui/Screen';
@@ -20,7 +21,6 @@ import { useSelectedSkater } from '@/hooks/skaters/useSelectedSkater';
 import { useStudioClips } from '@/hooks/studio/useStudioClips';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { selectActivitiesOfSkater, selectStudioExportsOfSkater } from '@/lib/log/selectors';
-import { suggestBestAttempts } from '@/lib/studio/suggestions';
 
 /** The cover pictures come from the latest activities only, so that opening the tab stays fast on a large log. */
 const COVER_ACTIVITY_COUNT = 8;
@@ -39,7 +39,6 @@ export function StudioTab(): ReactElement {
   if (!hasActivities && studioExports.length === 0) {
     return (
       <Screen header={header}>
-        {!isDownloaded && !isOnline && <OfflineNote message="Your clips will load when you reconnect." />}
         {isDownloaded ? (
           <EmptyState
             icon="film"
@@ -54,7 +53,7 @@ export function StudioTab(): ReactElement {
             />
           </EmptyState>
         ) : (
-          <LoadingState label="Getting your clips…" />
+          <LogDownloadState />
         )}
       </Screen>
     );
@@ -70,7 +69,7 @@ export function StudioTab(): ReactElement {
         ListHeaderComponent={
           <View style={styles.introduction}>
             {!isOnline && <OfflineNote message="You can work on a draft. Exporting needs a connection." />}
-            <NewVideoCard coverClips={[...new Set([...suggestBestAttempts(recentClips), ...recentClips])]} />
+            <NewVideoCard coverVideos={[...new Set(recentClips.map((clip) => clip.media))]} />
             <SectionHeader title="Your videos" />
           </View>
         }

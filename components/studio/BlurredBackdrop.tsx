@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BACKDROP_BRIGHTNESS } from '@/domain/studio/videoLayout';
 import { useThumbnailUri } from '@/hooks/session/useThumbnailUri';
 
 /** Fills its parent as the renderer fills the space around a clip of another shape. */
@@ -12,5 +13,5 @@ export function BlurredBackdrop({ mediaId }: { mediaId: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  backdrop: { ...StyleSheet.absoluteFill, opacity: 0.7 },
+  backdrop: { ...StyleSheet.absoluteFill, opacity: BACKDROP_BRIGHTNESS },
 });

@@ -14,7 +14,7 @@ import { moveItem } from '@/lib/studio/studioDraft';
 
 import { SkaterThumbnail } from './SkaterThumbnail';
 
-const MIN_TEXT_WIDTH = 72;
+const MIN_TEXT_WIDTH = 74;
 
 interface ClipOrderListProps {
   clips: readonly StudioClip[];

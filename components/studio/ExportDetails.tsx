@@ -114,7 +114,7 @@ export function ExportDetails({ studioExport }: { studioExport: StudioExport }):
       footer={renderFooter()}
     >
       <VideoFrame format={format} heightFraction={FRAME_HEIGHT_FRACTIONS[status]}>
-        {status === 'done' ? (
+        {status === 'done' && outputKey ? (
           <ExportPlayer outputKey={outputKey} />
         ) : (
           <TitlePoster title={title} format={format} dateRange={studioExport} firstClip={firstClip} />

@@ -9,7 +9,7 @@ import { useObjectPlayer } from '@/hooks/studio/useObjectPlayer';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 /** Fills its parent with the finished video and the system's playback controls. */
-export function ExportPlayer({ outputKey }: { outputKey: string | null }): ReactElement {
+export function ExportPlayer({ outputKey }: { outputKey: string }): ReactElement {
   const { player, state, reload } = useObjectPlayer(outputKey);
   const isOnline = useIsOnline();
   const navigation = useRootNavigation();

@@ -1,5 +1,4 @@
-import { type VideoPlayer, VideoView } from 'expo-video';
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -12,7 +11,7 @@ import type { MusicFile } from '@/domain/records/studio';
 import { clamp } from '@/domain/tracking/geometry';
 import { useLayoutSize } from '@/hooks/playback/useLayoutSize';
 import { DRAG_THRESHOLD } from '@/hooks/playback/useScrubGesture';
-import { useObjectPlayer } from '@/hooks/studio/useObjectPlayer';
+import { useMusicPlayer } from '@/hooks/studio/useMusicPlayer';
 import { formatTime } from '@/lib/playback/timeText';
 
 const STEP_MS = 1000;
@@ -30,28 +29,14 @@ interface MusicStartControlProps {
   onChange: (startMs: number) => void;
 }
 
-/** Plays from `startMs` until the returned function is called. */
-function startPlayback(player: VideoPlayer, startMs: number): () => void {
-  player.loop = true;
-  player.currentTime = startMs / 1000;
-  player.play();
-  return () => player.pause();
-}
-
 export function MusicStartControl(props: MusicStartControlProps): ReactElement {
   const { musicFile, startMs, videoDurationMs, isPlaying, onTogglePlaying, onChange } = props;
-  const { player, state } = useObjectPlayer(musicFile.objectKey);
+  const music = useMusicPlayer(musicFile.objectKey, isPlaying ? startMs : null);
   const [{ width }, onLayout] = useLayoutSize();
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
-  const isReady = state === 'ready';
-  const durationMs = isReady ? player.duration * 1000 : ASSUMED_DURATION_MS;
+  const isReady = music.state === 'ready';
+  const durationMs = isReady ? music.durationMs : ASSUMED_DURATION_MS;
   const shownMs = draggedMs ?? startMs;
-
-  // A layout effect pauses before useVideoPlayer's effect releases the player.
-  useLayoutEffect(
-    () => (isPlaying && isReady ? startPlayback(player, startMs) : undefined),
-    [isPlaying, isReady, player, startMs],
-  );
 
   const snapTime = (timeMs: number): number =>
     STEP_MS * Math.round(clamp(timeMs, 0, Math.max(0, durationMs - STEP_MS)) / STEP_MS);
@@ -61,7 +46,9 @@ export function MusicStartControl(props: MusicStartControlProps): ReactElement {
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ x }) => setDraggedMs(getTimeAt(x)))
-    .onEnd(({ x }) => onChange(getTimeAt(x)))
+    .onEnd(({ x }, isCompleted) => {
+      if (isCompleted) onChange(getTimeAt(x));
+    })
     .onFinalize(() => setDraggedMs(null));
   const tap = Gesture.Tap()
     .runOnJS(true)
@@ -101,13 +88,11 @@ export function MusicStartControl(props: MusicStartControlProps): ReactElement {
           <View style={[styles.thumb, { left: x - THUMB_SIZE / 2 }]} />
         </View>
       </GestureDetector>
-      {state === 'failed' && (
+      {music.state === 'failed' && (
         <AppText variant="secondary" color={colors.textMuted} style={styles.note}>
           This track can’t play on your phone right now. You can still export with it.
         </AppText>
       )}
-      {/* Not every expo-video platform loads a player that has no view. */}
-      <VideoView aria-hidden player={player} nativeControls={false} style={styles.hidden} />
     </Card>
   );
 }
@@ -127,5 +112,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
   },
   note: { marginBottom: spacing.sm },
-  hidden: { width: 0, height: 0 },
 });

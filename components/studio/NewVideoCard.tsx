@@ -2,23 +2,21 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MediaThumbnail } from '@/components/playback/MediaThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { colors, radii, spacing, withOpacity } from '@/constants/theme';
 import { formatCount } from '@/domain/formatting';
-import type { StudioClip } from '@/domain/studio/studioClip';
+import type { Media } from '@/domain/records/log';
 import { useStudioDraft } from '@/hooks/studio/useStudioDraft';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { showToast } from '@/hooks/useToast';
-import { getPosterTimeMs } from '@/lib/studio/clipLibrary';
-
-import { SkaterThumbnail } from './SkaterThumbnail';
 
 const GLOW_COLORS = [withOpacity(colors.accent, 0.22), withOpacity(colors.accent, 0)] as const;
 
-/** Starts a video or continues the draft. Up to three of `coverClips` decorate it. */
-export function NewVideoCard({ coverClips }: { coverClips: readonly StudioClip[] }): ReactElement {
+/** Starts a video or continues the draft. Up to three of `coverVideos` decorate it. */
+export function NewVideoCard({ coverVideos }: { coverVideos: readonly Media[] }): ReactElement {
   const navigation = useRootNavigation();
   const { fields, updateDraft, clearDraft } = useStudioDraft();
   const draftClipCount = fields.clipIds.length;
@@ -32,16 +30,10 @@ export function NewVideoCard({ coverClips }: { coverClips: readonly StudioClip[]
   return (
     <Card style={styles.card}>
       <LinearGradient colors={GLOW_COLORS} style={StyleSheet.absoluteFill} />
-      {coverClips.length > 0 && (
+      {coverVideos.length > 0 && (
         <View style={styles.covers}>
-          {coverClips.slice(0, COVER_STYLES.length).map((clip, index) => (
-            <SkaterThumbnail
-              aspectRatio={0.64}
-              key={clip.id}
-              media={clip.media}
-              timeMs={getPosterTimeMs(clip)}
-              style={[styles.cover, COVER_STYLES[index]]}
-            />
+          {coverVideos.slice(0, COVER_STYLES.length).map((video, index) => (
+            <MediaThumbnail key={video.id} media={video} style={[styles.cover, COVER_STYLES[index]]} />
           ))}
         </View>
       )}
@@ -75,17 +67,18 @@ export function NewVideoCard({ coverClips }: { coverClips: readonly StudioClip[]
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
-  covers: { height: 156, alignItems: 'center', justifyContent: 'center' },
+  covers: { height: 144, alignItems: 'center', justifyContent: 'center' },
   cover: {
     position: 'absolute',
-    width: 92,
+    width: 168,
+    aspectRatio: 4 / 3,
     borderRadius: radii.button,
     borderWidth: 2,
     borderColor: colors.background,
   },
   centerCover: { zIndex: 1 },
-  leftCover: { transform: [{ translateX: -72 }, { translateY: 6 }, { rotate: '-9deg' }, { scale: 0.88 }] },
-  rightCover: { transform: [{ translateX: 72 }, { translateY: 6 }, { rotate: '9deg' }, { scale: 0.88 }] },
+  leftCover: { transform: [{ translateX: -56 }, { translateY: 6 }, { rotate: '-9deg' }, { scale: 0.8 }] },
+  rightCover: { transform: [{ translateX: 56 }, { translateY: 6 }, { rotate: '9deg' }, { scale: 0.8 }] },
   text: { gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   discard: { flexGrow: 1 },

@@ -62,7 +62,7 @@ export function TitlePoster({ title, format, dateRange, firstClip }: TitlePoster
       style={styles.poster}
     >
       {firstClip && renderPicture(firstClip)}
-      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.4, 1]} style={styles.scrim}>
+      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.5, 1]} style={styles.scrim}>
         <OverlayText variant="label" color={colors.accent} allowFontScaling={false} style={getTextStyle(0.05)}>
           {skater.name}
         </OverlayText>
@@ -90,5 +90,5 @@ export function TitlePoster({ title, format, dateRange, firstClip }: TitlePoster
 
 const styles = StyleSheet.create({
   poster: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, gap: 2, padding: spacing.md, paddingTop: 44 },
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, gap: 2, padding: spacing.md, paddingTop: 64 },
 });

@@ -1,10 +1,8 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
-import { useAsyncValue } from '@/hooks/session/useAsyncValue';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
-import { useServices } from '@/hooks/useServices';
+import { useObjectUrl } from './useObjectUrl';
 
 export interface ObjectPlayer {
   player: VideoPlayer;
@@ -13,13 +11,10 @@ export interface ObjectPlayer {
   reload(): void;
 }
 
-/** A player that streams the stored object `key`. With a null `key` it stays loading. */
-export function useObjectPlayer(key: string | null): ObjectPlayer {
-  const { mediaStore } = useServices();
-  const isOnline = useIsOnline();
+/** A player that streams the stored video `key`. */
+export function useObjectPlayer(key: string): ObjectPlayer {
   const [reloadCount, setReloadCount] = useState(0);
-  const loadUrl = useCallback(async () => key && mediaStore.getUrl(key), [key, mediaStore]);
-  const url = useAsyncValue(`${key} ${reloadCount}`, `${isOnline}`, loadUrl);
+  const url = useObjectUrl(key, reloadCount);
   const player = useVideoPlayer(url.state === 'ready' ? url.value : null);
   // The events only trigger a render. Their payloads could belong to the previous player.
   useEvent(player, 'statusChange');
