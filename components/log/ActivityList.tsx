@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
 import { formatDate } from '@/domain/calendarDates';
 import type { Activity } from '@/domain/records/log';
+import { useToday } from '@/hooks/useToday';
 import { buildLogItems, type LogItem } from '@/lib/activities/logItems';
 
 import { ActivityMenu } from './ActivityMenu';
@@ -31,6 +32,7 @@ export function ActivityList({ skaterId, activities, header }: ActivityListProps
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [skaterId]);
   const paddingBottom = useBottomInset() + ADD_BUTTON_SIZE + spacing.xl;
+  const today = useToday();
   const items = useMemo(() => buildLogItems(activities), [activities]);
   const [menu, setMenu] = useState<{ activity: Activity; isVisible: boolean } | null>(null);
   const openMenu = useCallback((activity: Activity) => setMenu({ activity, isVisible: true }), []);
@@ -41,12 +43,12 @@ export function ActivityList({ skaterId, activities, header }: ActivityListProps
         case 'month':
           return <SectionHeader title={formatDate(item.date, 'MMMM yyyy')} />;
         case 'day':
-          return <DayHeader date={item.date} activityIds={item.activityIds} />;
+          return <DayHeader date={item.date} today={today} activityIds={item.activityIds} />;
         case 'activity':
           return <ActivityRow activity={item.activity} onOpenMenu={openMenu} />;
       }
     },
-    [openMenu],
+    [openMenu, today],
   );
 
   return (

@@ -1,22 +1,21 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useLog } from '@/hooks/session/useLog';
-import { useToday } from '@/hooks/useToday';
 import { formatMediaCount } from '@/lib/activities/activityText';
 import { formatDayTitle } from '@/lib/activities/logItems';
 import { selectMediaOfActivity } from '@/lib/log/selectors';
 
-const DayTitle = memo(function DayTitle({
-  date,
-  mediaCountText,
-}: {
+interface DayHeaderProps {
   date: string;
-  mediaCountText: string;
-}): ReactElement {
-  const today = useToday();
+  today: string;
+  activityIds: readonly string[];
+}
+
+export function DayHeader({ date, today, activityIds }: DayHeaderProps): ReactElement {
+  const mediaCountText = useLog((log) => formatMediaCount(activityIds.flatMap((id) => selectMediaOfActivity(log, id))));
   return (
     <View style={styles.header}>
       <View style={[styles.bar, date === today && styles.todayBar]} />
@@ -28,11 +27,6 @@ const DayTitle = memo(function DayTitle({
       </AppText>
     </View>
   );
-});
-
-export function DayHeader({ date, activityIds }: { date: string; activityIds: readonly string[] }): ReactElement {
-  const mediaCountText = useLog((log) => formatMediaCount(activityIds.flatMap((id) => selectMediaOfActivity(log, id))));
-  return <DayTitle date={date} mediaCountText={mediaCountText} />;
 }
 
 const styles = StyleSheet.create({

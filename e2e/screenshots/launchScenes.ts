@@ -45,6 +45,7 @@ export const scenes: Scenes = {
     await phone.goOffline();
     await importFiles(phone, [clip.file]);
     await phone.waitForText('Upload pending');
+    await phone.page.locator('img').nth(1).waitFor();
     await capture(phone, 'busy-day');
   },
 

@@ -14,8 +14,10 @@ export function useEraseDeletedAccounts(signedInAccountId: string | null): void 
   useEffect(() => {
     if (!isOnline) return;
     const controller = new AbortController();
-    const run = (): Promise<void> => eraseDeletedAccounts(services, signedInAccountId);
-    createRetryingWorker({ run, signal: controller.signal }).schedule();
+    createRetryingWorker({
+      run: () => eraseDeletedAccounts(services, signedInAccountId),
+      signal: controller.signal,
+    }).schedule();
     return () => controller.abort();
   }, [isOnline, services, signedInAccountId]);
 }

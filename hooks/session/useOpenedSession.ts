@@ -23,7 +23,7 @@ export function useOpenedSession(accountId: string, onAccountDeleted: () => void
     let isMounted = true;
     let openSession: AccountSession | undefined;
 
-    function retry(): void {
+    function reopenSession(): void {
       setResult(null);
       setAttemptIndex(attemptIndex + 1);
     }
@@ -41,8 +41,11 @@ export function useOpenedSession(accountId: string, onAccountDeleted: () => void
     }
 
     openAccountSession(accountId, services).then(handleOpened, (error: unknown) => {
-      if (isMounted)
-        setResult({ accountId, openedSession: { state: 'failed', message: getUserMessage(error), retry } });
+      if (!isMounted) return;
+      setResult({
+        accountId,
+        openedSession: { state: 'failed', message: getUserMessage(error), retry: reopenSession },
+      });
     });
     return () => {
       isMounted = false;

@@ -10,6 +10,10 @@ export type LogItem =
   | { type: 'activity'; key: string; activity: Activity };
 
 const MONTH_PREFIX_LENGTH = 'YYYY-MM'.length;
+const MAX_BADGE_COUNT = 3;
+/** The width of a row's badges on a 320 dp screen, and that of one badge's padding, in characters. */
+const BADGE_LINE_LENGTH = 16;
+const BADGE_PADDING_LENGTH = 2;
 
 /** Inserts month and day headers into `activities`, which must be sorted by date. */
 export function buildLogItems(activities: readonly Activity[]): LogItem[] {
@@ -43,4 +47,16 @@ export function rankElementIds(segments: readonly Segment[]): string[] {
     if (elementId !== null) attemptCounts.set(elementId, (attemptCounts.get(elementId) ?? 0) + 1);
   }
   return [...attemptCounts].sort(([, first], [, second]) => second - first).map(([elementId]) => elementId);
+}
+
+/** Returns how many of the first `labels` fit on one line as badges. The first label counts whatever its length. */
+export function countFittingBadges(labels: readonly string[]): number {
+  let lineLength = 0;
+  let badgeCount = 0;
+  for (const label of labels.slice(0, MAX_BADGE_COUNT)) {
+    lineLength += label.length + BADGE_PADDING_LENGTH;
+    if (badgeCount > 0 && lineLength > BADGE_LINE_LENGTH) break;
+    badgeCount += 1;
+  }
+  return badgeCount;
 }

@@ -43,7 +43,7 @@ export function createRetryingWorker({ run, onError, signal }: RetryingWorkerOpt
     retryTimer = setTimeout(
       () => {
         retryTimer = undefined;
-        schedule();
+        scheduleRun();
       },
       computeRetryDelayMs(attemptIndex++, Math.random()),
     );
@@ -66,7 +66,7 @@ export function createRetryingWorker({ run, onError, signal }: RetryingWorkerOpt
     isRunning = false;
   }
 
-  function schedule(): void {
+  function scheduleRun(): void {
     isRunRequested = true;
     if (!isRunning) void runWhileRequested();
   }
@@ -74,12 +74,12 @@ export function createRetryingWorker({ run, onError, signal }: RetryingWorkerOpt
   signal.addEventListener('abort', cancelRetry);
 
   return {
-    schedule,
+    schedule: scheduleRun,
     runNow() {
       cancelRetry();
       resetBackoff();
       isBackoffSkipped = true;
-      schedule();
+      scheduleRun();
     },
   };
 }

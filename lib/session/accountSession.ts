@@ -102,7 +102,7 @@ export async function openAccountSession(accountId: string, services: SessionSer
   uploadQueue.start();
   startCleanup(context, index);
 
-  function close(): Promise<void> {
+  function closeSession(): Promise<void> {
     controller.abort();
     return storage.close();
   }
@@ -129,9 +129,9 @@ export async function openAccountSession(accountId: string, services: SessionSer
     retryUpload: (mediaId) => uploadQueue.retry(mediaId),
     reconnect: () => syncEngine.reconnect(),
     freePhoneSpace: () => freePhoneSpace(index),
-    close,
+    close: closeSession,
     async erase() {
-      await close();
+      await closeSession();
       await eraseAccountData(accountId, services);
     },
   };

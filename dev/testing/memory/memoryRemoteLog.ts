@@ -9,7 +9,11 @@ export function createMemoryRemoteLog(
   assertAccess: () => void,
 ): RemoteLog {
   /** Calls `deliver` asynchronously: once at first, then after each burst of writes to the collection. */
-  function subscribe(name: MemoryCollectionName, observer: RemoteObserver<never>, deliver: () => void): () => void {
+  function subscribeToCollection(
+    name: MemoryCollectionName,
+    observer: RemoteObserver<never>,
+    deliver: () => void,
+  ): () => void {
     let isActive = true;
     let isScheduled = false;
 
@@ -55,7 +59,7 @@ export function createMemoryRemoteLog(
 
     watch(name, sinceMs, observer) {
       const deliveredRecords = new Set<unknown>();
-      return subscribe(name, observer, () => {
+      return subscribeToCollection(name, observer, () => {
         const { documents, cursorMs } = database.listChanges(name, sinceMs);
         const newDocuments = documents.filter((document) => !deliveredRecords.has(document));
         newDocuments.forEach((document) => deliveredRecords.add(document));
@@ -64,7 +68,7 @@ export function createMemoryRemoteLog(
     },
 
     watchAccount: (observer) =>
-      subscribe('accounts', observer, () => observer.onNext(database.get('accounts', accountId) ?? null)),
+      subscribeToCollection('accounts', observer, () => observer.onNext(database.get('accounts', accountId) ?? null)),
 
     setNetworkEnabled: () => Promise.resolve(),
   };

@@ -27,7 +27,7 @@ export interface Clip extends Attempt {
   isDeletedByOwnPhone: boolean;
 }
 
-async function acknowledge(attempt: Attempt, action: Promise<unknown>): Promise<void> {
+async function acknowledgeAttempt(attempt: Attempt, action: Promise<unknown>): Promise<void> {
   await action;
   attempt.isAcknowledged = true;
 }
@@ -149,7 +149,7 @@ export class UserHistory {
     if (!id) return;
     const fieldWrite = { ...write, id, isAcknowledged: false };
     this.fieldWrites.push(fieldWrite);
-    await acknowledge(fieldWrite, session.updateRecord(write.collection, id, { [write.field]: write.value }));
+    await acknowledgeAttempt(fieldWrite, session.updateRecord(write.collection, id, { [write.field]: write.value }));
   }
 
   private async deleteRecord(
@@ -170,6 +170,6 @@ export class UserHistory {
     }
     const deletion = { id, isAcknowledged: false };
     this.deletions.push(deletion);
-    await acknowledge(deletion, session.deleteRecord(collection, id));
+    await acknowledgeAttempt(deletion, session.deleteRecord(collection, id));
   }
 }
