@@ -7,6 +7,7 @@ import { createNavigationState } from '@/dev/screenTarget';
 import { deriveStackAddresses } from '@/dev/stack/stackAddresses';
 
 import { skipPaintingHiddenTabs } from './hiddenTabs';
+import { ignoreInterruptedPlayback } from './interruptedPlayback';
 import { takeLaunchOptions } from './launchOptions';
 import { createPreviewServices } from './previewServices';
 import { registerSystemFont } from './systemFont';
@@ -14,6 +15,7 @@ import { registerSystemFont } from './systemFont';
 async function startPreview(): Promise<void> {
   registerSystemFont();
   skipPaintingHiddenTabs();
+  ignoreInterruptedPlayback();
   const { signInToken, screen } = takeLaunchOptions();
   const addresses = deriveStackAddresses(location.origin);
   const services = connectToEmulators(createPreviewServices(addresses), addresses, indexedDBLocalPersistence);
