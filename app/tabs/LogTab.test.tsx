@@ -32,7 +32,7 @@ async function pressButton(name) {
 function pickPhoto({ fileStore }, exifDateTime = '2026:10:05 16:00:00') {
   return {
     uri: fileStore.addCacheFile(JPEG_BYTES),
-    fileName: 'photo.jpg',
+    fileName: `${exifDateTime}.jpg`,
     image: { width: 4, height: 3, exifDateTime },
   };
 }
