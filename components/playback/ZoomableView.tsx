@@ -38,6 +38,7 @@ export function ZoomableView({ onTap, children }: ZoomableViewProps): ReactEleme
       transform.set(withTiming(target));
     });
   const tap = Gesture.Tap()
+    .withTestId('viewerTap')
     .runOnJS(true)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(() => onTap?.());

@@ -16,7 +16,9 @@ import { formatTime } from '@/lib/playback/timeText';
 const STACKED_LANE_HEIGHT = 36;
 const LANE_GAP = 6;
 const MIN_BAR_WIDTH = 8;
-const MIN_LABELLED_BAR_WIDTH = 26;
+const CHARACTER_WIDTH = 10;
+/** A longer label is shortened with an ellipsis. */
+const MIN_VISIBLE_CHARACTER_COUNT = 3;
 
 export interface TimelineRange extends TimeRange {
   id: string;
@@ -96,7 +98,7 @@ export function RangeLanes({
               { left: x, top: y, width, height },
             ]}
           >
-            {width >= MIN_LABELLED_BAR_WIDTH && (
+            {width >= CHARACTER_WIDTH * Math.min(label.length, MIN_VISIBLE_CHARACTER_COUNT) && (
               <OverlayText color={id === selectedRangeId ? colors.textInverse : color} style={styles.label}>
                 {label}
               </OverlayText>
@@ -116,5 +118,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   pressed: { opacity: 0.65 },
-  label: { paddingHorizontal: 2, fontSize: 12, textAlign: 'center' },
+  label: { fontSize: 12, textAlign: 'center' },
 });

@@ -85,6 +85,7 @@ export function useSegmentSelection(clip: Clip, onShowPlayer: () => void): Segme
         else addSegment(buildManualSegment(mediaId, range), setRequestedId);
       },
       labelWholeClip({ id: elementId }) {
+        onShowPlayer();
         addSegment({ ...buildManualSegment(mediaId, { startMs: 0, endMs: durationMs }), elementId }, setRequestedId);
       },
       deleteSelectedSegment() {
