@@ -5,11 +5,15 @@ import { moveSkater, showTestScene, tapSkater, TEST_SKATER, waitForSkater } from
 import { type DisplayName } from '@/e2e/support/displays';
 import { openPhone, type Phone } from '@/e2e/support/phone';
 
-async function openCamera(display: DisplayName = 'regular'): Promise<Phone> {
-  const phone = await openPhone({ account: await createSkaterAccount(), display });
+async function navigateToCamera(phone: Phone): Promise<void> {
   await phone.tapButton('Add');
   await phone.tapButton(/^Record/);
   await phone.waitForText('Tap the skater to follow');
+}
+
+async function openCamera(display: DisplayName = 'regular'): Promise<Phone> {
+  const phone = await openPhone({ account: await createSkaterAccount(), display });
+  await navigateToCamera(phone);
   return phone;
 }
 
@@ -48,8 +52,10 @@ test('acceptance 1: a 20 s recording becomes one activity with one video, which 
 
 test('acceptance 10: a clip recorded offline is pending, and uploads when the connection returns', async () => {
   const phone = await openCamera();
+  await phone.tapButton('Close camera');
   await phone.goOffline();
 
+  await navigateToCamera(phone);
   await recordClip(phone, 2);
   await phone.tapButton('Close camera');
   await phone.waitForText('Upload pending');
