@@ -52,7 +52,7 @@ export function ImportStatus(): ReactNode {
 const styles = StyleSheet.create({
   host: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   // At about the height of a toast: above the tab bar and the Log's add button.
-  progressHost: { bottom: '20%', justifyContent: 'flex-end' },
+  progressHost: { bottom: '23%', justifyContent: 'flex-end' },
   backdrop: { backgroundColor: colors.backdrop },
   card: { borderColor: colors.borderStrong, backgroundColor: colors.sheet },
   progress: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md, borderRadius: radii.pill },

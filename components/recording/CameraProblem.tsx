@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/constants/theme';
 import { getErrorCode, getUserMessage } from '@/domain/errors';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { showErrorToast } from '@/hooks/useToast';
@@ -26,7 +29,7 @@ export function isProblemPhase(phase: RecorderPhase): phase is ProblemPhase {
   return phase.status === 'needsPermission' || phase.status === 'startFailed' || phase.status === 'saveFailed';
 }
 
-function describeProblem(phase: ProblemPhase, recorder: Recorder): Problem {
+function describeProblem(phase: ProblemPhase, recorder: Recorder, openStorage: () => void): Problem {
   if (phase.status === 'startFailed') {
     return {
       icon: 'videocam-off',
@@ -36,11 +39,13 @@ function describeProblem(phase: ProblemPhase, recorder: Recorder): Problem {
     };
   }
   if (phase.status === 'saveFailed') {
+    const retryAction = { label: 'Retry', onPress: () => recorder.retrySave() };
+    const isDiskFull = getErrorCode(phase.error) === 'diskFull';
     return {
       icon: 'alert-circle',
       title: "Your clip isn't saved yet",
       message: `${getUserMessage(phase.error)} If you close the camera, Rinkreel tries again the next time it starts.`,
-      actions: [{ label: 'Retry', onPress: () => recorder.retrySave() }],
+      actions: isDiskFull ? [retryAction, { label: 'Free up space', onPress: openStorage }] : [retryAction],
     };
   }
   const requestPermission = (): Promise<void> => recorder.requestPermission();
@@ -69,24 +74,38 @@ interface CameraProblemProps {
 /** Replaces the camera when recording cannot continue without the user. */
 export function CameraProblem({ phase, recorder, onClose }: CameraProblemProps): ReactElement {
   const navigation = useRootNavigation();
-  const isDiskFull = phase.status === 'saveFailed' && getErrorCode(phase.error) === 'diskFull';
-  const { actions, ...description } = describeProblem(phase, recorder);
+  const insets = useSafeAreaInsets();
+  const { actions, ...description } = describeProblem(phase, recorder, () => navigation.navigate('Storage'));
   return (
-    <Screen>
-      <EmptyState {...description}>
-        {actions.map(({ label, onPress }, index) => (
-          <Button
-            key={label}
-            label={label}
-            variant={index === 0 ? 'primary' : 'secondary'}
-            onPress={() => void onPress()?.catch(showErrorToast)}
-          />
-        ))}
-        {isDiskFull && (
-          <Button label="Free up space" variant="secondary" onPress={() => navigation.navigate('Storage')} />
-        )}
-        <Button label="Close camera" variant="plain" onPress={onClose} />
-      </EmptyState>
-    </Screen>
+    <>
+      <Screen>
+        <EmptyState {...description}>
+          <View style={styles.actions}>
+            {actions.map(({ label, onPress }, index) => (
+              <Button
+                key={label}
+                label={label}
+                variant={index === 0 ? 'primary' : 'secondary'}
+                onPress={() => void onPress()?.catch(showErrorToast)}
+                style={styles.action}
+              />
+            ))}
+          </View>
+        </EmptyState>
+      </Screen>
+      <IconButton
+        icon="close"
+        variant="overlay"
+        accessibilityLabel="Close camera"
+        onPress={onClose}
+        style={[styles.closeButton, { top: insets.top + spacing.md, left: insets.left + spacing.lg }]}
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+  closeButton: { position: 'absolute' },
+});
