@@ -86,6 +86,7 @@ test('acceptance 11: a sequence picture of a streamed clip saves one image with 
   const segment = await account.writer.addSegment(video, { startMs: 1000, endMs: 1500, elementId: '1A' });
   const params = { mediaId: video.id, segmentId: segment.id };
   const phone = await openPhone({ account, screen: { name: 'ClipPlayer', params } });
+  await phone.waitForText('Single Axel');
 
   expect(await saveSequencePicture(phone)).toEqual([30, 33, 36, 39, 42, 45]);
 });

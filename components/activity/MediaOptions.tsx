@@ -18,6 +18,7 @@ import { useSession } from '@/hooks/session/useSession';
 import { useUploadStatus } from '@/hooks/session/useUploadStatus';
 import { useMediaExport } from '@/hooks/sharing/useMediaExport';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { describeMediaDeletion } from '@/lib/activities/describeDeletion';
 
 import { MoveMediaRow } from './MoveMediaRow';
@@ -30,6 +31,7 @@ interface MediaOptionsProps {
 }
 
 export function MediaOptions({ media, activity, hasSiblings }: MediaOptionsProps): ReactElement {
+  const navigation = useRootNavigation();
   const { log, deleteRecord, retryUpload } = useSession();
   const hasOtherSkaters = useLog(({ skaterProfiles }) => skaterProfiles.size > 1);
   const uploadStatus = useUploadStatus(media.id);
@@ -48,6 +50,14 @@ export function MediaOptions({ media, activity, hasSiblings }: MediaOptionsProps
       />
       {uploadStatus.state === 'failed' && (
         <Notice tone="error" message={uploadStatus.message}>
+          {uploadStatus.code === 'quotaExceeded' && (
+            <Button
+              label="Manage storage"
+              variant="secondary"
+              shape="pill"
+              onPress={() => navigation.navigate('Storage')}
+            />
+          )}
           <Button label="Retry upload" variant="secondary" shape="pill" onPress={() => retryUpload(media.id)} />
         </Notice>
       )}

@@ -58,7 +58,7 @@ export const scenes: Scenes = {
   async notUploaded(capture) {
     const phone = await openPhone({ account: await createSkaterAccount({ usedBytes: FREE_QUOTA_BYTES }) });
     await importFiles(phone, [(await createSampleClip('axel')).file]);
-    await phone.tapButton(/^Practice, /);
+    await phone.tapButton('Open');
     await captureAt(capture, phone, /^Auto-segment needs this clip backed up/, 'not-uploaded');
     await captureAt(capture, phone, 'Retry upload', 'upload-failed');
   },
