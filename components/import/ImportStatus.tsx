@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { colors, radii, spacing } from '@/constants/theme';
 import { clearImportFailures, useImportState } from '@/hooks/import/useMediaImport';
-import { useAnnouncement } from '@/hooks/recording/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 const FAILURES_TITLE = 'Not imported';

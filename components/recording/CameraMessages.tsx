@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/recording/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { showToast } from '@/hooks/useToast';
 import type { Recorder } from '@/lib/recording/recorder';
