@@ -4,15 +4,18 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { Media } from '@/domain/records/log';
 import { useMediaImport } from '@/hooks/import/useMediaImport';
 import { useVideoRecording } from '@/hooks/programs/useVideoRecording';
+import { showToast } from '@/hooks/useToast';
 import type { PickMediaOptions } from '@/lib/import/mediaPicker';
 
 import { LogVideoSheet } from './LogVideoSheet';
+
+const EXCLUDED_VIDEO_MESSAGE = 'This program already uses that video.';
 
 interface VideoSourceSheetProps {
   isVisible: boolean;
   title: string;
   skaterId: string;
-  /** Videos that the log's list leaves out. */
+  /** Videos that cannot be selected, either from the log or by importing their file again. */
   excludedMediaIds?: readonly string[];
   /** Replaces the default, which records and then selects the last clip. */
   onRecord?: () => void;
@@ -34,7 +37,9 @@ export function VideoSourceSheet({
 
   async function importVideo(source: PickMediaOptions['source']): Promise<void> {
     const video = (await importMedia({ source, selection: 'singleVideo' })).find((media) => media.kind === 'video');
-    if (video) onSelect(video);
+    if (!video) return;
+    if (excludedMediaIds.includes(video.id)) showToast({ message: EXCLUDED_VIDEO_MESSAGE, isError: true });
+    else onSelect(video);
   }
 
   return (
