@@ -3,7 +3,7 @@ import { createSerialQueue } from '@/lib/async/serialQueue';
 import type { NewMedia } from '@/lib/localMedia/addMedia';
 
 import { MARK_DURATION_MS } from './clipTimeline';
-import { addJournalEntry, removeJournalEntries } from './recovery';
+import { addJournalEntry, removeJournalEntries, setJournalActivityId } from './recovery';
 import { prepareClip, saveMarks, type CapturedClip, type SaveContext } from './saveClip';
 
 export interface ClipSaverOptions extends SaveContext {
@@ -73,7 +73,11 @@ export class ClipSaver {
         continue;
       }
       this.activityId = media.activityId;
-      await Promise.all([this.saveClipMarks(unsaved.clip, media), onSaved(media)]).catch(onSecondaryError);
+      await Promise.all([
+        setJournalActivityId(session.drafts, this.takeStartedAtMs, media.activityId),
+        this.saveClipMarks(unsaved.clip, media),
+        onSaved(media),
+      ]).catch(onSecondaryError);
     }
   }
 

@@ -3,6 +3,7 @@ import { RECORDED_VIDEO_DURATION_MS } from '@/dev/testing/recordedVideo';
 import { advanceTime, openRecorder } from '@/dev/testing/testRecorder';
 
 import { STOP_TIMEOUT_MS } from './clipCapture';
+import { MAX_CLIP_DURATION_MS } from './recordingProfiles';
 
 const UNPLAYABLE_BYTES = new Uint8Array(100);
 
@@ -23,6 +24,17 @@ test('adds the recording to the activity of the takes before the crash', async (
   const { camera, listMedia, recordTake, startTake, restartAndRecover } = await openRecorder();
   await recordTake();
   await startTake();
+  camera.writeCachedRecording();
+
+  const { recoveredMedia } = await restartAndRecover();
+
+  expect(recoveredMedia).toMatchObject([{ activityId: listMedia()[0].activityId }]);
+});
+
+test('adds the recording to the activity that the same take created before a rollover', async () => {
+  const { camera, listMedia, startTake, restartAndRecover } = await openRecorder();
+  await startTake();
+  await advanceTime(MAX_CLIP_DURATION_MS);
   camera.writeCachedRecording();
 
   const { recoveredMedia } = await restartAndRecover();

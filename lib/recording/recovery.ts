@@ -22,6 +22,13 @@ export function addJournalEntry(drafts: DraftStore, entry: JournalEntry): Promis
   return drafts.save(JOURNAL_NAME, [...readJournal(drafts), entry]);
 }
 
+export function setJournalActivityId(drafts: DraftStore, startedAtMs: number, activityId: string): Promise<void> {
+  const entries = readJournal(drafts).map((entry) =>
+    entry.startedAtMs === startedAtMs ? { ...entry, activityId } : entry,
+  );
+  return drafts.save(JOURNAL_NAME, entries);
+}
+
 export function removeJournalEntries(drafts: DraftStore, startTimesMs: readonly number[]): Promise<void> {
   const entries = readJournal(drafts).filter(({ startedAtMs }) => !startTimesMs.includes(startedAtMs));
   return entries.length > 0 ? drafts.save(JOURNAL_NAME, entries) : drafts.remove(JOURNAL_NAME);
