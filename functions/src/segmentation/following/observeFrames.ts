@@ -17,15 +17,17 @@ interface PreparedFrame {
   frame: VideoFrame;
   thumbnail: Thumbnail;
   profiles: BackgroundProfiles;
+  /** The camera shift in thumbnail pixels. */
+  shift: Point;
   observation: FrameObservation;
 }
 
 function prepareFrame(frame: VideoFrame, previous: PreparedFrame | null, skaterBox: Box | null): PreparedFrame {
   const thumbnail = createThumbnail(frame);
   const profiles = computeBackgroundProfiles(thumbnail, skaterBox);
-  const shift: Point = previous ? estimateCameraShift(previous.profiles, profiles) : { x: 0, y: 0 };
+  const shift: Point = previous ? estimateCameraShift(previous.profiles, profiles, previous.shift) : { x: 0, y: 0 };
   const cameraShift = { x: shift.x * thumbnail.scale, y: shift.y * thumbnail.scale };
-  return { frame, thumbnail, profiles, observation: { timeMs: frame.timeMs, cameraShift, pose: null } };
+  return { frame, thumbnail, profiles, shift, observation: { timeMs: frame.timeMs, cameraShift, pose: null } };
 }
 
 /**

@@ -17,7 +17,7 @@ function computeProfiles(getLuma: Picture, skaterBox: Box | null): BackgroundPro
 }
 
 function estimateShift(previous: Picture, current: Picture, skaterBox: Box | null = null): Point {
-  return estimateCameraShift(computeProfiles(previous, skaterBox), computeProfiles(current, skaterBox));
+  return estimateCameraShift(computeProfiles(previous, skaterBox), computeProfiles(current, skaterBox), { x: 0, y: 0 });
 }
 
 function drawOnIce(body: Box): Picture {
@@ -41,4 +41,12 @@ test('does not take a distant person who crosses blank ice for a pan', () => {
   const body = { x: 100, y: 65, width: 8, height: 20 };
 
   expect(estimateShift(drawOnIce(body), drawOnIce({ ...body, x: 106 }))).toEqual({ x: 0, y: 0 });
+});
+
+test('continues most of the last shift through a frame that is too blurred to match', () => {
+  const blurredProfiles = computeProfiles(() => 128, null);
+
+  const shift = estimateCameraShift(computeProfiles(getTexture, null), blurredProfiles, { x: 20, y: -4 });
+
+  expect(shift).toEqual({ x: 15, y: -3 });
 });

@@ -14,6 +14,8 @@ const MAX_GRADIENT = 6;
 const MIN_CORRELATION = 0.3;
 /** A picture with a lower mean squared gradient is blank but for a person, whose movement is not the camera's. */
 const MIN_TEXTURE = 0.5;
+/** A fast camera movement blurs the frames, so where they do not match, this fraction of the last shift continues. */
+const CONTINUED_SHIFT_FRACTION = 0.75;
 
 /** For each axis, the luma gradient along that axis in STRIP_COUNT parallel strips. */
 export type BackgroundProfiles = Record<Axis, Float32Array[]>;
@@ -74,35 +76,36 @@ function correlateStrips(previousStrips: Float32Array[], currentStrips: Float32A
   return sum;
 }
 
-function findBestShift(previous: Float32Array[], current: Float32Array[], maxShift: number): number {
-  const correlateAt = (shift: number): number => correlateStrips(previous, current, shift);
-  const selectBestShift = (shifts: number[]): number => {
-    const correlations = shifts.map(correlateAt);
-    return shifts[correlations.indexOf(Math.max(...correlations))]!;
-  };
-  // A gradient spans two pixels, so a search of every other shift cannot miss a peak.
-  const coarseShift = selectBestShift(
-    Array.from({ length: maxShift + 1 }, (_, index) => 2 * (index - (maxShift >> 1))),
+/** Returns null when the strips match at no shift. */
+function findBestShift(previous: Float32Array[], current: Float32Array[], maxShift: number): number | null {
+  const correlations = Array.from({ length: 2 * maxShift + 1 }, (_, index) =>
+    correlateStrips(previous, current, index - maxShift),
   );
-  const shift = selectBestShift([coarseShift - 1, coarseShift, coarseShift + 1]);
-  const [before, peak, after] = [correlateAt(shift - 1), correlateAt(shift), correlateAt(shift + 1)];
-
+  const peak = Math.max(...correlations);
   const energy = Math.sqrt(correlateStrips(previous, previous, 0) * correlateStrips(current, current, 0));
   const texture = energy / (STRIP_COUNT * current[0]!.length);
-  if (texture < MIN_TEXTURE || peak < MIN_CORRELATION * energy) return 0;
+  if (texture < MIN_TEXTURE || peak < MIN_CORRELATION * energy) return null;
 
   // The vertex of the parabola through the peak and its neighbors gives subpixel precision.
+  const peakIndex = correlations.indexOf(peak);
+  const before = correlations[peakIndex - 1] ?? peak;
+  const after = correlations[peakIndex + 1] ?? peak;
   const curvature = before - 2 * peak + after;
-  return shift + (curvature < 0 ? clamp((before - after) / (2 * curvature), -0.5, 0.5) : 0);
+  return peakIndex - maxShift + (curvature < 0 ? (before - after) / (2 * curvature) : 0);
 }
 
 /**
  * Returns how far the background moved between two frames, in thumbnail pixels.
- * An axis on which the frames do not match, as on blank ice or at a cut, has a shift of 0.
+ * On an axis on which the frames do not match, as on blank ice or at a cut, `lastShift` decays toward 0.
  */
-export function estimateCameraShift(previous: BackgroundProfiles, current: BackgroundProfiles): Point {
+export function estimateCameraShift(
+  previous: BackgroundProfiles,
+  current: BackgroundProfiles,
+  lastShift: Point,
+): Point {
   const longerSide = Math.max(current.x[0]!.length, current.y[0]!.length);
   const estimateAxis = (axis: Axis): number =>
-    findBestShift(previous[axis], current[axis], Math.ceil(MAX_SHIFT_FRACTIONS[axis] * longerSide));
+    findBestShift(previous[axis], current[axis], Math.ceil(MAX_SHIFT_FRACTIONS[axis] * longerSide)) ??
+    CONTINUED_SHIFT_FRACTION * lastShift[axis];
   return { x: estimateAxis('x'), y: estimateAxis('y') };
 }
