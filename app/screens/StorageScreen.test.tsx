@@ -169,6 +169,19 @@ describe('freeing cloud space', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(2);
   });
 
+  test('does not show a cancelled save in the next confirmation', async () => {
+    const { photoLibrary } = await renderStorage();
+    photoLibrary.saveFile.mockReturnValue(new Promise(() => undefined));
+    await selectBothClipsForDeletion();
+    await pressButton('Save to Photos, then delete');
+    await screen.findByText(/^Saving 1 of 2/);
+    await pressButton('Cancel');
+
+    await pressButton('Delete 2 clips');
+
+    expect(screen.queryByText(/^Saving 1 of 2/)).toBeNull();
+  });
+
   test('deletes nothing after Cancel during a save', async () => {
     const { photoLibrary } = await renderStorage();
     let finishSave = (): void => undefined;

@@ -68,9 +68,9 @@ export function ProgramEditor({ program, clip, children }: ProgramEditorProps): 
     else setSelectedId(undefined);
   }
 
-  /** Auto-segment can finish at any time, and must not close the editor of an item. */
+  /** Auto-segment can finish at any time, and must not close the editor of an item or a segment. */
   function selectFoundSegment(segmentId: string): void {
-    if (selectedItem) return;
+    if (selectedItem || selectedSegment) return;
     setSelectedId(segmentId);
     const segment = session.log.getState().segments.get(segmentId);
     if (segment) clip?.controller.pauseAt(segment.startMs);

@@ -19,7 +19,8 @@ interface DeleteClipsSheetProps {
   mediaList: readonly Media[];
   isVisible: boolean;
   onClose: () => void;
-  onDismissed?: () => void;
+  /** Unmount the sheet here, so that the next one does not show a cancelled save that is still running. */
+  onDismissed: () => void;
 }
 
 /** Confirms the deletion of `mediaList`, and offers to save each file to Photos before it is deleted. */
@@ -32,14 +33,14 @@ export function DeleteClipsSheet({ mediaList, isVisible, onClose, onDismissed }:
   const countText = formatMediaCount(mediaList);
 
   const deletion = useAsyncAction(async ({ shouldSave }: { shouldSave: boolean }) => {
-    isCancelled.current = false;
     for (const [index, media] of mediaList.entries()) {
       // An earlier run may have deleted some of the clips before it failed.
       if (!session.log.getState().media.has(media.id)) continue;
       setSavingIndex(shouldSave ? index : null);
       if (shouldSave) {
-        const result = await photoLibrary.saveFile(await session.mediaFiles.getLocalUri(media.id));
-        if (result === 'permissionDenied') return showPhotosPermissionToast();
+        const fileUri = await session.mediaFiles.getLocalUri(media.id);
+        if (isCancelled.current) return;
+        if ((await photoLibrary.saveFile(fileUri)) === 'permissionDenied') return showPhotosPermissionToast();
       }
       if (isCancelled.current) return;
       await deleteClip(session, media);
@@ -50,7 +51,6 @@ export function DeleteClipsSheet({ mediaList, isVisible, onClose, onDismissed }:
 
   function cancelDeletion(): void {
     isCancelled.current = true;
-    deletion.clearError();
     onClose();
   }
 

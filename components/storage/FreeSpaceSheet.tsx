@@ -53,14 +53,15 @@ export function FreeSpaceSheet({ isVisible, onClose }: { isVisible: boolean; onC
   const uploadedMedia = useMemo(() => listLargestMedia(mediaById, mediaById.size), [mediaById]);
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
   // The confirmation has its own copy of the selection, from which deleted clips do not disappear.
-  const [confirmation, setConfirmation] = useState({ isVisible: false, mediaList: [] as readonly Media[] });
+  const [confirmation, setConfirmation] = useState<{ isVisible: boolean; mediaList: readonly Media[] } | null>(null);
   const selectedMedia = uploadedMedia.filter(({ id }) => selectedIds.includes(id));
 
   function toggleSelection(mediaId: string): void {
     setSelectedIds((ids) => (ids.includes(mediaId) ? ids.filter((id) => id !== mediaId) : [...ids, mediaId]));
   }
 
-  function closeIfSelectionIsDeleted(): void {
+  function finishConfirmation(): void {
+    setConfirmation(null);
     if (selectedMedia.length === 0) onClose();
   }
 
@@ -109,11 +110,13 @@ export function FreeSpaceSheet({ isVisible, onClose }: { isVisible: boolean; onC
           />
         </View>
       )}
-      <DeleteClipsSheet
-        {...confirmation}
-        onClose={() => setConfirmation({ ...confirmation, isVisible: false })}
-        onDismissed={closeIfSelectionIsDeleted}
-      />
+      {confirmation && (
+        <DeleteClipsSheet
+          {...confirmation}
+          onClose={() => setConfirmation({ ...confirmation, isVisible: false })}
+          onDismissed={finishConfirmation}
+        />
+      )}
     </Sheet>
   );
 }

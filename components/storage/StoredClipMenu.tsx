@@ -20,7 +20,7 @@ export interface ClipMenuState {
 
 export function StoredClipMenu({ media, isVisible, onClose }: ClipMenuState & { onClose: () => void }): ReactElement {
   const navigation = useRootNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [confirmation, setConfirmation] = useState<{ isVisible: boolean } | null>(null);
   const isOnlyMedia = useLog((log) => isOnlyMediaOfActivity(log, media));
   const keepAction = useKeepOnPhoneAction(media.id);
   const { saveToPhotos, runningAction } = useMediaExport(media);
@@ -38,14 +38,21 @@ export function StoredClipMenu({ media, isVisible, onClose }: ClipMenuState & { 
       subtitle: `Frees ${formatBytes(media.bytes)}`,
       icon: 'trash',
       isDestructive: true,
-      onPress: () => setIsConfirming(true),
+      onPress: () => setConfirmation({ isVisible: true }),
     },
   ];
 
   return (
     <>
       <ActionSheet isVisible={isVisible} title={describeMedia(media)} actions={actions} onClose={onClose} />
-      <DeleteClipsSheet mediaList={[media]} isVisible={isConfirming} onClose={() => setIsConfirming(false)} />
+      {confirmation && (
+        <DeleteClipsSheet
+          {...confirmation}
+          mediaList={[media]}
+          onClose={() => setConfirmation({ isVisible: false })}
+          onDismissed={() => setConfirmation(null)}
+        />
+      )}
     </>
   );
 }
