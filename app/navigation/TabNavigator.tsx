@@ -14,7 +14,7 @@ import type { TabParamList } from '@/lib/navigation/routes';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
-  // The navigator passes this height to the tabs, which then have their final padding in the first render.
+  // The tabs use this height until TabBar reports its layout, so their padding is right in the first render.
   const tabBarStyle = { height: getTabBarHeight(useSafeAreaInsets().bottom) };
   return (
     <Tabs.Navigator

@@ -1,7 +1,7 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { selectionAsync } from 'expo-haptics';
-import { memo, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -60,8 +60,13 @@ const TabButton = memo(function TabButton({ navigation, route, isSelected }: Tab
 });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
-    <View role="tablist" style={[styles.bar, { height: getTabBarHeight(insets.bottom) }]}>
+    <View
+      role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { height: getTabBarHeight(insets.bottom) }]}
+    >
       {Platform.OS === 'ios' && <BlurView tint="dark" intensity={80} style={StyleSheet.absoluteFill} />}
       {state.routes.map((route, routeIndex) => (
         <TabButton key={route.key} navigation={navigation} route={route} isSelected={routeIndex === state.index} />
