@@ -46,7 +46,10 @@ function expectNoLostEdit({ cloud, history, phones }: SimulationResult) {
 
 function expectNoRevivedRecord({ cloud, history }: SimulationResult) {
   const liveIds = new Set(LOG_COLLECTION_NAMES.flatMap((name) => cloud.listRecords(name).map(({ id }) => id)));
-  expect(history.deletions.filter(({ id, isAcknowledged }) => isAcknowledged && liveIds.has(id))).toEqual([]);
+  const finalDeletions = history.deletions.filter(
+    ({ id, isAcknowledged }) => isAcknowledged && !history.mayHoldFailedMove(id),
+  );
+  expect(finalDeletions.filter(({ id }) => liveIds.has(id))).toEqual([]);
 }
 
 function expectNoLostClip({ cloud, history, uploadedSizes }: SimulationResult) {

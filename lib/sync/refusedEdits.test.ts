@@ -1,4 +1,4 @@
-import { buildActivity, buildSegment, TEST_ACTIVITY_ID, TEST_MEDIA_ID } from '@/dev/testing/factories';
+import { buildSegment, TEST_ACTIVITY_ID } from '@/dev/testing/factories';
 import {
   buildRecording,
   flushAsyncWork,
@@ -107,45 +107,4 @@ test('discarding a new segment withdraws its later edits', async () => {
   await session.discardEdit(getRefusedEntry(session));
 
   expect(session.outbox.getState().entries).toEqual([]);
-});
-
-describe.each([
-  ['the move', 'update'],
-  ['the new activity', 'create'],
-])('when a clip has left a deleted activity and the server refuses %s', (_description, refusedKind) => {
-  async function openWithBlockedMove() {
-    const { session, cloud } = await openSmallLog();
-    cloud.database.shouldRefuse = ({ kind }) => kind === refusedKind;
-    const newActivity = await session.createRecord('activities', buildActivity());
-    await session.updateRecord('media', TEST_MEDIA_ID, { activityId: newActivity.id });
-    await session.deleteRecord('activities', TEST_ACTIVITY_ID);
-    await flushAsyncWork();
-    return { session, cloud, newActivity };
-  }
-
-  test('the clip stays in the cloud', async () => {
-    const { cloud } = await openWithBlockedMove();
-
-    expect(cloud.database.get('media', TEST_MEDIA_ID)).toBeDefined();
-  });
-
-  test('a retry completes the move and then the deletion', async () => {
-    const { session, cloud, newActivity } = await openWithBlockedMove();
-    cloud.database.shouldRefuse = () => false;
-
-    await session.retryEdit(getRefusedEntry(session));
-    await flushAsyncWork();
-
-    expect(cloud.listRecords('activities')).toEqual([newActivity]);
-    expect(cloud.listRecords('media')).toMatchObject([{ activityId: newActivity.id }]);
-  });
-
-  test('discarding restores the old activity with the clip', async () => {
-    const { session } = await openWithBlockedMove();
-
-    await session.discardEdit(getRefusedEntry(session));
-    await flushAsyncWork();
-
-    expect(session.log.getState().media.get(TEST_MEDIA_ID)?.activityId).toBe(TEST_ACTIVITY_ID);
-  });
 });

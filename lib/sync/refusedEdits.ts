@@ -1,28 +1,9 @@
-import { PARENT_RELATIONS, type Tombstone } from '@/domain/records/collections';
-import { buildCreateEdit, buildDeleteEdit, isMove, listReferencedParents } from '@/lib/log/edits';
-import { isLogCollection } from '@/lib/log/logState';
+import { PARENT_RELATIONS } from '@/domain/records/collections';
+import { buildDeleteEdit, isMove } from '@/lib/log/edits';
 
-import { listSendableEntries, type OutboxEntry } from './outbox';
+import { withdrawAncestorDeletions } from './failedMoves';
+import type { OutboxEntry } from './outbox';
 import type { Replica } from './replica';
-
-/** Returns the ids of the record's ancestors, as the server last reported them. */
-function listServerAncestorIds(replica: Replica, { collection, id }: Tombstone): string[] {
-  const record = isLogCollection(collection) ? replica.getSnapshotRecord(collection, id) : undefined;
-  const parents = record ? listReferencedParents(buildCreateEdit(collection, record)) : [];
-  return parents.flatMap((parent) => [parent.id, ...listServerAncestorIds(replica, parent)]);
-}
-
-/** Returns the queued deletions that would cascade to a record whose move is withdrawn with `refusedEntry`. */
-function listUnsafeDeletions(replica: Replica, refusedEntry: OutboxEntry): OutboxEntry[] {
-  const { entries } = replica.outbox;
-  const sendableEntries = new Set(listSendableEntries(entries));
-  const dependentEntries =
-    refusedEntry.edit.kind === 'create' ? entries.filter((entry) => !sendableEntries.has(entry)) : [];
-  const ancestorIds = [refusedEntry, ...dependentEntries]
-    .filter(({ edit }) => isMove(edit))
-    .flatMap(({ edit }) => listServerAncestorIds(replica, edit));
-  return entries.filter(({ edit }) => edit.kind === 'delete' && ancestorIds.includes(edit.id));
-}
 
 /**
  * Withdraws a refused edit. Withdrawing a create withdraws the later edits of its record too. A record that can have
@@ -31,7 +12,7 @@ function listUnsafeDeletions(replica: Replica, refusedEntry: OutboxEntry): Outbo
 export async function discardRefusedEdit(replica: Replica, entry: OutboxEntry): Promise<void> {
   const { outbox } = replica;
   const { kind, collection, id } = entry.edit;
-  await outbox.remove(listUnsafeDeletions(replica, entry));
+  if (isMove(entry.edit)) await withdrawAncestorDeletions(replica, entry.edit);
   if (kind !== 'create') return outbox.remove([entry]);
   const canHaveChildren = PARENT_RELATIONS.some(({ parentCollection }) => parentCollection === collection);
   if (canHaveChildren) return outbox.add([buildDeleteEdit(collection, id)]);

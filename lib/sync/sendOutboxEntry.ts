@@ -3,7 +3,8 @@ import type { Tombstone } from '@/domain/records/collections';
 import { buildDeleteEdit, listReferencedParents, type Edit } from '@/lib/log/edits';
 import { isLogCollection } from '@/lib/log/logState';
 
-import type { Outbox, OutboxEntry } from './outbox';
+import { dropMove } from './failedMoves';
+import type { OutboxEntry } from './outbox';
 import type { PulledCollectionName, RemoteLog } from './remoteLog';
 import type { Replica } from './replica';
 
@@ -40,13 +41,6 @@ async function confirmEntry(replica: Replica, remoteLog: RemoteLog, entry: Outbo
   throw new AppError('internal', `${edit.collection}/${edit.id} is missing after a successful ${edit.kind}`);
 }
 
-/** Removes the reference to `parentId` from an update. Its other fields, which may hold typed text, stay queued. */
-function dropMove(outbox: Outbox, entry: OutboxEntry, parentId: string): Promise<void> {
-  const otherFields = Object.entries(entry.edit.fields).filter(([, value]) => value !== parentId);
-  if (otherFields.length === 0) return outbox.remove([entry]);
-  return outbox.update(entry, { edit: { ...entry.edit, fields: Object.fromEntries(otherFields) } });
-}
-
 /**
  * Drops an edit that lost against a deletion, and marks any other as refused. When the caller has lost all access, the
  * reads here reject too, so the edit stays queued for the next sign-in.
@@ -63,7 +57,7 @@ async function handleRefusal(
 
   for (const parent of listReferencedParents(edit)) {
     if (!(await pullDocument(replica, remoteLog, 'tombstones', parent.id))) continue;
-    if (edit.kind === 'update') return dropMove(replica.outbox, entry, parent.id);
+    if (edit.kind === 'update') return dropMove(replica, entry, parent.id);
     // The server's cascade cannot reach a record that it never stored, so its tombstone is written here.
     await remoteLog.write(buildDeleteEdit(edit.collection, edit.id));
     return applyTombstone(replica, edit);

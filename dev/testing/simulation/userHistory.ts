@@ -38,6 +38,7 @@ export class UserHistory {
   readonly fieldWrites: FieldWrite[] = [];
   readonly deletions: (Attempt & { id: string })[] = [];
   readonly clips: Clip[] = [];
+  private readonly moves: { id: string; destinationId: string }[] = [];
   /** Every parent that each record has had. */
   private readonly parentIdsById = new Map<string, Set<string>>();
 
@@ -47,6 +48,11 @@ export class UserHistory {
     return (
       this.deletions.some((deletion) => deletion.id === id) || parentIds.some((parentId) => this.mayBeDeleted(parentId))
     );
+  }
+
+  /** True when a descendant of `id` was moved to a deleted record, which withdraws a queued deletion of `id`. */
+  mayHoldFailedMove(id: string): boolean {
+    return this.moves.some((move) => this.mayBeDeleted(move.destinationId) && this.hasHadAncestor(move.id, id));
   }
 
   /** Does nothing when the phone shows no record to act on. */
@@ -87,13 +93,13 @@ export class UserHistory {
       case 'moveActivity': {
         const newSkaterId = [...log.skaterProfiles.keys()].at(-1);
         if (!activityId || !newSkaterId) return;
-        this.addParent(activityId, newSkaterId);
+        this.recordMove(activityId, newSkaterId);
         return session.updateRecord('activities', activityId, { skaterId: newSkaterId });
       }
       case 'moveMedia': {
         const newActivityId = [...log.activities.keys()].at(-1);
         if (!mediaId || !newActivityId) return;
-        this.addParent(mediaId, newActivityId);
+        this.recordMove(mediaId, newActivityId);
         return session.updateRecord('media', mediaId, { activityId: newActivityId });
       }
       case 'deleteSegment':
@@ -105,6 +111,16 @@ export class UserHistory {
       case 'deleteSkater':
         return this.deleteRecord(phone, session, 'skaterProfiles', skaterId);
     }
+  }
+
+  private hasHadAncestor(id: string, ancestorId: string): boolean {
+    const parentIds = [...(this.parentIdsById.get(id) ?? [])];
+    return parentIds.some((parentId) => parentId === ancestorId || this.hasHadAncestor(parentId, ancestorId));
+  }
+
+  private recordMove(id: string, destinationId: string): void {
+    this.moves.push({ id, destinationId });
+    this.addParent(id, destinationId);
   }
 
   private addParent(id: string, parentId: string): void {
