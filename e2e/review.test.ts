@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { createTestDirectory } from '@/dev/testing/generatedMedia';
+import { waitUntil } from '@/dev/testing/waitUntil';
 import { createSkaterAccount } from '@/e2e/support/accounts';
 import { decodeFrameIndex, FRAME_INDEX_VIDEO_SIZE, generateFrameIndexVideo } from '@/e2e/support/frameIndexVideo';
 import { openPhone, type Phone } from '@/e2e/support/phone';
@@ -44,7 +45,10 @@ async function readDisplayedFrameIndex(phone: Phone): Promise<number> {
 async function stepFrames(phone: Phone, buttonName: string): Promise<number[]> {
   const frameIndexes = [];
   while (frameIndexes.length < STEP_COUNT) {
+    const previousIndex = await readDisplayedFrameIndex(phone);
     await phone.tapButton(buttonName);
+    // The new frame can follow the `seeked` event. A repeated frame fails here, by the timeout.
+    await waitUntil(async () => (await readDisplayedFrameIndex(phone)) !== previousIndex);
     frameIndexes.push(await readDisplayedFrameIndex(phone));
   }
   return frameIndexes;

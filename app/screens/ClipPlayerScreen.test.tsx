@@ -1,4 +1,4 @@
-import { act, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
 import { buildActivity, buildSegment, buildVideo, TEST_ACTIVITY_ID, TEST_MEDIA_ID } from '@/dev/testing/factories';
@@ -116,6 +116,17 @@ test('saves a comment and an outcome for the opened attempt', async () => {
   );
 });
 
+test('holds portrait only while the attempt is edited', async () => {
+  const canRotate = () => screen.UNSAFE_queryAllByProps({ screenOrientation: 'default' }).length > 0;
+  await renderPlayer();
+
+  await pressButton('Add a comment');
+  const couldRotateDuringEdit = canRotate();
+  await pressButton('Save');
+
+  expect([couldRotateDuringEdit, canRotate()]).toEqual([false, true]);
+});
+
 test('opens the session of the attempt', async () => {
   await renderPlayer();
 
@@ -140,6 +151,16 @@ test('pauses when another screen opens above it', async () => {
   await pressButton('Compare');
 
   expect(player.playing).toBe(false);
+});
+
+test('ignores a request to play while another screen covers it', async () => {
+  await renderPlayer();
+  await pressButton('Compare');
+
+  await act(async () => fireEvent.press(screen.getByLabelText('Play', { includeHiddenElements: true })));
+
+  expect(screen.queryByLabelText('Pause', { includeHiddenElements: true })).toBeNull();
+  expect(getNewestVideoPlayer().playing).toBe(false);
 });
 
 test('pauses when the app goes to the background', async () => {

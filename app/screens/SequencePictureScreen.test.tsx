@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { buildActivity, buildSegment, buildVideo, TEST_ACTIVITY_ID, TEST_MEDIA_ID } from '@/dev/testing/factories';
+import { getNewestVideoPlayer } from '@/dev/testing/fakeExpoVideo';
 import { renderScreen, type RenderOptions } from '@/dev/testing/renderScreen';
 import { pressButton } from '@/dev/testing/reviewActions';
 import type { Segment } from '@/domain/records/log';
@@ -81,6 +82,15 @@ test('extracts again after a failure', async () => {
   await pressButton('Try again');
 
   expect(await waitForPreview()).toBeOnTheScreen();
+});
+
+test('shows the error of a range player that fails although the frames were read', async () => {
+  await renderSequence({}, { localMedia: [buildVideo({ id: TEST_MEDIA_ID })] });
+  await waitForPreview();
+
+  act(() => getNewestVideoPlayer().failLoading('Decoder error'));
+
+  expect(screen.getByText('Couldn’t play this video.')).toBeOnTheScreen();
 });
 
 test('says that a cloud video needs a connection while offline', async () => {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { ElementChips } from '@/components/activity/ElementChips';
 import { FormSheet } from '@/components/activity/FormSheet';
@@ -29,6 +29,12 @@ export function AttemptSheet({ media, segment, onClose }: AttemptSheetProps): Re
   const values = { ...segment, ...changes };
   const element = useElementResolver()(values.elementId);
   const addChanges = (newChanges: SegmentChanges): void => setChanges({ ...changes, ...newChanges });
+
+  // In landscape the keyboard leaves no room for the comment field.
+  useEffect(() => {
+    navigation.setOptions({ orientation: 'portrait_up' });
+    return () => navigation.setOptions({ orientation: 'default' });
+  }, [navigation]);
 
   async function saveAttempt(): Promise<void> {
     await updateRecord('segments', segment.id, { ...changes, comment: changes.comment?.trim() });

@@ -96,7 +96,9 @@ export function SequenceEditor({ media, segment, positionMs }: SequenceEditorPro
   if (source.state === 'unavailable') {
     return (
       <Screen header={header}>
-        <EmptyState icon="cloud-offline" title="The clip isn’t on this phone" message={source.message}>{retryButton}</EmptyState>
+        <EmptyState icon="cloud-offline" title="The clip isn’t on this phone" message={source.message}>
+          {retryButton}
+        </EmptyState>
       </Screen>
     );
   }
@@ -109,7 +111,11 @@ export function SequenceEditor({ media, segment, positionMs }: SequenceEditorPro
       );
     }
     if (frames.state === 'failed') {
-      return <EmptyState icon="alert-circle" title="No picture yet" message="Couldn’t read the frames of this video.">{retryButton}</EmptyState>;
+      return (
+        <EmptyState icon="alert-circle" title="No picture yet" message="Couldn’t read the frames of this video.">
+          {retryButton}
+        </EmptyState>
+      );
     }
     const sheetAspectRatio = 1 / computeSheetLayout(frameCount, content.cellAspectRatio, 1).height;
     return (
@@ -147,7 +153,9 @@ export function SequenceEditor({ media, segment, positionMs }: SequenceEditorPro
             />
           )}
         </View>
-        <SequenceRangePicker clip={clip} range={range} isFollowingSkater={isCropped} onChange={setRange} />
+        {frames.state !== 'failed' && (
+          <SequenceRangePicker clip={clip} range={range} isFollowingSkater={isCropped} onChange={setRange} />
+        )}
       </Screen>
     </View>
   );

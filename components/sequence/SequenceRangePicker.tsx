@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { ClipView } from '@/components/playback/ClipView';
 import { StepCapsule } from '@/components/playback/StepCapsule';
@@ -23,10 +22,7 @@ export function SequenceRangePicker({
   range,
   isFollowingSkater,
   onChange,
-}: SequenceRangePickerProps): ReactNode {
-  const hasFailed = useStore(clip.controller.store, ({ status }) => status === 'error');
-  if (hasFailed) return null;
-
+}: SequenceRangePickerProps): ReactElement {
   const setEdgeToPlayhead = (edge: RangeEdge): void =>
     onChange(setRangeEdge(range, edge, clip.controller.getPositionMs(), clip.timing.durationMs));
 

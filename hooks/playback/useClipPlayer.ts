@@ -71,12 +71,13 @@ export function useClipPlayer(media: Media, options: ClipOptions = {}): Clip {
   // A layout effect detaches before useVideoPlayer's effect releases the player, which throws on any later use.
   useLayoutEffect(() => controller.attach(player), [controller, player]);
 
-  // A video that is unavailable stays paused.
+  // A video that is unavailable or covered by another screen stays paused, whoever calls `play`.
+  const canPlay = isFocused && source.state !== 'unavailable';
   useEffect(() => {
-    if (source.state !== 'unavailable') return;
+    if (canPlay) return;
     controller.pause();
     return controller.store.subscribe(controller.pause);
-  }, [controller, source.state]);
+  }, [canPlay, controller]);
 
   // A signed URL can expire while its video is open, so the first error of a stream requests a new one.
   const hasReloaded = useRef(false);

@@ -180,7 +180,7 @@ export class ClipController {
 
   setSpeed = (speed: number): void => {
     this.store.setState({ speed });
-    if (this.store.getState().isPlaying) this.startPlayer();
+    this.startPlayer();
   };
 
   private getReadyPlayer(): ControlledPlayer | null {
@@ -207,7 +207,7 @@ export class ClipController {
 
   private startPlayer(): void {
     const player = this.getReadyPlayer();
-    if (!player) return;
+    if (!player || !this.store.getState().isPlaying) return;
     // The rate is applied only here, because assigning it starts a paused AVPlayer.
     player.playbackRate = this.store.getState().speed;
     player.timeUpdateEventInterval = POSITION_UPDATE_INTERVAL_MS / 1000;
@@ -249,7 +249,7 @@ export class ClipController {
     } else if (playerStatus === 'readyToPlay') {
       this.store.setState({ status: 'ready' });
       this.showFrameAt(isPlaying ? positionMs : this.requestedTimeMs);
-      if (isPlaying) this.startPlayer();
+      this.startPlayer();
     }
   }
 
