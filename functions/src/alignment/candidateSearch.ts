@@ -42,22 +42,22 @@ function getColumnShift(blockDistance: number, speedRatio: number): number {
 function findBestRun(rows: Float32Array[], columnCount: number, speedRatio: number): BlockRun {
   const maxShift = getColumnShift(rows.length, speedRatio);
   const runScores = new Float32Array(columnCount + maxShift);
-  const runStartBlocks = new Int32Array(columnCount + maxShift);
+  const runLengths = new Int32Array(columnCount + maxShift);
   const bestRun = { score: 0, startBlock: 0, endBlock: rows.length, speedRatio };
 
   for (const [blockIndex, row] of rows.entries()) {
     const firstOffsetIndex = maxShift - getColumnShift(blockIndex, speedRatio);
     for (let column = 0; column < columnCount; column++) {
       const offsetIndex = firstOffsetIndex + column;
-      const previousScore = runScores[offsetIndex]!;
-      if (previousScore === 0) runStartBlocks[offsetIndex] = blockIndex;
-      const sum = previousScore + row[column]! - BLOCK_SCORE_THRESHOLD;
-      // Equal to Math.max(0, sum), whose branch is mispredicted so often that it doubles the loop's time.
-      const score = (sum + Math.abs(sum)) / 2;
-      runScores[offsetIndex] = score;
+      const score = runScores[offsetIndex]! + row[column]! - BLOCK_SCORE_THRESHOLD;
+      const runLength = runLengths[offsetIndex]! + 1;
+      // A run ends when its score is not positive. That is unpredictable, so a product is faster than a branch.
+      const continuationFactor = Number(score > 0);
+      runScores[offsetIndex] = continuationFactor * score;
+      runLengths[offsetIndex] = continuationFactor * runLength;
       if (score > bestRun.score) {
         bestRun.score = score;
-        bestRun.startBlock = runStartBlocks[offsetIndex]!;
+        bestRun.startBlock = blockIndex + 1 - runLength;
         bestRun.endBlock = blockIndex + 1;
       }
     }
