@@ -12,10 +12,14 @@ test.each<[string, VideoFormat]>([
   expect(findWorkloadError(format, 360_999)).toBeNull();
 });
 
+test('accepts a free skate of 4:10 in 1080p HEVC at 60 fps', () => {
+  expect(findWorkloadError({ ...RECORDED_FORMAT, codec: 'hevc', frameRate: 60 }, 250_000)).toBeNull();
+});
+
 test.each<[string, VideoFormat, string]>([
   ['4K', HEVC_4K, '2 minutes'],
   ['1080p at 240 fps', { ...RECORDED_FORMAT, codec: 'hevc', frameRate: 240 }, '1 minute'],
-  ['4K at 120 fps', { ...HEVC_4K, frameRate: 120 }, '36 seconds'],
+  ['4K at 120 fps', { ...HEVC_4K, frameRate: 120 }, '47 seconds'],
 ])('refuses 3 minutes of %s, naming the limit', (_, format, expectedLimit) => {
   expect(findWorkloadError(format, 180_000)?.userMessage).toContain(`up to ${expectedLimit} long`);
 });

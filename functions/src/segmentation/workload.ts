@@ -12,7 +12,7 @@ const CPU_BUDGET_SECONDS = CPU_COUNT * 45;
 const POSE_COST = 0.35;
 /** The decoding costs are those of REFERENCE_PIXEL_RATE. Other codecs are assumed to cost as much as 10-bit HEVC. */
 const H264_DECODING_COST = 0.3;
-const HEVC_DECODING_COST = 0.6;
+const HEVC_DECODING_COST = 0.45;
 const REFERENCE_FRAME_RATE = 30;
 const REFERENCE_PIXEL_RATE = 1920 * 1080 * REFERENCE_FRAME_RATE;
 
