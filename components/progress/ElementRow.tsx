@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ElementBadge } from '@/components/elements/ElementBadge';
@@ -9,6 +9,7 @@ import { colors } from '@/constants/theme';
 import type { SkatingElement } from '@/domain/elements/element';
 import { formatCount } from '@/domain/formatting';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { isSameJson } from '@/lib/log/equality';
 import type { ElementSummary } from '@/lib/progress/elementSummaries';
 import { formatLandingRate, getSuccessLabel } from '@/lib/progress/progressText';
 
@@ -22,7 +23,8 @@ export function hasLongCode({ code }: SkatingElement): boolean {
   return code.length > MAX_BADGE_CODE_LENGTH;
 }
 
-export function ElementRow({ summary }: { summary: ElementSummary }): ReactElement {
+/** Every edit recomputes all summaries, so the props are compared by value. */
+export const ElementRow = memo(function ElementRow({ summary }: { summary: ElementSummary }): ReactElement {
   const navigation = useRootNavigation();
   const { element, attemptCount, landingRate, landingTrend } = summary;
   const rateText =
@@ -61,7 +63,7 @@ export function ElementRow({ summary }: { summary: ElementSummary }): ReactEleme
       </View>
     </Touchable>
   );
-}
+}, isSameJson);
 
 const styles = StyleSheet.create({
   count: { alignItems: 'flex-end' },

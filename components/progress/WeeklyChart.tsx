@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -28,39 +28,49 @@ function formatMonthRange(weeks: readonly WeekCount[]): string {
   return [...new Set([months[0], months.at(-1)])].join(' – ');
 }
 
+interface WeekBarProps extends WeekCount {
+  maxCount: number;
+  hasDateLabel: boolean;
+}
+
+const WeekBar = memo(function WeekBar({ startDate, attemptCount, maxCount, hasDateLabel }: WeekBarProps): ReactElement {
+  return (
+    <View style={styles.column}>
+      <View style={styles.barArea}>
+        {attemptCount > 0 && (
+          <AppText variant="label" isTabular isCentered maxFontSizeMultiplier={1.2} style={styles.caption}>
+            {attemptCount}
+          </AppText>
+        )}
+        <View
+          style={[
+            styles.bar,
+            attemptCount === 0 ? styles.emptyBar : attemptCount === maxCount && styles.highestBar,
+            { height: Math.max(MIN_BAR_HEIGHT, (attemptCount / maxCount) * MAX_BAR_HEIGHT) },
+          ]}
+        />
+      </View>
+      {hasDateLabel && (
+        <AppText variant="label" color={colors.textMuted} isCentered maxFontSizeMultiplier={1.2} style={styles.caption}>
+          {formatDate(startDate, 'MMM d')}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
 function WeekBars({ weeks }: { weeks: readonly WeekCount[] }): ReactElement {
   const maxCount = Math.max(1, ...weeks.map((week) => week.attemptCount));
   const labelInterval = Math.ceil(weeks.length / MAX_DATE_LABEL_COUNT);
   return (
     <View accessible role="img" accessibilityLabel={describeWeeks(weeks)} style={styles.bars}>
-      {weeks.map(({ startDate, attemptCount }, index) => (
-        <View key={startDate} style={styles.column}>
-          <View style={styles.barArea}>
-            {attemptCount > 0 && (
-              <AppText variant="label" isTabular isCentered maxFontSizeMultiplier={1.2} style={styles.caption}>
-                {attemptCount}
-              </AppText>
-            )}
-            <View
-              style={[
-                styles.bar,
-                attemptCount === 0 ? styles.emptyBar : attemptCount === maxCount && styles.highestBar,
-                { height: Math.max(MIN_BAR_HEIGHT, (attemptCount / maxCount) * MAX_BAR_HEIGHT) },
-              ]}
-            />
-          </View>
-          {(weeks.length - 1 - index) % labelInterval === 0 && (
-            <AppText
-              variant="label"
-              color={colors.textMuted}
-              isCentered
-              maxFontSizeMultiplier={1.2}
-              style={styles.caption}
-            >
-              {formatDate(startDate, 'MMM d')}
-            </AppText>
-          )}
-        </View>
+      {weeks.map((week, index) => (
+        <WeekBar
+          key={week.startDate}
+          {...week}
+          maxCount={maxCount}
+          hasDateLabel={(weeks.length - 1 - index) % labelInterval === 0}
+        />
       ))}
     </View>
   );
