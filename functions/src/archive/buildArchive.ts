@@ -41,10 +41,11 @@ async function writeArchive(objectStorage: ObjectStorage, accountId: string, arc
   const entries = generateArchiveEntries(objectStorage, accountId, files);
   const bytes = await storeZip(objectStorage, toStoragePath(accountId, outputKey), entries, reportProgress);
 
-  await deleteEarlierArchives(objectStorage, accountId, archiveId);
   const changes = { state: 'done', progressFraction: 1, outputKey, bytes } as const;
   const isCommitted = await advanceArchive(accountId, archiveId, 'running', changes);
-  if (!isCommitted) await deleteArchive(objectStorage, accountId, archiveId);
+  if (!isCommitted) return deleteArchive(objectStorage, accountId, archiveId);
+  // A failure here leaves this archive done, and the sweeps remove the earlier ones.
+  await deleteEarlierArchives(objectStorage, accountId, archiveId);
 }
 
 /** Builds a queued archive, which replaces the earlier ones once it is stored. A duplicate dispatch does nothing. */
