@@ -28,8 +28,11 @@ test('logs the operation, the code and the stack of an error', () => {
   );
 });
 
-test('logs why ffmpeg failed', () => {
-  logError('renderStudio', new AppError('unreadableMedia', 'refused', { cause: new FfmpegError('No such filter') }));
+test.each([
+  ['this thread', new FfmpegError('No such filter')],
+  ['a worker thread', Object.assign(new Error('No such filter'), { name: 'FfmpegError' })],
+])('logs why ffmpeg failed in %s', (_thread, cause) => {
+  logError('operation', new AppError('unreadableMedia', 'refused', { cause }));
 
   expect(readLogText()).toContain('No such filter');
 });

@@ -3,8 +3,6 @@ import * as logger from 'firebase-functions/logger';
 import { AppError } from '@/domain/errors';
 import { extractStackFrames } from '@/domain/stackFrames';
 
-import { FfmpegError } from './ffmpeg/runFfmpeg';
-
 interface ErrorSummary {
   errorName: string;
   errorCode?: string;
@@ -15,10 +13,11 @@ interface ErrorSummary {
 /** Omits a library's message, which can quote an e-mail address, user text or a signed URL. ffmpeg's has no URLs. */
 function summarizeError(error: unknown): ErrorSummary {
   if (!(error instanceof Error)) return { errorName: typeof error, stackFrames: [] };
+  // An error from a worker thread keeps its name but not its class.
   return {
     errorName: error.name,
     ...('code' in error && { errorCode: String(error.code) }),
-    ...((error instanceof AppError || error instanceof FfmpegError) && { errorMessage: error.message }),
+    ...((error instanceof AppError || error.name === 'FfmpegError') && { errorMessage: error.message }),
     stackFrames: extractStackFrames(error.stack ?? ''),
   };
 }
