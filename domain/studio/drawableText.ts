@@ -14,7 +14,7 @@ export function isDrawableText(text: string): boolean {
   return findUndrawableCharacter(text) === undefined;
 }
 
-/** The rule for a title that is about to be rendered. A stored export needs only `studioTitleSchema` to open. */
+/** The rule for a new export's title. A stored export needs only `studioTitleSchema` to open and to render again. */
 export const drawableTitleSchema = studioTitleSchema.superRefine((title, context) => {
   const character = findUndrawableCharacter(title);
   if (character) context.addIssue(`Videos can't show “${character}” yet. Use a title without it.`);

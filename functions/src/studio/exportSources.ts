@@ -3,7 +3,6 @@ import { parseObjectKey } from '@/domain/objectKeys';
 import { idSchema } from '@/domain/records/fields';
 import type { SkaterProfile } from '@/domain/records/log';
 import type { ExportSettings, MusicFile } from '@/domain/records/studio';
-import { drawableTitleSchema } from '@/domain/studio/drawableText';
 import { assertTotalDurationWithinLimit } from '@/domain/studio/limits';
 import { createStudioClip, type StudioClip } from '@/domain/studio/studioClip';
 import { findRecord, requireRecord } from '@/functions/src/database/records';
@@ -48,15 +47,8 @@ async function loadMusicFile(accountId: string, musicKey: string): Promise<Music
   });
 }
 
-function assertDrawableTitle(title: string): void {
-  const issue = drawableTitleSchema.safeParse(title).error?.issues[0];
-  if (issue)
-    throw new AppError('invalidRequest', 'title has a character without a glyph', { userMessage: issue.message });
-}
-
 /** Resolves the ids in `settings` within the account only, and rejects what cannot be rendered. */
 export async function loadExportSources(accountId: string, settings: ExportSettings): Promise<ExportSources> {
-  assertDrawableTitle(settings.title);
   const [skater, clips, musicFile] = await Promise.all([
     requireRecord(accountId, 'skaterProfiles', settings.skaterId),
     Promise.all(settings.segmentIds.map((clipId, index) => loadClip(accountId, clipId, index + 1))),

@@ -1,4 +1,6 @@
+import { AppError } from '@/domain/errors';
 import type { ExportSettings, RenderStatus, StudioExport } from '@/domain/records/studio';
+import { drawableTitleSchema } from '@/domain/studio/drawableText';
 import { getExportStatus, RENDER_FAILED_MESSAGE } from '@/domain/studio/exportStatus';
 import { MAX_DAILY_RENDER_COUNT } from '@/domain/studio/limits';
 import { DAY_SECONDS, enforceRateLimitInTransaction } from '@/functions/src/callable/rateLimits';
@@ -69,7 +71,17 @@ async function queueRender(
   return queuedExport;
 }
 
-export function createStudioExport(accountId: string, request: ExportSettings & { id: string }): Promise<StudioExport> {
+function assertDrawableTitle(title: string): void {
+  const issue = drawableTitleSchema.safeParse(title).error?.issues[0];
+  if (issue)
+    throw new AppError('invalidRequest', 'title has a character without a glyph', { userMessage: issue.message });
+}
+
+export async function createStudioExport(
+  accountId: string,
+  request: ExportSettings & { id: string },
+): Promise<StudioExport> {
+  assertDrawableTitle(request.title);
   const now = new Date().toISOString();
   return queueRender(accountId, { ...request, createdAt: now, ...createQueuedStatus(now) }, () => true);
 }

@@ -182,6 +182,15 @@ describe('requests', () => {
     expect(studioExport).toMatchObject({ state: 'queued', failureMessage: null });
   });
 
+  test('renderStudio accepts a stored title that a new export could not have', async () => {
+    const storedExport = buildStudioExport({ segmentIds: [damagedVideo.id], state: 'failed', title: 'முதல்' });
+    await putRecord(account, 'studioExports', storedExport);
+
+    const { studioExport } = await account.call(renderStudioContract, { exportId: storedExport.id });
+
+    expect(studioExport.state).toBe('queued');
+  });
+
   test('refuses one export more than the daily limit', async () => {
     for (let index = 0; index < MAX_DAILY_RENDER_COUNT; index++) {
       await account.call(createStudioExportContract, buildRequest([damagedVideo.id]));
