@@ -105,3 +105,19 @@ test('the selection survives a restart', async () => {
 
   expect(screen.getByRole('checkbox', { name: /Axel/ })).toBeChecked();
 });
+
+test("a draft's clip that has left the last 30 days stays on offer when it is deselected", async () => {
+  const services = await renderClips();
+  fireEvent.press(screen.getByRole('checkbox', { name: /Axel/ }));
+  const recentActivity = buildActivity({ date: getToday() });
+  const activities = [buildActivity({ id: TEST_ACTIVITY_ID, date: '2021-03-01' }), recentActivity];
+  await screen.findByText('1 of 10 clips');
+  screen.unmount();
+  services.cloud.putRecords({ activities, media: [buildVideo({ activityId: recentActivity.id })] });
+  await renderApp(services, { name: 'Studio' });
+  await act(async () => pressButton('Continue draft'));
+
+  pressButton('Clear');
+
+  expect(screen.getByRole('checkbox', { name: /Axel, Mar 1, 2021/ })).not.toBeChecked();
+});

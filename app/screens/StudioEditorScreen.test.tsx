@@ -17,9 +17,17 @@ import { MAX_MUSIC_BYTES } from '@/domain/api/uploads';
 import { getToday } from '@/domain/calendarDates';
 import { AppError } from '@/domain/errors';
 import type { Media } from '@/domain/records/log';
+import { encodeTrackingPath } from '@/domain/tracking/trackingPath';
 
 const SESSION_DATE = '2020-10-05';
 const MUSIC_FILE = buildMusicFile({ name: 'Bolero.mp3' });
+/** Applies once the video has a `trackingPathRevision`. It ends before the Salchow. */
+const AXEL_TRACKING_PATH = {
+  id: TEST_MEDIA_ID,
+  createdAt: '2020-10-05T12:00:00.000Z',
+  source: 'tap',
+  encodedSamples: encodeTrackingPath([{ timeMs: 2000, box: { x: 0.4, y: 0.3, width: 0.1, height: 0.4 } }]),
+} as const;
 
 const getButton = (name: string | RegExp): ReturnType<typeof screen.getByRole> => screen.getByRole('button', { name });
 const pressButton = (name: string | RegExp): void => fireEvent.press(getButton(name));
@@ -37,6 +45,7 @@ async function openEditor(videoFields: Partial<Media> = {}): Promise<TestService
           buildSegment({ id: 'salchow', elementId: '2S', startMs: 8000, endMs: 9000 }),
         ],
         musicFiles: [MUSIC_FILE],
+        trackingPaths: [AXEL_TRACKING_PATH],
       },
     },
   );
@@ -109,6 +118,12 @@ test.each([
   expect(screen.queryByText("Clips 1, 2 won't fill the screen") !== null).toBe(isShown);
 });
 
+test('the framing hint names only the clip that the tracking path does not cover', async () => {
+  await openEditor({ width: 1920, height: 1080, trackingPathRevision: 'revision-1' });
+
+  expect(await screen.findByText("Clip 2 won't fill the screen")).toBeOnTheScreen();
+});
+
 test('exports the chosen title, format and order', async () => {
   const services = await openEditor();
 
@@ -153,6 +168,19 @@ test('choosing the rink sound silences and releases the music', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Rink sound' }));
 
   expect(player).toMatchObject({ playing: false, isReleased: true });
+});
+
+test('the music plays again after its URL is renewed', async () => {
+  const { cloud, networkMonitor } = await openEditor();
+  fireEvent.press(screen.getByRole('radio', { name: 'Bolero.mp3' }));
+  await finishLoadingVideo();
+  pressButton('Play music from the start point');
+
+  jest.spyOn(cloud.mediaStore, 'getUrl').mockResolvedValue('https://objects.example/renewed');
+  for (const isOnline of [false, true]) await act(async () => networkMonitor.setState({ isOnline }));
+  await finishLoadingVideo();
+
+  expect(getNewestVideoPlayer()).toMatchObject({ source: 'https://objects.example/renewed', playing: true });
 });
 
 test('says so when the phone cannot play the music', async () => {

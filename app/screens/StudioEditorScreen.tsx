@@ -123,7 +123,6 @@ export function StudioEditorScreen({ navigation }: RootScreenProps<'StudioEditor
       <MusicList selectedId={musicFile?.id ?? null} upload={musicUpload} onSelect={selectMusic} />
       {musicFile && (
         <MusicStartControl
-          key={musicFile.id}
           musicFile={musicFile}
           startMs={musicStartMs}
           videoDurationMs={durationMs}

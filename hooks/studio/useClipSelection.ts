@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { type DateRange, getEnclosingDateRange, isInDateRange } from '@/domain/studio/dateRange';
 import type { StudioClip } from '@/domain/studio/studioClip';
@@ -31,18 +31,26 @@ export function useClipSelection({ fields, updateDraft }: StudioDraft): ClipSele
   const allClips = useStudioClips();
   const today = useToday();
   const defaultRange = useMemo(() => getDefaultDateRange(allClips, today), [allClips, today]);
-  const draftClips = fields.clipIds.flatMap((clipId) => allClips.find((clip) => clip.id === clipId) ?? []);
+  // Every edit of the draft creates a new array, so the memo depends on the ids as text.
+  const clipIdsText = fields.clipIds.join(',');
+  const draftClips = useMemo(
+    () => clipIdsText.split(',').flatMap((clipId) => allClips.find((clip) => clip.id === clipId) ?? []),
+    [allClips, clipIdsText],
+  );
   const draftDates = draftClips.map((clip) => clip.date);
-  // The default moves on with the calendar, so it is extended to the clips that were selected earlier.
+  // The default moves on with the calendar, so it is extended to the draft's clips, and stays so if they are deselected.
+  const [initialDraftDates] = useState(draftDates);
   const dateRange =
-    fields.dateRange ?? getEnclosingDateRange([defaultRange.dateFrom, defaultRange.dateTo, ...draftDates]);
+    fields.dateRange ??
+    getEnclosingDateRange([defaultRange.dateFrom, defaultRange.dateTo, ...initialDraftDates, ...draftDates]);
   const clipsInRange = useClipsInRange(allClips, dateRange);
+  const selectedClips = useClipsInRange(draftClips, dateRange);
   return {
     allClips,
     dateRange,
     titleDateRange: fields.dateRange === null && draftDates.length > 0 ? getEnclosingDateRange(draftDates) : dateRange,
     clipsInRange,
-    selectedClips: draftClips.filter((clip) => isInDateRange(clip.date, dateRange)),
+    selectedClips,
     selectClips: (clips) => updateDraft({ clipIds: clips.map((clip) => clip.id) }),
   };
 }

@@ -7,7 +7,7 @@ import { useObjectUrl } from './useObjectUrl';
 
 export type MusicStatus = { state: 'loading' | 'failed' } | { state: 'ready'; durationMs: number };
 
-/** Streams the stored music `key`, which must not change, from `playFromMs`. With a null `playFromMs` it is paused. */
+/** Streams the stored music `key` from `playFromMs`. With a null `playFromMs` it is paused. */
 export function useMusicPlayer(key: string, playFromMs: number | null): MusicStatus {
   const { createAudioPlayer } = useServices();
   const urlRequest = useObjectUrl(key);
@@ -24,6 +24,7 @@ export function useMusicPlayer(key: string, playFromMs: number | null): MusicSta
     return () => {
       player.current?.release();
       player.current = null;
+      setStatus({ state: 'loading' });
     };
   }, [createAudioPlayer, url]);
 
