@@ -1,4 +1,6 @@
-import { interpolate, interpolatePose, type Pose, POSES } from './poses';
+import { interpolate } from '@/domain/tracking/geometry';
+
+import { interpolatePose, type Pose, POSES } from './poses';
 
 const GRAVITY_METERS_PER_SECOND_SQUARED = 9.81;
 const INITIAL_SPEED = 3.4;

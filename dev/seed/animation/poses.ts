@@ -1,3 +1,5 @@
+import { interpolate } from '@/domain/tracking/geometry';
+
 /** Joint angles in degrees. At zero, the skater stands upright with the arms hanging down. */
 export interface Pose {
   /** Forward lean of the torso. */
@@ -65,10 +67,6 @@ export const POSES = {
     rightArm: [160, 10, 44],
   },
 } satisfies Record<string, Pose>;
-
-export function interpolate(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
-}
 
 export function interpolatePose(from: Pose, to: Pose, fraction: number): Pose {
   const interpolateLimb = (limb: Exclude<keyof Pose, 'torso'>): [number, number, number] => [
