@@ -8,7 +8,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { OfflineNote } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { StatTile, StatTileRow } from '@/components/ui/StatTile';
+import { CountTile, StatTileRow } from '@/components/ui/StatTile';
 import { colors } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useLog } from '@/hooks/session/useLog';
@@ -51,9 +51,9 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
         Every video and record leaves our servers within 30 days.
       </AppText>
       <StatTileRow>
-        <StatTile label={skaterProfiles.size === 1 ? 'Skater' : 'Skaters'} value={String(skaterProfiles.size)} />
-        <StatTile label={activities.size === 1 ? 'Session' : 'Sessions'} value={String(activities.size)} />
-        <StatTile label={media.size === 1 ? 'Clip' : 'Clips'} value={String(media.size)} />
+        <CountTile noun="Skater" count={skaterProfiles.size} />
+        <CountTile noun="Session" count={activities.size} />
+        <CountTile noun="Clip" count={media.size} />
       </StatTileRow>
       <ListGroup>
         <ListRow

@@ -58,7 +58,7 @@ export function NewProgramScreen({ navigation }: RootScreenProps<'NewProgram'>):
       header={<ScreenHeader title="New program" subtitle={skater.name} onBack={navigation.goBack} />}
       footer={
         <>
-          <ErrorText message={creation.errorMessage} />
+          {isOnline && <ErrorText message={creation.errorMessage} />}
           <Button label="Create program" isBusy={creation.isRunning} isDisabled={!isOnline} onPress={creation.run} />
         </>
       }

@@ -55,7 +55,7 @@ test('counts only the attempts of the selected period', async () => {
 
   fireEvent.press(screen.getByRole('radio', { name: '4 wks' }));
 
-  expect(screen.getByLabelText('Attempts: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Attempt: 1')).toBeOnTheScreen();
 });
 
 test('lists only the elements of the selected category', async () => {
@@ -72,7 +72,7 @@ test('leads from a period without attempts back to all of them', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Show all attempts' }));
 
-  expect(screen.getByLabelText('Attempts: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Attempt: 1')).toBeOnTheScreen();
 });
 
 test('shows an attempt that another device labelled', async () => {
@@ -80,7 +80,7 @@ test('shows an attempt that another device labelled', async () => {
 
   await act(async () => cloud.putRecords(buildAttemptRecords([buildAttempt()])));
 
-  expect(await screen.findByLabelText('Attempts: 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Attempt: 1')).toBeOnTheScreen();
 });
 
 describe('on returning from another tab', () => {
@@ -94,7 +94,7 @@ describe('on returning from another tab', () => {
 
     selectTab('Progress');
 
-    expect(await screen.findByLabelText('Attempts: 1')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Attempt: 1')).toBeOnTheScreen();
   });
 
   test('shows the skater who was selected in the meantime', async () => {

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceRaised,
   },
-  value: { flex: 20 },
+  value: { flexGrow: 1, flexShrink: 1 },
 });

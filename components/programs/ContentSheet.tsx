@@ -6,7 +6,7 @@ import { BrandMark } from '@/components/ui/BrandMark';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { StatTile, StatTileRow } from '@/components/ui/StatTile';
+import { CountTile, StatTile, StatTileRow } from '@/components/ui/StatTile';
 import { colors, spacing } from '@/constants/theme';
 import { formatPoints } from '@/domain/ppc/baseValue';
 import type { PlannedContent } from '@/domain/ppc/sheet';
@@ -40,8 +40,8 @@ export function ContentSheet({ title, subtitle, content, layout, ref }: ContentS
         <BrandMark size={28} />
       </View>
       <StatTileRow>
-        <StatTile label="Jumps" value={String(content.jumpCount)} />
-        <StatTile label="Spins" value={String(content.spinCount)} />
+        <CountTile noun="Jump" count={content.jumpCount} />
+        <CountTile noun="Spin" count={content.spinCount} />
         <View style={[styles.wideTile, { minWidth: valueTileWidth }]}>
           <StatTile label="Base value" value={formatPoints(content.totalBaseValue)} color={colors.accent} />
         </View>

@@ -57,5 +57,5 @@ export function OffsetField({ label, text, describeOffset, onChange }: OffsetFie
 }
 
 const styles = StyleSheet.create({
-  steppers: { flexDirection: 'row', gap: spacing.sm },
+  steppers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

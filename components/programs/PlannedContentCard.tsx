@@ -20,7 +20,7 @@ import { BaseValueRow } from './BaseValueRow';
 export function PlannedContentCard({ program }: { program: Program }): ReactElement {
   const navigation = useRootNavigation();
   const content = usePlannedContent(program);
-  const warningText = content.warnings.length > 0 ? formatCount(content.warnings.length, 'repeat warning') : null;
+  const warningText = content.warnings.length > 0 ? formatCount(content.warnings.length, 'warning') : null;
 
   return (
     <Touchable

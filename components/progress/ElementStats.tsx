@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { StatTile, StatTileRow } from '@/components/ui/StatTile';
+import { CountTile, StatTile, StatTileRow } from '@/components/ui/StatTile';
 import { colors } from '@/constants/theme';
 import type { SkatingElement } from '@/domain/elements/element';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -39,7 +39,7 @@ export function ElementStats({
         {airTimes ? (
           <StatTile label="Best air time" value={formatSeconds(airTimes.bestMs)} />
         ) : (
-          <StatTile label="Sessions" value={String(countSessions(attempts))} />
+          <CountTile noun="Session" count={countSessions(attempts)} />
         )}
       </StatTileRow>
       {!landingRate && (

@@ -3,7 +3,7 @@ import { memo, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { StatTile, StatTileRow } from '@/components/ui/StatTile';
+import { CountTile, StatTile, StatTileRow } from '@/components/ui/StatTile';
 import { colors } from '@/constants/theme';
 import { useElementResolver } from '@/hooks/elements/useElementResolver';
 import { useToday } from '@/hooks/useToday';
@@ -46,9 +46,9 @@ export const ProgressDashboard = memo(function ProgressDashboard({
       ) : (
         <>
           <StatTileRow>
-            <StatTile label="Attempts" value={String(overview.attemptCount)} color={colors.accent} />
+            <CountTile noun="Attempt" count={overview.attemptCount} color={colors.accent} />
             <StatTile label="Clean" value={overview.landingRate ? formatPercent(overview.landingRate.fraction) : '–'} />
-            <StatTile label="Sessions" value={String(overview.sessionCount)} />
+            <CountTile noun="Session" count={overview.sessionCount} />
           </StatTileRow>
           <WeeklyChart key={filter.period} weeks={overview.weeks} />
           <SectionHeader title="Elements" />

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.borderStrong,
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

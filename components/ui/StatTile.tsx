@@ -29,6 +29,11 @@ export function StatTile({ label, value, color }: StatTileProps): ReactElement {
   );
 }
 
+/** A tile whose label is `noun` or its plural, according to `count`. */
+export function CountTile({ noun, count, color }: { noun: string; count: number; color?: string }): ReactElement {
+  return <StatTile label={count === 1 ? noun : `${noun}s`} value={String(count)} color={color} />;
+}
+
 export function StatTileRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }

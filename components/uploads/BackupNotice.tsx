@@ -4,6 +4,7 @@ import { Notice, OfflineNote } from '@/components/ui/Notice';
 import { getMessageForCode } from '@/domain/errors';
 import { formatCount } from '@/domain/formatting';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useLog } from '@/hooks/session/useLog';
 import { useSessionSelection } from '@/hooks/session/useSessionSelection';
 import { useUnsentWork } from '@/hooks/session/useUnsentWork';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -19,6 +20,7 @@ export function BackupNotice(): ReactNode {
   const navigation = useRootNavigation();
   const isOnline = useIsOnline();
   const { clipCount, issueCount } = useUnsentWork();
+  const hasActivities = useLog((log) => log.activities.size > 0);
   const isQuotaFull = useSessionSelection(hasQuotaRefusal);
   const isWaitingForWifi = useSessionSelection(({ uploads }) => uploads.getState().pauseReason === 'wifi');
   const clipText = `${formatCount(clipCount, 'clip')} not backed up`;
@@ -35,7 +37,7 @@ export function BackupNotice(): ReactNode {
   }
 
   if (clipCount === 0) {
-    return !isOnline && <OfflineNote message="Keep recording and labelling. It all syncs later." />;
+    return !isOnline && hasActivities && <OfflineNote message="Keep recording and labelling. It all syncs later." />;
   }
 
   const onlineMessage = isWaitingForWifi ? 'Waiting for Wi-Fi.' : 'Uploading. Keep Rinkreel open until it finishes.';

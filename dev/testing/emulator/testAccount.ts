@@ -23,7 +23,7 @@ export interface TestAccount {
 }
 
 export function createTestEmail(): string {
-  return `skater-${randomUUID()}@example.com`;
+  return `skater-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 /** Exchanges `customToken` at the Auth emulator and returns a client that calls functions as its user. */
