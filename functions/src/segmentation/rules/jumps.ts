@@ -6,10 +6,11 @@ import { interpolateField, type MotionSample } from './motionSeries';
 
 /*
  * Lengths are in body heights. The lowest jump of interest has 0.3 s of flight, which lifts the body by 0.07. The knee
- * bend adds about as much to the torso's rise, and the pointed foot adds 0.04 to the ankle's.
+ * bend adds about as much to the torso's rise, and the pointed foot adds 0.04 to the ankle's. Sampling off the apex
+ * shows less than that.
  */
 const MIN_TORSO_RISE = 0.11;
-const MIN_FOOT_RISE = 0.065;
+const MIN_FOOT_RISE = 0.055;
 const MIN_COMBINED_RISE = 0.26;
 /** A torso rise that is missing on one side of the apex is a step in the series, such as a cut. */
 const MIN_ONE_SIDED_RISE = 0.06;
