@@ -70,7 +70,12 @@ export function ClipView({ clip, isFollowingSkater = false, zoom, style, childre
     <View style={[styles.frame, style]}>
       {zoom ? <ZoomableView onTap={zoom.onTap}>{video}</ZoomableView> : video}
       {status !== 'ready' && posterUri !== null && (
-        <Image aria-hidden source={{ uri: posterUri }} contentFit={isCropped ? 'cover' : 'contain'} style={StyleSheet.absoluteFill} />
+        <Image
+          aria-hidden
+          source={{ uri: posterUri }}
+          contentFit={isCropped ? 'cover' : 'contain'}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {renderOverlay()}
     </View>
