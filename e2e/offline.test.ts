@@ -1,5 +1,6 @@
 import { createSampleClip } from '@/dev/seed/sampleClips';
 import { createSkaterAccount } from '@/e2e/support/accounts';
+import { removeRoutes } from '@/e2e/support/browser';
 import { openPhone } from '@/e2e/support/phone';
 
 /** Opens a session whose clip is only in the cloud. */
@@ -33,7 +34,7 @@ test('an edit made offline survives a restart and reaches a second phone', async
 
   await phone.goOnline();
   // Chromium denies loopback access to a page that a route supplied, so the app is loaded from its server again.
-  await phone.page.unrouteAll();
+  await removeRoutes(phone.page);
   await phone.launch();
 
   await expect((await openPhone({ account })).waitForText('Axel day')).resolves.toBeUndefined();

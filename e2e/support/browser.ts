@@ -1,4 +1,4 @@
-import { type Browser, chromium } from 'playwright-core';
+import { type Browser, chromium, type Page } from 'playwright-core';
 
 import { findExecutable } from '@/dev/stack/prerequisites';
 import { getStackAddresses } from '@/dev/stack/stackAddresses';
@@ -27,8 +27,14 @@ export function getBrowser(): Promise<Browser> {
   return browserPromise;
 }
 
+/** Removes the routes of a page that is about to reload or close, which fails any handler that is still running. */
+export function removeRoutes(page: Page): Promise<void> {
+  return page.unrouteAll({ behavior: 'ignoreErrors' });
+}
+
 export async function closeAllPhones(): Promise<void> {
   const contexts = (await browserPromise)?.contexts() ?? [];
+  await Promise.all(contexts.flatMap((context) => context.pages()).map(removeRoutes));
   await Promise.all(contexts.map((context) => context.close()));
 }
 
